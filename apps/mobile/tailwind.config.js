@@ -1,0 +1,4 @@
+module.exports = {
+  content: ['./{components,screens,navigation}/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+};

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import {
+  defineCall,
+  email,
+  language,
+  languages,
+  line,
+  phone,
+  typed,
+  withoutSeparators,
+} from '../common';
+import { mediaUrl } from '../media';
+import { session, user } from './user';
+
+export const CODE_LENGTH = 6;
+
+/** The code sent by email, to sign in or to confirm a sensitive action. */
+export const emailCode = typed(
+  (text) => /^\d{6}$/.exec(withoutSeparators(text))?.[0],
+  'code_is_six_digits',
+);
+
+export const DISPLAY_NAME_LENGTH = { min: 2, max: 30 };
+
+export const profileChanges = z
+  .object({
+    displayName: line(DISPLAY_NAME_LENGTH.min, DISPLAY_NAME_LENGTH.max),
+    avatarUrl: mediaUrl.nullable(),
+    phone: phone.nullable(),
+    language,
+    spokenLanguages: z.array(language).max(languages.length),
+  })
+  .partial();
+
+export const accountCalls = {
+  sendCode: defineCall({
+    method: 'POST',
+    path: '/auth/code',
+    summary: 'Email a sign-in code. The answer is the same whether or not an account exists',
+    access: 'anyone',
+    body: z.object({ email, language: language.optional() }),
+    answer: z.object({ expiresInSeconds: z.number() }),
+  }),
+  signIn: defineCall({
+    method: 'POST',
+    path: '/auth/session',
+    summary: 'Exchange a code for a session, creating the account the first time',
+    access: 'anyone',
+    body: z.object({ email, code: emailCode, language: language.optional() }),
+    answer: session,
+  }),
+  signOut: defineCall({
+    method: 'DELETE',
+    path: '/auth/session',
+    summary: 'End this session',
+    access: 'user',
+  }),
+  sendConfirmationCode: defineCall({
+    method: 'POST',
+    path: '/me/confirmation-code',
+    summary: 'Email the fresh code that a sensitive action asks for',
+    access: 'user',
+    answer: z.object({ expiresInSeconds: z.number() }),
+  }),
+  me: defineCall({
+    method: 'GET',
+    path: '/me',
+    summary: 'The signed-in account',
+    access: 'user',
+    answer: user,
+  }),
+  updateProfile: defineCall({
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change the name, avatar, phone or languages',
+    access: 'user',
+    body: profileChanges,
+    answer: user,
+  }),
+};

@@ -1,0 +1,10 @@
+import type { Refusals } from '../common';
+
+export const accountRefusals = {
+  code_is_six_digits: [400, 'A code has 6 digits.'],
+  wrong_code: [400, 'The code is wrong or has expired.'],
+  code_entry_paused: [
+    429,
+    'Too many wrong codes were entered for this address. Try again tomorrow.',
+  ],
+} as const satisfies Refusals;

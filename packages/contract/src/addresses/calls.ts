@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { defineCall, id, line, pageOf, phone, postalCode, prefectureCode } from '../common';
+
+export const addressInput = z.object({
+  name: line(1, 60),
+  postalCode,
+  prefecture: prefectureCode,
+  city: line(1, 60),
+  line1: line(1, 100),
+  line2: line(0, 100).nullish(),
+  phone,
+  isDefault: z.boolean().optional(),
+});
+
+export const addressSnapshot = z.object({
+  name: z.string(),
+  postalCode: z.string(),
+  prefecture: z.string(),
+  city: z.string(),
+  line1: z.string(),
+  line2: z.string().nullable(),
+  phone: z.string(),
+});
+export type AddressSnapshot = z.output<typeof addressSnapshot>;
+
+export const address = addressSnapshot.extend({ id, userId: id, isDefault: z.boolean() });
+export type Address = z.output<typeof address>;
+
+export const addressCalls = {
+  list: defineCall({
+    method: 'GET',
+    path: '/addresses',
+    summary: 'The address book, with the default first',
+    access: 'user',
+    answer: pageOf(address),
+  }),
+  add: defineCall({
+    method: 'POST',
+    path: '/addresses',
+    summary: 'Add an address. The first becomes the default',
+    access: 'user',
+    body: addressInput,
+    answer: address,
+    status: 201,
+  }),
+};

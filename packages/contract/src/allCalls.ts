@@ -1,0 +1,45 @@
+import { accountCalls } from './accounts';
+import { addressCalls } from './addresses';
+import { serviceCalls, type Call } from './common';
+import { disputeCalls } from './disputes';
+import { favouriteCalls } from './favourites';
+import { listingCalls } from './listings';
+import { mediaCalls } from './media';
+import { messageCalls } from './messages';
+import { notificationCalls } from './notifications';
+import { operatorCalls } from './operator';
+import { orderCalls } from './orders';
+import { paymentCalls } from './payments';
+import { payoutCalls } from './payouts';
+import { reportCalls } from './reports';
+import { reviewCalls } from './reviews';
+import { sandboxCalls } from './sandbox';
+import { searchCalls } from './search';
+import { sellerCalls } from './sellers';
+import { sheetCalls } from './sheets';
+import { statementCalls } from './statements';
+
+const areas: Record<string, Call>[] = [
+  accountCalls,
+  addressCalls,
+  serviceCalls,
+  disputeCalls,
+  favouriteCalls,
+  listingCalls,
+  mediaCalls,
+  messageCalls,
+  notificationCalls,
+  operatorCalls,
+  orderCalls,
+  paymentCalls,
+  payoutCalls,
+  reportCalls,
+  reviewCalls,
+  sandboxCalls,
+  searchCalls,
+  sellerCalls,
+  sheetCalls,
+  statementCalls,
+];
+
+export const allCalls: Call[] = areas.flatMap((calls) => Object.values(calls));

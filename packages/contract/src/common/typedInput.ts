@@ -1,0 +1,34 @@
+/** Hyphens, dashes, minus signs and the long-vowel mark, which keyboards offer in their place. */
+const SEPARATORS = /[\s\-\u2010-\u2015\u2212\u2500\u30fc]/g;
+
+/** Makes full-width characters plain and drops the spaces and dashes that group digits. */
+export const withoutSeparators = (text: string): string =>
+  text.normalize('NFKC').replace(SEPARATORS, '');
+
+// Shift_JIS has its yen sign where ASCII has the backslash.
+const CURRENCY = /^(?:[¥\\]|JPY) ?| ?(?:[¥円]|yen|yên|JPY)$/gi;
+const DIGITS = /^-?(?:\d+|[1-9]\d{0,2}([,. ])\d{3}(?:\1\d{3})*)$/;
+
+/** Reads `2500`, `2,500`, `2.500`, `２５００`, `¥2,500` or `2500円`, but no fraction such as `2.50`. */
+export function readAmount(text: string): number | undefined {
+  const digits = text.normalize('NFKC').trim().replace(CURRENCY, '');
+  if (!DIGITS.test(digits)) return undefined;
+  const amount = Number(digits.replace(/[,. ]/g, '')) + 0;
+  return Number.isSafeInteger(amount) ? amount : undefined;
+}
+
+export function readPostalCode(text: string): string | undefined {
+  return /^〒?(\d{7})$/.exec(withoutSeparators(text))?.[1];
+}
+
+/**
+ * A Japanese number in its domestic form, or a Vietnamese one with `+84`: many newcomers have a
+ * data-only SIM and keep their home number.
+ */
+export function readPhone(text: string): string | undefined {
+  const digits = withoutSeparators(text).replace(/[().]/g, '');
+  const vietnamese = /^\+840?([1-9]\d{8,9})$/.exec(digits);
+  if (vietnamese) return `+84${vietnamese[1]}`;
+  const japanese = /^(?:\+810?|0)([5-9]0\d{8}|(?![5-9]0)[1-9]\d{8})$/.exec(digits);
+  return japanese ? `0${japanese[1]}` : undefined;
+}

@@ -1,0 +1,3 @@
+import type { Refusals } from '../common';
+
+export const disputeRefusals = {} as const satisfies Refusals;

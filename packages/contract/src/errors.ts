@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { accountRefusals } from './accounts';
+import { addressRefusals } from './addresses';
+import { commonRefusals } from './common';
+import { disputeRefusals } from './disputes';
+import { listingRefusals } from './listings';
+import { mediaRefusals } from './media';
+import { messageRefusals } from './messages';
+import { orderRefusals } from './orders';
+import { payoutRefusals } from './payouts';
+import { reportRefusals } from './reports';
+import { reviewRefusals } from './reviews';
+import { searchRefusals } from './search';
+import { sellerRefusals } from './sellers';
+import { sheetRefusals } from './sheets';
+import { statementRefusals } from './statements';
+
+export const refusals = {
+  ...accountRefusals,
+  ...addressRefusals,
+  ...commonRefusals,
+  ...disputeRefusals,
+  ...listingRefusals,
+  ...mediaRefusals,
+  ...messageRefusals,
+  ...orderRefusals,
+  ...payoutRefusals,
+  ...reportRefusals,
+  ...reviewRefusals,
+  ...searchRefusals,
+  ...sellerRefusals,
+  ...sheetRefusals,
+  ...statementRefusals,
+};
+
+export type ErrorCode = keyof typeof refusals;
+
+export const isErrorCode = (code: unknown): code is ErrorCode =>
+  typeof code === 'string' && Object.hasOwn(refusals, code);
+
+/** The body of every 4xx and 5xx answer. */
+export const refusalBody = z.object({
+  code: z.string(),
+  message: z.string().describe('In English'),
+  fields: z.record(z.string(), z.string()).optional().describe('A code for each bad field'),
+  details: z.record(z.string(), z.unknown()).optional().describe('Facts that explain the refusal'),
+});
+export type RefusalBody = z.output<typeof refusalBody>;
+
+/** A schema's messages are error codes. This gives the first for each field, by dotted path. */
+export function fieldErrors(error: z.ZodError): Record<string, ErrorCode> {
+  const entries = error.issues.map(({ path, message }): [string, ErrorCode] => [
+    path.join('.'),
+    isErrorCode(message) ? message : 'invalid',
+  ]);
+  return Object.fromEntries(entries.reverse());
+}

@@ -1,0 +1,4 @@
+export * from './calls';
+export * from './input';
+export * from './listing';
+export * from './refusals';

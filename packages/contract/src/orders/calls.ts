@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { defineCall, id, idParams, pageOf, pageQuery, paragraphs, wholeNumber } from '../common';
+import { listingLimits } from '../listings';
+import { konbiniChains, onlineMethods, paymentMethod } from '../payments';
+import { order, orderSummary } from './order';
+import { shipment } from './tracking';
+
+export const newOrder = z.object({
+  listingId: id,
+  quantity: wholeNumber(1, listingLimits.maxStock),
+  addressId: z.guid('required'),
+  paymentMethod,
+  konbiniChain: z.enum(konbiniChains).default('seven_eleven'),
+  expectedTotalJpy: z.int('required').describe('The total that the buyer saw'),
+});
+export type NewOrder = z.output<typeof newOrder>;
+
+const onOrder = { method: 'POST', access: 'party', params: idParams, answer: order } as const;
+
+/** An operator must give a reason; the buyer and seller need none. */
+const withReason = z.object({ reason: paragraphs(1, 500).optional() }).nullish();
+
+export const orderCalls = {
+  place: defineCall({
+    method: 'POST',
+    path: '/orders',
+    summary: 'Place an order and start its payment. A repeated key answers the original order',
+    access: 'user',
+    idempotencyKey: 'required',
+    body: newOrder,
+    answer: order,
+    status: 201,
+  }),
+  list: defineCall({
+    method: 'GET',
+    path: '/orders',
+    summary: 'Purchases or sales: those waiting for the reader first, then the newest',
+    access: 'user',
+    query: pageQuery.extend({ role: z.enum(['buyer', 'seller']).default('buyer') }),
+    answer: pageOf(orderSummary),
+  }),
+  get: defineCall({ ...onOrder, method: 'GET', path: '/orders/:id', summary: 'One order' }),
+  retryPayment: defineCall({
+    ...onOrder,
+    path: '/orders/:id/pay',
+    summary: 'Try an online payment again, by the same or another online method',
+    body: z.object({ paymentMethod: z.enum(onlineMethods) }),
+  }),
+  ship: defineCall({
+    ...onOrder,
+    path: '/orders/:id/ship',
+    summary: 'Ship an order, or correct its tracking number',
+    body: shipment,
+  }),
+  deliver: defineCall({
+    ...onOrder,
+    path: '/orders/:id/delivered',
+    summary: 'Say that the parcel has arrived',
+    body: withReason,
+  }),
+  confirm: defineCall({
+    ...onOrder,
+    path: '/orders/:id/confirm',
+    summary: 'Confirm receipt, which releases the money to the seller',
+  }),
+  cancel: defineCall({
+    ...onOrder,
+    path: '/orders/:id/cancel',
+    summary: 'Cancel an order that has not shipped, refunding what was paid',
+    body: withReason,
+  }),
+};

@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { person } from '../accounts';
+import { addressSnapshot } from '../addresses';
+import { id, instant } from '../common';
+import { listing } from '../listings';
+import { payment, paymentMethod, refund } from '../payments';
+import { disclosure } from '../sellers';
+import { orderActors, orderRoles, orderStatuses } from './orderTable';
+import { carriers } from './tracking';
+
+export const orderActions = [
+  'pay',
+  'cancel',
+  'ship',
+  'correct_tracking',
+  'deliver',
+  'confirm',
+  'dispute',
+  'refund',
+  'release',
+  'review',
+  'resell',
+] as const;
+export type OrderAction = (typeof orderActions)[number];
+
+/** `ship_by` is when the buyer may cancel; the others are when the server acts by itself. */
+export const deadlineKinds = ['pay_by', 'ship_by', 'refund_at', 'release_at'] as const;
+export type DeadlineKind = (typeof deadlineKinds)[number];
+
+/** The listing as it was sold. */
+export const listingSnapshot = listing
+  .pick({
+    description: true,
+    language: true,
+    translations: true,
+    foodFacts: true,
+    photoUrls: true,
+    category: true,
+    condition: true,
+    officialImport: true,
+    shipFromPrefecture: true,
+  })
+  .extend({ sellerDisclosure: disclosure.nullable() });
+export type ListingSnapshot = z.output<typeof listingSnapshot>;
+
+export const orderSummary = z.object({
+  id,
+  number: z.number().describe('Short enough to say or write on a parcel'),
+  buyerId: id,
+  sellerId: id,
+  listingId: id,
+  titleSnapshot: z.string(),
+  coverUrl: z.string().nullable(),
+  unitPriceJpy: z.number(),
+  quantity: z.number(),
+  shippingFeeJpy: z.number(),
+  totalJpy: z.number(),
+  feeJpy: z.number(),
+  payoutJpy: z.number(),
+  paymentMethod,
+  paymentDeadline: instant.nullable(),
+  status: z.enum(orderStatuses),
+  carrier: z.enum(carriers).nullable(),
+  trackingNo: z.string().nullable(),
+  disputeId: id.nullable(),
+  createdAt: instant,
+  paidAt: instant.nullable(),
+  shippedAt: instant.nullable(),
+  deliveredAt: instant.nullable(),
+  completedAt: instant.nullable(),
+  role: z.enum(orderRoles).describe("The reader's part in the order"),
+  actions: z.array(z.enum(orderActions)).describe('What the reader may do now'),
+  nextDeadline: z.object({ kind: z.enum(deadlineKinds), at: instant }).nullable(),
+});
+export type OrderSummary = z.output<typeof orderSummary>;
+
+export const order = orderSummary.extend({
+  buyer: person,
+  seller: person,
+  listingSnapshot,
+  addressSnapshot: addressSnapshot.nullable().describe('The seller sees it once the order is paid'),
+  paymentRef: z.string(),
+  payment: payment.nullable().describe('For the buyer and operators'),
+  refunds: z.array(refund),
+  timeline: z.array(
+    z.object({ status: z.enum(orderStatuses), by: z.enum(orderActors), at: instant }),
+  ),
+  now: instant.describe("The server's time, for countdowns"),
+});
+export type Order = z.output<typeof order>;

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { defineCall, id, instant, wholeNumber } from '../common';
+import { paymentMethod } from './methods';
+
+export const methodBars = [
+  'method_over_limit',
+  'too_many_pay_later_orders',
+  'pay_later_order_exists',
+  'pay_later_suspended',
+] as const;
+export type MethodBar = (typeof methodBars)[number];
+
+export const paymentCalls = {
+  methods: defineCall({
+    method: 'GET',
+    path: '/payment-methods',
+    summary: 'The methods on offer, with what bars this buyer from each',
+    access: 'user',
+    query: z.object({
+      listingId: id,
+      totalJpy: wholeNumber(0, Number.MAX_SAFE_INTEGER).default(0),
+    }),
+    answer: z.object({
+      items: z.array(z.object({ method: paymentMethod, bar: z.enum(methodBars).nullable() })),
+      lastUsed: paymentMethod.nullable(),
+      now: instant,
+    }),
+  }),
+};

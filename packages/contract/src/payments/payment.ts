@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { id, instant } from '../common';
+import { konbiniChains } from './methods';
+
+/** The numbers that tills and kiosks ask for. Which ones depends on the chain and the acquirer. */
+export const konbiniNumberLabels = [
+  'slip_number',
+  'reception_number',
+  'customer_number',
+  'confirmation_number',
+  'company_code',
+  'order_number',
+  'online_payment_number',
+  'phone',
+] as const;
+
+export const konbiniSlip = z.object({
+  chain: z.enum(konbiniChains),
+  numbers: z.array(z.object({ label: z.enum(konbiniNumberLabels), value: z.string() })),
+});
+export type KonbiniSlip = z.output<typeof konbiniSlip>;
+
+export const bankAccountTypes = ['ordinary', 'current', 'savings'] as const;
+
+export const bankAccount = z.object({
+  bankCode: z.string(),
+  bankName: z.string(),
+  branchCode: z.string(),
+  branch: z.string(),
+  type: z.enum(bankAccountTypes),
+  number: z.string(),
+  holderKana: z.string(),
+});
+export type BankAccount = z.output<typeof bankAccount>;
+
+/** How to pay an order, as its buyer sees it. */
+export const payment = z.object({
+  receivedJpy: z.number(),
+  missingJpy: z.number(),
+  pageUrl: z
+    .string()
+    .nullable()
+    .describe('The hosted page of the open try, as a path on this server'),
+  lastOutcome: z.enum(['failed', 'cancelled']).nullable(),
+  konbini: konbiniSlip.nullable(),
+  referenceCode: z.string().nullable(),
+  bankAccount: bankAccount.nullable(),
+});
+export type Payment = z.output<typeof payment>;
+
+export const refundStatuses = ['needs_details', 'needs_approval', 'due', 'sent', 'failed'] as const;
+export type RefundStatus = (typeof refundStatuses)[number];
+
+export const refundReasons = ['order_refunded', 'part_payment', 'excess', 'not_payable'] as const;
+export type RefundReason = (typeof refundReasons)[number];
+
+export const refundRoutes = ['provider', 'transfer'] as const;
+
+export const refund = z.object({
+  id,
+  orderId: id,
+  amountJpy: z.number(),
+  reason: z.enum(refundReasons),
+  route: z.enum(refundRoutes),
+  status: z.enum(refundStatuses),
+  createdAt: instant,
+  sentAt: instant.nullable(),
+});
+export type Refund = z.output<typeof refund>;

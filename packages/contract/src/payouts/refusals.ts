@@ -1,0 +1,3 @@
+import type { Refusals } from '../common';
+
+export const payoutRefusals = {} as const satisfies Refusals;

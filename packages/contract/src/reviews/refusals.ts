@@ -1,0 +1,3 @@
+import type { Refusals } from '../common';
+
+export const reviewRefusals = {} as const satisfies Refusals;

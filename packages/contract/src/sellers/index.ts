@@ -1,0 +1,3 @@
+export * from './calls';
+export * from './disclosure';
+export * from './refusals';

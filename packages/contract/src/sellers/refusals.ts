@@ -1,0 +1,3 @@
+import type { Refusals } from '../common';
+
+export const sellerRefusals = {} as const satisfies Refusals;

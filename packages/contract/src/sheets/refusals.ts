@@ -1,0 +1,3 @@
+import type { Refusals } from '../common';
+
+export const sheetRefusals = {} as const satisfies Refusals;
