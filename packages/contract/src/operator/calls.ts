@@ -1,1 +1,97 @@
-export const operatorCalls = {};
+import { z } from 'zod';
+import { person, user } from '../accounts';
+import { defineCall, id, idParams, instant, line, pageOf, pageQuery } from '../common';
+import { hiddenReasons, listing } from '../listings';
+import { orderSummary } from '../orders';
+import { explanation } from '../sellers';
+
+const queue = z.object({ count: z.number(), oldestAt: instant.nullable() });
+export const queues = z.object({ verifications: queue, reports: queue, disputes: queue });
+export type Queues = z.output<typeof queues>;
+
+export const foundUser = person.extend({
+  ...user.pick({ sellerType: true, verificationStatus: true, suspended: true, createdAt: true })
+    .shape,
+  email: z.string().nullable(),
+  identity: z
+    .object({ legalName: z.string(), birthDate: z.string(), verificationId: id.nullable() })
+    .nullable()
+    .describe('As verified. That of a departed seller is sealed, and has no verification'),
+});
+export type FoundUser = z.output<typeof foundUser>;
+
+export const foundListing = listing
+  .pick({ id: true, sellerId: true, title: true, priceJpy: true, status: true })
+  .extend({ coverUrl: z.string().nullable(), hiddenReason: z.enum(hiddenReasons).nullable() });
+export type FoundListing = z.output<typeof foundListing>;
+
+export const foundOrder = orderSummary.pick({
+  id: true,
+  number: true,
+  buyerId: true,
+  sellerId: true,
+  titleSnapshot: true,
+  totalJpy: true,
+  status: true,
+  createdAt: true,
+});
+export type FoundOrder = z.output<typeof foundOrder>;
+
+export const lookupResult = z.object({
+  users: z.array(foundUser),
+  listings: z.array(foundListing),
+  orders: z.array(foundOrder),
+});
+export type LookupResult = z.output<typeof lookupResult>;
+
+export const logEntry = z.object({
+  id: z.string(),
+  operator: person,
+  action: z.string(),
+  subjectId: z.string(),
+  reason: z.string().nullable(),
+  at: instant,
+});
+export type LogEntry = z.output<typeof logEntry>;
+
+export const operatorCalls = {
+  queues: defineCall({
+    method: 'GET',
+    path: '/operator/queues',
+    summary: 'How many cases wait in each queue, and since when',
+    access: 'operator',
+    answer: queues,
+  }),
+  lookUp: defineCall({
+    method: 'GET',
+    path: '/operator/lookup',
+    summary: 'Find users, listings and orders by id, link, email, name or order number',
+    access: 'operator',
+    query: z.object({ q: line(1, 200) }),
+    answer: lookupResult,
+  }),
+  log: defineCall({
+    method: 'GET',
+    path: '/operator/log',
+    summary: 'Every decision and every view of a private image, newest first',
+    access: 'operator',
+    query: pageQuery.extend({ only: z.enum(['decisions', 'views']).optional() }),
+    answer: pageOf(logEntry),
+  }),
+  suspend: defineCall({
+    method: 'POST',
+    path: '/operator/sellers/:id/suspend',
+    summary: 'Suspend a seller: listings leave the shop, open orders go on, payouts wait',
+    access: 'operator',
+    params: idParams,
+    body: explanation,
+  }),
+  reinstate: defineCall({
+    method: 'POST',
+    path: '/operator/sellers/:id/reinstate',
+    summary: 'Lift a suspension',
+    access: 'operator',
+    params: idParams,
+    body: explanation,
+  }),
+};

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { line, paragraphs, phone } from '../common';
 
 /** What 特定商取引法 asks a business seller to publish. */
 export const disclosure = z.object({
@@ -9,3 +10,11 @@ export const disclosure = z.object({
   returnsTerms: z.string(),
 });
 export type Disclosure = z.output<typeof disclosure>;
+
+/** What the seller writes. The name is the company name that an operator checked. */
+export const disclosureInput = z.object({
+  address: line(5, 200),
+  phone,
+  personInCharge: line(1, 100),
+  returnsTerms: paragraphs(1, 1000),
+});
