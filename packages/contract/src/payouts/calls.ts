@@ -1,1 +1,110 @@
-export const payoutCalls = {};
+import { z } from 'zod';
+import { emailCode } from '../accounts';
+import { defineCall, idParams, pageOf, pageQuery } from '../common';
+import { bankAccountInput } from './bankAccountInput';
+import { operatorPayoutCalls } from './operatorCalls';
+import {
+  bankOffice,
+  earningOrder,
+  earnings,
+  payout,
+  payoutAccount,
+  payoutSummary,
+  refundAccount,
+} from './payout';
+
+const officeSearch = {
+  method: 'GET',
+  access: 'user',
+  query: z.object({ q: z.string().max(200, 'too_long').default('') }),
+  answer: pageOf(bankOffice),
+} as const;
+
+const confirmedAccount = bankAccountInput.extend({ code: emailCode });
+
+export const payoutCalls = {
+  banks: defineCall({
+    ...officeSearch,
+    path: '/banks',
+    summary: 'The best matches among banks, by name in kanji, kana or romaji, or by code',
+  }),
+  branches: defineCall({
+    ...officeSearch,
+    path: '/banks/:bankCode/branches',
+    summary: "The best matches among a bank's branches",
+    params: bankAccountInput.pick({ bankCode: true }),
+  }),
+  account: defineCall({
+    method: 'GET',
+    path: '/me/payout-account',
+    summary: 'Where payouts go. Only the last digits of the number are shown',
+    access: 'user',
+    answer: payoutAccount,
+  }),
+  setAccount: defineCall({
+    method: 'PUT',
+    path: '/me/payout-account',
+    summary: 'Set the payout account, with a fresh emailed code',
+    access: 'user',
+    body: confirmedAccount,
+    answer: payoutAccount,
+  }),
+  earnings: defineCall({
+    method: 'GET',
+    path: '/me/earnings',
+    summary: "A seller's money: held, in the next payout, and paid",
+    access: 'user',
+    answer: earnings,
+  }),
+  earningOrders: defineCall({
+    method: 'GET',
+    path: '/me/earnings/orders',
+    summary: 'The orders whose money is held, or waits for the next payout',
+    access: 'user',
+    query: pageQuery.extend({ part: z.enum(['held', 'next']) }),
+    answer: pageOf(earningOrder),
+  }),
+  list: defineCall({
+    method: 'GET',
+    path: '/payouts',
+    summary: "The seller's payouts, newest first",
+    access: 'user',
+    query: pageQuery,
+    answer: pageOf(payoutSummary),
+  }),
+  get: defineCall({
+    method: 'GET',
+    path: '/payouts/:id',
+    summary: 'One payout, with the ids of all its orders',
+    access: 'owner',
+    params: idParams,
+    answer: payout,
+  }),
+  orders: defineCall({
+    method: 'GET',
+    path: '/payouts/:id/orders',
+    summary: 'The orders that a payout pays for',
+    access: 'owner',
+    params: idParams,
+    query: pageQuery,
+    answer: pageOf(earningOrder),
+  }),
+  refundAccount: defineCall({
+    method: 'GET',
+    path: '/refunds/:id/account',
+    summary: 'A refund, and the account that it goes to',
+    access: 'owner',
+    params: idParams,
+    answer: refundAccount,
+  }),
+  setRefundAccount: defineCall({
+    method: 'PUT',
+    path: '/refunds/:id/account',
+    summary: 'Give the account for a refund by bank transfer, with a fresh emailed code',
+    access: 'owner',
+    params: idParams,
+    body: confirmedAccount,
+    answer: refundAccount,
+  }),
+  ...operatorPayoutCalls,
+};
