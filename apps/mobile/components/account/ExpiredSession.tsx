@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { Layer } from '@/components/ui';
+import { dropSession, sessionStore } from '@/lib/session/session';
+import { useStore } from '@/lib/store';
+import { SignInFlow } from './SignInFlow';
+
+/** Covers the current screen, which keeps its input. Closing it leaves a guest, and the drafts. */
+export function ExpiredSession() {
+  const { t } = useTranslation();
+  const session = useStore(sessionStore);
+  if (!session?.expired) return null;
+  return (
+    <Layer label={t('account.signIn.expiredTitle')} onClose={dropSession}>
+      <SignInFlow expiredEmail={session.user.email} onClose={dropSession} />
+    </Layer>
+  );
+}

@@ -1,0 +1,58 @@
+import { accountCalls, MINUTE, SECOND } from '@marketplace/contract';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useCall } from '@/hooks/useCall';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useOnline } from '@/hooks/useOnline';
+import { useAccountId } from '@/hooks/useSession';
+import { api } from '@/lib/api';
+import { watchConnection } from '@/lib/api/connection';
+import { storeCache } from '@/lib/api/storedCache';
+import { loadEveryLanguage } from '@/lib/language/i18n';
+import { GUEST, sessionStore, setUser } from '@/lib/session/session';
+import { loadEveryScreen } from '@/navigation/route';
+
+const WARM_UP_DELAY = 1.5 * SECOND;
+
+function watchForeground() {
+  const watch = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  return () => watch.remove();
+}
+
+/** What goes on whichever screen is open. */
+export function BackgroundWork() {
+  const accountId = useAccountId();
+  const language = useLanguage();
+  const online = useOnline();
+  const { data: me } = useCall(accountCalls.me, {}, { refetchInterval: MINUTE });
+
+  useEffect(() => watchConnection(), []);
+  useEffect(() => watchForeground(), []);
+  useEffect(() => storeCache(accountId), [accountId]);
+
+  useEffect(() => {
+    if (me) setUser(me);
+  }, [me]);
+
+  // Mail follows the profile's language. A choice made offline is sent once the network is back.
+  useEffect(() => {
+    if (!online || accountId === GUEST) return;
+    if (sessionStore.get()?.user.language === language) return;
+    api(accountCalls.updateProfile, { body: { language } }).then(setUser, () => undefined);
+  }, [accountId, language, online]);
+
+  useEffect(() => {
+    if (!online) return;
+    const warmUp = () =>
+      loadEveryScreen()
+        .then(loadEveryLanguage)
+        .catch(() => undefined);
+    const timer = setTimeout(warmUp, WARM_UP_DELAY);
+    return () => clearTimeout(timer);
+  }, [online]);
+
+  return null;
+}

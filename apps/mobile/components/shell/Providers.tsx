@@ -1,0 +1,23 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ExpiredSession } from '@/components/account/ExpiredSession';
+import { ConfirmHost } from '@/components/ui/confirm';
+import { LayerProvider } from '@/components/ui/Layer';
+import { ToastHost } from '@/components/ui/toast';
+import { queryClient } from '@/lib/api';
+
+const overlays = (
+  <>
+    <ToastHost />
+    <ConfirmHost />
+    <ExpiredSession />
+  </>
+);
+
+export function Providers({ children }: { children: ReactNode }) {
+  return (
+    <QueryClientProvider client={queryClient}>
+      <LayerProvider overlays={overlays}>{children}</LayerProvider>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,69 @@
+import { Pressable, View } from 'react-native';
+import { tints, type Tint } from '@/constants/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** Given, the chip is a toggle. */
+  selected?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected,
+  icon,
+  trailingIcon,
+  disabled,
+  accessibilityLabel,
+}: ChipProps) {
+  const tone = selected ? 'inverse' : disabled ? 'muted' : 'ink';
+  return (
+    <Pressable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={onPress}
+      className="min-h-11 max-w-full justify-center active:opacity-70"
+    >
+      <View
+        className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 ${selected ? 'border-brand bg-brand' : 'border-line bg-surface'}`}
+      >
+        {icon && <Icon name={icon} size={16} tone={tone} />}
+        <Text variant="small" weight="semibold" tone={tone} className="shrink">
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}
+      </View>
+    </Pressable>
+  );
+}
+
+export function StatusChip({
+  label,
+  tone = 'muted',
+  icon,
+}: {
+  label: string;
+  tone?: Tint;
+  icon?: IconName;
+}) {
+  return (
+    <View
+      className="max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-0.5"
+      style={{ backgroundColor: tints[tone] }}
+    >
+      {icon && <Icon name={icon} size={13} tone={tone} />}
+      <Text variant="caption" weight="semibold" tone={tone} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Animated, Platform } from 'react-native';
+
+/** Fades in over 250 ms when mounted. Give it a step's number as `key` to fade between steps. */
+export function FadeIn({ fill, children }: { fill?: boolean; children: ReactNode }) {
+  const [opacity] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) =>
+      Animated.timing(opacity, {
+        toValue: 1,
+        duration: reduced ? 0 : 250,
+        useNativeDriver: Platform.OS !== 'web',
+      }).start(),
+    );
+    return () => opacity.stopAnimation();
+  }, [opacity]);
+
+  return <Animated.View style={[{ opacity }, fill && { flex: 1 }]}>{children}</Animated.View>;
+}

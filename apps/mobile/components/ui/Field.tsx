@@ -1,0 +1,132 @@
+import { countCharacters } from '@marketplace/contract';
+import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { fontFor } from '@/constants/fonts';
+import { tones } from '@/constants/theme';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useLanguage } from '@/hooks/useLanguage';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** Shows a `Refusal`, an error code or worded text, and nothing when there is no error. */
+export function ErrorText({ error, className = '' }: { error: unknown; className?: string }) {
+  const errorText = useErrorText();
+  if (!error) return null;
+  return (
+    <View accessible role="alert" aria-live="assertive" className={`flex-row gap-1.5 ${className}`}>
+      <View className="pt-0.5">
+        <Icon name="alert-circle" size={16} tone="danger" />
+      </View>
+      <Text variant="small" tone="danger" className="shrink">
+        {errorText(error)}
+      </Text>
+    </View>
+  );
+}
+
+export interface LabelledProps {
+  label: string;
+  optional?: boolean;
+  hint?: string;
+  error?: unknown;
+  className?: string;
+}
+
+/** A label above any control, with its hint and error below. */
+export function Labelled({
+  label,
+  optional,
+  hint,
+  error,
+  corner,
+  className = '',
+  children,
+}: LabelledProps & { corner?: ReactNode; children: ReactNode }) {
+  const { t } = useTranslation();
+  return (
+    <View className={`gap-1.5 ${className}`}>
+      <View className="flex-row items-baseline gap-2">
+        <Text variant="label" className="shrink">
+          {label}
+        </Text>
+        <Text variant="caption" tone="muted" className="grow">
+          {optional ? t('common.optional') : null}
+        </Text>
+        {corner}
+      </View>
+      {children}
+      <ErrorText error={error} />
+      {hint ? (
+        <Text variant="small" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export interface FieldProps extends LabelledProps, Omit<TextInputProps, 'maxLength'> {
+  /** Shows a counter. Typing is never cut off, since that breaks Telex and Japanese input. */
+  limit?: number;
+  prefix?: string;
+  suffix?: string;
+  /** `filled` is the grey, red-underlined field of the sign-in. */
+  variant?: 'boxed' | 'filled';
+  ref?: Ref<TextInput>;
+}
+
+export function Field({
+  label,
+  optional,
+  hint,
+  error,
+  className,
+  limit,
+  prefix,
+  suffix,
+  variant = 'boxed',
+  onFocus,
+  onBlur,
+  ...input
+}: FieldProps) {
+  const language = useLanguage();
+  const [focused, setFocused] = useState(false);
+  const length = countCharacters(input.value ?? '');
+  const border = error ? 'border-brand' : focused ? 'border-ink' : 'border-line-strong';
+  const box =
+    variant === 'filled'
+      ? 'rounded-t-card border-b-2 border-brand bg-fill'
+      : `rounded-card border ${border} ${input.editable === false ? 'bg-fill' : 'bg-surface'}`;
+  const counter = limit !== undefined && (
+    <Text variant="caption" tone={length > limit ? 'danger' : 'muted'}>
+      {length}/{limit}
+    </Text>
+  );
+
+  return (
+    <Labelled {...{ label, optional, hint, error, className }} corner={counter}>
+      <View className={`flex-row items-center gap-2 px-3.5 ${box}`}>
+        {prefix ? <Text tone="muted">{prefix}</Text> : null}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={tones.muted}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          className={`min-w-0 flex-1 py-3 web:outline-none ${input.multiline ? 'min-h-28' : 'min-h-12'}`}
+          style={[fontFor(language, 'regular'), { fontSize: 16, color: tones.ink }, input.style]}
+        />
+        {suffix ? <Text tone="muted">{suffix}</Text> : null}
+      </View>
+    </Labelled>
+  );
+}

@@ -1,0 +1,89 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { tones } from '@/constants/theme';
+import type { PagedQuery } from '@/hooks/useCall';
+import { Button } from './Button';
+import { QueryState } from './states';
+
+export interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'numColumns' | 'keyExtractor' | 'extraData' | 'onScroll'
+> {
+  query: PagedQuery<Item, unknown>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  empty: ReactNode;
+  /** Scrolls with the list, and spans its full width. */
+  header?: ReactElement;
+  skeleton?: ReactNode;
+  /** The space between items. */
+  gap?: number;
+}
+
+const MARGIN = 16;
+
+/** A list that loads as it scrolls, with every state. Put it in a `Screen` with `scroll={false}`. */
+export function PagedList<Item>({
+  query,
+  renderItem,
+  empty,
+  header,
+  skeleton,
+  gap = 12,
+  ...list
+}: PagedListProps<Item>) {
+  const { t } = useTranslation();
+  const [refreshing, setRefreshing] = useState(false);
+  const inset = MARGIN - gap / 2;
+
+  function refresh() {
+    if (query.isPaused) return;
+    setRefreshing(true);
+    void query.refetch().finally(() => setRefreshing(false));
+  }
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      {...list}
+      data={query.items}
+      renderItem={({ item, index }) => (
+        <View style={{ padding: gap / 2, flexGrow: 1 }}>{renderItem(item, index)}</View>
+      )}
+      contentContainerStyle={{ paddingHorizontal: inset }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshing={refreshing && !query.isPaused}
+      onRefresh={refresh}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={
+        <View style={{ marginHorizontal: -inset, paddingBottom: header ? 0 : inset }}>
+          {header}
+        </View>
+      }
+      ListEmptyComponent={
+        <View style={{ padding: gap / 2 }}>
+          <QueryState query={query} skeleton={skeleton}>
+            {() => empty}
+          </QueryState>
+        </View>
+      }
+      ListFooterComponent={
+        <View className="min-h-16 items-center justify-center">
+          {query.isFetchingNextPage && (
+            <ActivityIndicator aria-label={t('common.loading')} color={tones.brand} />
+          )}
+          {query.isFetchNextPageError && (
+            <Button variant="ghost" size="small" label={t('common.retry')} onPress={loadMore} />
+          )}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { use, useEffect, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGoBack } from '@/hooks/useGoBack';
+import { IconButton } from './Button';
+import { GradientHeader } from './GradientHeader';
+import { Text } from './Text';
+
+export const useIsTab = (): boolean => use(BottomTabBarHeightContext) !== undefined;
+
+interface ScreenProps {
+  title: string;
+  /** `gradient` is the default for a tab and `plain` for the rest. With `none`, draw your own. */
+  header?: 'plain' | 'gradient' | 'none';
+  /** Icon buttons at the header's end. */
+  actions?: ReactNode;
+  /** Replaces going back, as between steps. */
+  onBack?: () => void;
+  /** Fixed under the header, such as tabs or steps. */
+  top?: ReactNode;
+  /** Fixed at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False where the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  /** False for content that reaches the edges. */
+  padded?: boolean;
+  background?: 'page' | 'surface';
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+function Header({ title, header, actions, onBack }: ScreenProps) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const isTab = useIsTab();
+  const back = onBack ?? (isTab ? undefined : goBack);
+  const gradient = header ? header === 'gradient' : isTab;
+  const tone = gradient ? 'inverse' : 'ink';
+
+  const row = (
+    <View className={`min-h-14 flex-row items-center gap-1 pr-2 ${back ? 'pl-1' : 'pl-5'}`}>
+      {back && (
+        <IconButton icon="chevron-back" tone={tone} label={t('common.back')} onPress={back} />
+      )}
+      <Text
+        role={title ? 'heading' : undefined}
+        variant={back ? 'heading' : 'title'}
+        tone={tone}
+        numberOfLines={2}
+        className="flex-1"
+      >
+        {title}
+      </Text>
+      {actions}
+    </View>
+  );
+  if (gradient) return <GradientHeader className="py-1">{row}</GradientHeader>;
+  return (
+    <View className="border-b border-line bg-surface" style={{ paddingTop: top }}>
+      {row}
+    </View>
+  );
+}
+
+export function Screen(props: ScreenProps) {
+  const {
+    title,
+    top,
+    footer,
+    scroll = true,
+    padded = true,
+    background,
+    scrollRef,
+    children,
+  } = props;
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const bottom = useIsTab() ? 0 : insets.bottom;
+
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <View className={`flex-1 ${background === 'surface' ? 'bg-surface' : 'bg-page'}`}>
+      {props.header !== 'none' && <Header {...props} />}
+      {top}
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
+        >
+          <View className={padded ? 'gap-4 p-4' : 'gap-0'}>{children}</View>
+        </ScrollView>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
+      {footer ? (
+        <View
+          className="gap-2 border-t border-line bg-surface px-4 pt-3"
+          style={{ paddingBottom: Math.max(bottom, 12) }}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { fontFor } from '@/constants/fonts';
+import { tones } from '@/constants/theme';
+import { useLanguage } from '@/hooks/useLanguage';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+
+interface SearchBoxProps extends TextInputProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  ref?: Ref<TextInput>;
+}
+
+/** The pill-shaped search field. */
+export function SearchBox({ label, className = '', ...input }: SearchBoxProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (
+    <View
+      className={`flex-row items-center gap-2 rounded-full border border-line bg-surface pl-4 ${className}`}
+    >
+      <Icon name="search-outline" tone="muted" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={tones.muted}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...input}
+        className="min-h-11 min-w-0 flex-1 web:outline-none"
+        style={[fontFor(language, 'regular'), { fontSize: 16, color: tones.ink }]}
+      />
+      {input.value !== '' && (
+        <IconButton
+          icon="close-circle"
+          tone="muted"
+          label={t('common.clear')}
+          onPress={() => input.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}

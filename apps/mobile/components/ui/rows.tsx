@@ -1,0 +1,111 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import type { Tint, Tone } from '@/constants/theme';
+import { haptics } from '@/lib/haptics';
+import { IconButton } from './Button';
+import { Icon, RoundIcon, type IconName } from './Icon';
+import { Text } from './Text';
+import { toast } from './toast';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tint;
+  /** Stands in the icon's place, such as an avatar. */
+  leading?: ReactNode;
+  /** Stands before the chevron, such as a status chip. */
+  trailing?: ReactNode;
+  onPress?: () => unknown;
+}
+
+export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress }: ListRowProps) {
+  const box = 'min-h-14 flex-row items-center gap-3 px-4 py-2';
+  const content = (
+    <>
+      {icon ? <RoundIcon name={icon} tone={tone} /> : leading}
+      <View className="flex-1">
+        <Text tone={tone === 'danger' ? 'danger' : 'ink'}>{title}</Text>
+        {subtitle ? (
+          <Text variant="small" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing ? <View>{trailing}</View> : null}
+    </>
+  );
+  if (!onPress) return <View className={box}>{content}</View>;
+  return (
+    <Pressable role="button" onPress={() => onPress()} className={`${box} active:bg-fill`}>
+      {content}
+      <Icon name="chevron-forward" size={18} tone="muted" />
+    </Pressable>
+  );
+}
+
+interface DetailRowProps {
+  label: string;
+  value: string;
+  /** For a total. */
+  strong?: boolean;
+  tone?: Tone;
+}
+
+/** A name on the left and its value on the right. */
+export function DetailRow({ label, value, strong, tone }: DetailRowProps) {
+  return (
+    <View className="flex-row items-baseline justify-between gap-4">
+      <Text
+        tone={strong ? 'ink' : 'muted'}
+        weight={strong ? 'semibold' : 'regular'}
+        className="max-w-[60%]"
+      >
+        {label}
+      </Text>
+      <Text variant={strong ? 'title' : 'body'} tone={tone} className="flex-1 text-right">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** A value to be typed elsewhere. `copyText` is what is copied, where it differs from what shows. */
+export function CopyRow({
+  label,
+  value,
+  copyText = value,
+}: {
+  label: string;
+  value: string;
+  copyText?: string;
+}) {
+  const { t } = useTranslation();
+
+  async function copy() {
+    await setStringAsync(copyText);
+    haptics.tap();
+    toast(t('common.copied'));
+  }
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <Text variant="small" tone="muted">
+          {label}
+        </Text>
+        <Text selectable variant="heading">
+          {value}
+        </Text>
+      </View>
+      <IconButton
+        icon="copy-outline"
+        tone="brand"
+        label={t('common.copyNamed', { name: label })}
+        onPress={copy}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useErrorText } from '@/hooks/useErrorText';
+import { isRefusal } from '@/lib/api';
+import { Button } from './Button';
+import { RoundIcon, type IconName } from './Icon';
+import { Loading, SkeletonList } from './Skeleton';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => unknown };
+}
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  return (
+    <View className="items-center gap-2 px-6 py-12">
+      <RoundIcon name={icon} size={80} />
+      <Text variant="heading" className="mt-2 text-center">
+        {title}
+      </Text>
+      {message ? (
+        <Text tone="muted" className="max-w-sm text-center">
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button {...action} className="mt-3 min-w-44" />}
+    </View>
+  );
+}
+
+function OfflineState({ onRetry }: { onRetry?: () => unknown }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title={t('common.offline')}
+      message={t('common.offlineState')}
+      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  if (isRefusal(error, 'offline')) return <OfflineState onRetry={onRetry} />;
+  return (
+    <View role="alert">
+      <EmptyState
+        icon="alert-circle-outline"
+        title={errorText(error)}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    </View>
+  );
+}
+
+interface QueryStateProps<Data> {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & { refetch: () => unknown };
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's answer, or else its skeleton, its error with Retry, or that it is offline. */
+export function QueryState<Data>({
+  query,
+  skeleton = <SkeletonList />,
+  children,
+}: QueryStateProps<Data>) {
+  // An earlier answer stays through a failed refresh, unless the record has gone.
+  const gone = isRefusal(query.error, 'not_found', 'forbidden', 'listing_removed');
+  if (query.data !== undefined && !gone) return children(query.data);
+  if (query.isPaused) return <OfflineState />;
+  if (query.error) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+  return <Loading>{skeleton}</Loading>;
+}

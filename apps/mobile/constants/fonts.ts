@@ -1,0 +1,33 @@
+import { BeVietnamPro_400Regular } from '@expo-google-fonts/be-vietnam-pro/400Regular';
+import { BeVietnamPro_600SemiBold } from '@expo-google-fonts/be-vietnam-pro/600SemiBold';
+import { BeVietnamPro_700Bold } from '@expo-google-fonts/be-vietnam-pro/700Bold';
+import type { Language } from '@marketplace/contract';
+import { Platform, type TextStyle } from 'react-native';
+
+export const fontFiles = {
+  BeVietnamPro_400Regular,
+  BeVietnamPro_600SemiBold,
+  BeVietnamPro_700Bold,
+};
+
+const weights = {
+  regular: { family: 'BeVietnamPro_400Regular', fontWeight: '400' },
+  semibold: { family: 'BeVietnamPro_600SemiBold', fontWeight: '600' },
+  bold: { family: 'BeVietnamPro_700Bold', fontWeight: '700' },
+} as const;
+export type FontWeight = keyof typeof weights;
+
+// Left to itself, a browser that is not set to Japanese draws kanji in their Chinese forms.
+const JAPANESE_FONTS =
+  'Roboto, "Helvetica Neue", "Segoe UI", Arial, "Hiragino Sans", "Yu Gothic", "Noto Sans JP", "Noto Sans CJK JP", sans-serif';
+
+export function fontFor(language: Language, weight: FontWeight): TextStyle {
+  const { family, fontWeight } = weights[weight];
+  if (language === 'ja') {
+    return {
+      fontWeight,
+      fontFamily: Platform.select({ web: JAPANESE_FONTS, ios: 'Hiragino Sans' }),
+    };
+  }
+  return { fontFamily: Platform.select({ web: `${family}, ${JAPANESE_FONTS}`, default: family }) };
+}

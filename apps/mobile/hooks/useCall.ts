@@ -1,0 +1,114 @@
+import { MINUTE, SECOND, type Call } from '@marketplace/contract';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  send,
+  type AnyInput,
+  type CallInput,
+  type CallResult,
+  type InputArgs,
+} from '@/lib/api/client';
+import { callKey, invalidate } from '@/lib/api/queryClient';
+import type { Refusal } from '@/lib/api/refusal';
+import { GUEST } from '@/lib/session';
+import { useScreenInView } from './useScreenInView';
+import { useAccountId } from './useSession';
+
+interface ReadOptions {
+  enabled?: boolean;
+  /** Stores the answer on the device, to be shown offline. Never for identity or bank details. */
+  keepOffline?: boolean;
+}
+
+type CallOptions<Data> = ReadOptions &
+  Pick<UseQueryOptions<Data>, 'placeholderData' | 'refetchInterval' | 'staleTime' | 'gcTime'>;
+
+/** A screen out of view stops fetching, and catches up when it returns. */
+function useReadOptions(call: Call, input: AnyInput | undefined, options: ReadOptions) {
+  const accountId = useAccountId();
+  return {
+    queryKey: callKey(accountId, call, input),
+    enabled: options.enabled !== false && (call.access === 'anyone' || accountId !== GUEST),
+    subscribed: useScreenInView(),
+    meta: { keepOffline: options.keepOffline },
+  };
+}
+
+/** Reads one answer. A call that needs a session is not made for a guest. */
+export function useCall<C extends Call>(
+  call: C,
+  ...args: InputArgs<C, [options?: CallOptions<CallResult<C>>]>
+): UseQueryResult<CallResult<C>>;
+export function useCall(call: Call, input?: AnyInput, options: CallOptions<unknown> = {}) {
+  return useQuery({
+    ...options,
+    ...useReadOptions(call, input, options),
+    queryFn: () => send(call, input),
+  });
+}
+
+interface Page<Item> {
+  items: Item[];
+  nextPage: string | null;
+}
+
+export type PagedQuery<Item, P = Page<Item>> = UseInfiniteQueryResult<InfiniteData<P>> & {
+  items: Item[];
+};
+
+type PagedOptions = ReadOptions & { refetchInterval?: number; keepPrevious?: boolean };
+type ItemOf<P> = P extends Page<infer Item> ? Item : never;
+
+/** Reads a list page by page. `items` holds every page so far. */
+export function usePagedCall<C extends Call>(
+  call: C,
+  ...args: InputArgs<C, [options?: PagedOptions]>
+): PagedQuery<ItemOf<CallResult<C>>, CallResult<C>>;
+export function usePagedCall(call: Call, input?: AnyInput, options: PagedOptions = {}): unknown {
+  const shared = useReadOptions(call, input, options);
+  const query = useInfiniteQuery<Page<unknown>>({
+    ...shared,
+    queryKey: [...shared.queryKey, 'pages'],
+    queryFn: ({ pageParam }) =>
+      send<Page<unknown>>(call, { ...input, query: { ...input?.query, page: pageParam } }),
+    initialPageParam: undefined,
+    getNextPageParam: ({ nextPage }) => nextPage,
+    // Refreshing a list fetches each of its pages again, so a long one is left alone for longer.
+    staleTime: ({ state }) => ((state.data?.pages.length ?? 0) > 2 ? 5 * MINUTE : 2 * SECOND),
+    refetchInterval: options.refetchInterval,
+    placeholderData: (previous) => (options.keepPrevious ? previous : undefined),
+  });
+  const pages = query.data?.pages;
+  return { ...query, items: pages?.flatMap(({ items }) => items) ?? [] };
+}
+
+interface ActionOptions<Result, Input> {
+  /** The calls whose answers this changes. Left out, every answer is refreshed. */
+  invalidates?: Call[];
+  onSuccess?: (result: Result, input: Input) => unknown;
+  onError?: (error: Refusal, input: Input) => unknown;
+}
+
+/** Makes a call that changes something: `action.mutate({ params, body })`. */
+export function useAction<C extends Call>(
+  call: C,
+  options?: ActionOptions<CallResult<C>, CallInput<C>>,
+): UseMutationResult<CallResult<C>, Refusal, CallInput<C>>;
+export function useAction(call: Call, options: ActionOptions<unknown, AnyInput> = {}): unknown {
+  return useMutation({
+    mutationFn: (input: AnyInput) => send(call, input),
+    onSuccess: async (result, input) => {
+      await options.onSuccess?.(result, input);
+      void invalidate(options.invalidates);
+    },
+    onError: options.onError,
+  });
+}

@@ -1,0 +1,73 @@
+import { DAY, SECOND } from '@marketplace/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { dehydrate, hydrate, type DehydratedState } from '@tanstack/react-query';
+import { accountStorageKey } from '@/lib/session/accountStorage';
+import { currentAccountId } from '@/lib/session/session';
+import { queryClient } from './queryClient';
+
+// Android cannot read back a stored value of more than 2 MB.
+export const cacheLimits = { queries: 80, pages: 2, characters: 600_000, age: 14 * DAY };
+const WRITE_DELAY = 0.3 * SECOND;
+
+const isPaged = (data: unknown): data is { pages: unknown[]; pageParams: unknown[] } =>
+  typeof data === 'object' && data !== null && 'pageParams' in data;
+
+const firstPages = (data: unknown) =>
+  isPaged(data)
+    ? {
+        pages: data.pages.slice(0, cacheLimits.pages),
+        pageParams: data.pageParams.slice(0, cacheLimits.pages),
+      }
+    : data;
+
+/** The newest `keepOffline` answers that fit. A failed refresh is forgotten, and its answer kept. */
+function keptAnswers(accountId: string): DehydratedState {
+  const { queries } = dehydrate(queryClient, {
+    shouldDehydrateQuery: ({ queryKey, meta, state }) =>
+      queryKey[0] === accountId &&
+      meta?.keepOffline === true &&
+      state.dataUpdatedAt > Date.now() - cacheLimits.age,
+  });
+  let room = cacheLimits.characters;
+  return {
+    mutations: [],
+    queries: queries
+      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+      .slice(0, cacheLimits.queries)
+      .map(({ state, ...query }) => ({
+        ...query,
+        state: { ...state, data: firstPages(state.data), status: 'success' as const, error: null },
+      }))
+      .filter((query) => (room -= JSON.stringify(query).length) >= 0),
+  };
+}
+
+/** Restores an account's answers and stores them as they change, until stopped. */
+export function storeCache(accountId: string): () => void {
+  const key = accountStorageKey(accountId, 'cache');
+  const isCurrent = () => currentAccountId() === accountId;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  // The cache is a convenience: a full or unreadable store only means fetching again.
+  const restored = AsyncStorage.getItem(key)
+    .then((stored) => stored && isCurrent() && hydrate(queryClient, JSON.parse(stored)))
+    .catch(() => undefined);
+
+  async function write() {
+    await restored;
+    timer = undefined;
+    if (isCurrent()) await AsyncStorage.setItem(key, JSON.stringify(keptAnswers(accountId)));
+  }
+
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    if (!event.query.meta?.keepOffline) return;
+    timer ??= setTimeout(() => write().catch(() => undefined), WRITE_DELAY);
+  });
+
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+    queryClient.removeQueries({ queryKey: [accountId] });
+  };
+}

@@ -1,0 +1,13 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { LocalFile } from './types';
+
+/** Asks for one file of these MIME types. Answers `undefined` if none is chosen. */
+export async function pickDocument(
+  types: string[] = ['*/*'],
+): Promise<(LocalFile & { size?: number }) | undefined> {
+  const { assets } = await getDocumentAsync({ type: types, base64: false });
+  const [asset] = assets ?? [];
+  if (!asset) return undefined;
+  const { uri, name, size, mimeType } = asset;
+  return { uri, name, size, type: mimeType || 'application/octet-stream' };
+}

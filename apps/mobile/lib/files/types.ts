@@ -1,0 +1,12 @@
+/** A file on the device. On the web its `uri` is a `blob:` or `data:` address. */
+export interface LocalFile {
+  uri: string;
+  name: string;
+  type: string;
+}
+
+export interface DownloadedFile {
+  bytes: ArrayBuffer;
+  name: string;
+  type: string;
+}

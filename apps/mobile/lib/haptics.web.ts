@@ -1,0 +1,3 @@
+const nothing = () => undefined;
+
+export const haptics = { tap: nothing, success: nothing, error: nothing };

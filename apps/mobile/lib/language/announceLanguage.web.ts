@@ -1,0 +1,5 @@
+import type { Language } from '@marketplace/contract';
+
+export function announceLanguage(language: Language): void {
+  document.documentElement.lang = language;
+}

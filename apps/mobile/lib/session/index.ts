@@ -1,0 +1,2 @@
+export { accountStorageKey, onAccountWipe } from './accountStorage';
+export { authHeaders, currentAccountId, GUEST, setUser } from './session';

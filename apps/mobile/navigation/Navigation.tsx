@@ -1,0 +1,27 @@
+import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { colors } from '@/constants/theme';
+import { serverUrl } from '@/lib/api';
+import { RootStack } from './RootStack';
+
+const StaticNavigation = createStaticNavigation(RootStack);
+
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.brand.DEFAULT, background: colors.page },
+};
+
+const documentTitle = {
+  formatter: (options?: { title?: string }) =>
+    [options?.title, 'Chợ Việt'].filter(Boolean).join(' · '),
+};
+
+export function Navigation() {
+  return (
+    <StaticNavigation
+      theme={theme}
+      documentTitle={documentTitle}
+      linking={{ enabled: true, prefixes: [createURL('/'), serverUrl('/')] }}
+    />
+  );
+}

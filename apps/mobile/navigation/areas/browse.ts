@@ -1,0 +1,17 @@
+import { route } from '../route';
+
+export const homeTab = route('', () => import('@/screens/buyer/HomeScreen'));
+
+export const searchTab = route('search', () => import('@/screens/buyer/SearchScreen'));
+
+export const browseScreens = {
+  Category: route('categories/:category', () => import('@/screens/buyer/CategoryScreen')),
+  Favourites: route('favourites', () => import('@/screens/buyer/FavouritesScreen'), {
+    access: 'user',
+  }),
+  OperatorGlossary: route(
+    'console/glossary',
+    () => import('@/screens/operator/OperatorGlossaryScreen'),
+    { access: 'operator' },
+  ),
+};

@@ -1,0 +1,15 @@
+import { route } from '../route';
+
+export const ordersTab = route('orders', () => import('@/screens/buyer/OrdersScreen'), {
+  access: 'user',
+});
+
+export const orderScreens = {
+  Checkout: route('checkout/:listingId', () => import('@/screens/buyer/CheckoutScreen'), {
+    access: 'user',
+  }),
+  Order: route('orders/:id', () => import('@/screens/buyer/OrderScreen'), { access: 'user' }),
+  Addresses: route('addresses', () => import('@/screens/account/AddressesScreen'), {
+    access: 'user',
+  }),
+};

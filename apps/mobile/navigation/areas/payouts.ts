@@ -1,0 +1,21 @@
+import { route } from '../route';
+
+export const payoutScreens = {
+  Earnings: route('earnings', () => import('@/screens/seller/EarningsScreen'), { access: 'user' }),
+  PayoutAccount: route('payout-account', () => import('@/screens/seller/PayoutAccountScreen'), {
+    access: 'user',
+  }),
+  RefundAccount: route('refunds/:refundId', () => import('@/screens/buyer/RefundAccountScreen'), {
+    access: 'user',
+  }),
+  OperatorPayouts: route(
+    'console/payouts',
+    () => import('@/screens/operator/OperatorPayoutsScreen'),
+    { access: 'operator' },
+  ),
+  OperatorFinance: route(
+    'console/finance',
+    () => import('@/screens/operator/OperatorFinanceScreen'),
+    { access: 'operator' },
+  ),
+};

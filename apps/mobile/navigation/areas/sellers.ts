@@ -1,0 +1,35 @@
+import { route } from '../route';
+
+export const sellerScreens = {
+  Verification: route('verification', () => import('@/screens/seller/VerificationScreen'), {
+    access: 'user',
+  }),
+  Seller: route('sellers/:id', () => import('@/screens/buyer/SellerScreen')),
+  ImportPapers: route('import-papers', () => import('@/screens/seller/ImportPapersScreen'), {
+    access: 'user',
+  }),
+  ReportListing: route(
+    'listings/:listingId/report',
+    () => import('@/screens/buyer/ReportListingScreen'),
+    { access: 'user' },
+  ),
+  Console: route('console', () => import('@/screens/operator/ConsoleScreen'), {
+    access: 'operator',
+  }),
+  OperatorVerifications: route(
+    'console/verifications',
+    () => import('@/screens/operator/OperatorVerificationsScreen'),
+    { access: 'operator' },
+  ),
+  OperatorReports: route(
+    'console/reports',
+    () => import('@/screens/operator/OperatorReportsScreen'),
+    { access: 'operator' },
+  ),
+  OperatorLookup: route('console/lookup', () => import('@/screens/operator/OperatorLookupScreen'), {
+    access: 'operator',
+  }),
+  OperatorLog: route('console/log', () => import('@/screens/operator/OperatorLogScreen'), {
+    access: 'operator',
+  }),
+};

@@ -1,0 +1,7 @@
+import { route } from '../route';
+
+export const sheetScreens = {
+  ListingSheet: route('listing-sheet', () => import('@/screens/seller/ListingSheetScreen'), {
+    access: 'user',
+  }),
+};

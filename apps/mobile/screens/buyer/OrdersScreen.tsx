@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui';
+
+export default function OrdersScreen() {
+  return <Screen title="Orders" />;
+}

@@ -1,0 +1,6 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { Screen } from '@/components/ui';
+
+export default function ReportListingScreen(_props: StaticScreenProps<{ listingId: string }>) {
+  return <Screen title="ReportListing" />;
+}

@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+import { SignInFlow } from '@/components/account/SignInFlow';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useScreenInView } from '@/hooks/useScreenInView';
+import { useUser } from '@/hooks/useSession';
+
+export default function SignInScreen() {
+  const goBack = useGoBack();
+  const signedIn = useUser() !== null;
+  const inView = useScreenInView();
+
+  useEffect(() => {
+    if (signedIn && inView) goBack();
+  }, [signedIn, inView, goBack]);
+
+  return <SignInFlow onClose={goBack} />;
+}
