@@ -1,0 +1,107 @@
+import type { operator as en } from '../en/operator';
+import type { Translation } from '../translation';
+
+export const operator: Translation<typeof en> = {
+  title: 'Trang quản trị',
+  queues: {
+    verifications: 'Xác minh',
+    reports: 'Tin bị báo cáo',
+    disputes: 'Khiếu nại',
+  },
+  waitingSince: 'Từ {{time}}',
+  nothingWaiting: 'Không có việc nào đang chờ',
+  money: 'Tiền',
+  tools: 'Công cụ',
+  rows: {
+    statements: 'Sao kê ngân hàng',
+    suspense: 'Tiền vào chưa khớp',
+    reversals: 'Giao dịch bị đảo',
+    payouts: 'Chi trả và hoàn tiền',
+    finance: 'Tài chính',
+    glossary: 'Từ điển tìm kiếm',
+  },
+  reason: {
+    other: 'Lý do khác',
+    note: 'Ghi chú',
+  },
+  approve: 'Duyệt',
+  reject: 'Từ chối',
+  sellerReadsReason: 'Người bán sẽ đọc được lý do này.',
+  backToQueue: 'Về danh sách chờ',
+  verifications: {
+    filters: {
+      all: 'Tất cả',
+      identity: 'Danh tính',
+      import: 'Nhập khẩu chính ngạch',
+    },
+    listingCount: '{{number}} tin đăng',
+    caseTitle: 'Duyệt danh tính',
+    typed: 'Thông tin đã khai',
+    account: 'Tài khoản',
+    photos: 'Ảnh',
+    viewsLogged: 'Chạm vào ảnh để phóng to. Mỗi lượt xem đều được ghi lại.',
+    noPhoto: 'Không lưu ảnh',
+    earlier: 'Hồ sơ trước đây',
+    statuses: {
+      pending: 'Đang chờ',
+      approved: 'Đã duyệt',
+      rejected: 'Đã từ chối',
+    },
+    matchPresent: 'Họ tên và ngày sinh trùng với một người bán bị tạm ngưng ngày {{day}}.',
+    matchDeparted:
+      'Họ tên và ngày sinh trùng với một người bán bị tạm ngưng ngày {{day}} và sau đó đã xóa tài khoản.',
+    approveTitle: 'Duyệt người bán này?',
+    rejectTitle: 'Từ chối hồ sơ này?',
+  },
+  imports: {
+    caseTitle: 'Duyệt giấy tờ nhập khẩu',
+    waiting: 'Tin đăng chờ duyệt: {{number}}',
+    approvedBefore: 'Đã duyệt trước đó',
+    include: 'Áp dụng quyết định cho tin này',
+    decided: 'Không còn tin đăng nào chờ duyệt với bộ giấy tờ này.',
+    foodWithoutNumber: 'Đây là thực phẩm nhưng giấy tờ không có số khai báo.',
+    approveTitle: 'Gắn huy hiệu cho các tin đã chọn?',
+    rejectTitle: 'Từ chối huy hiệu cho các tin đã chọn?',
+  },
+  reports: {
+    caseTitle: 'Tin bị báo cáo',
+    count: '{{number}} báo cáo',
+    hidden: 'Đang ẩn',
+    keep: 'Giữ lại',
+    hide: 'Ẩn tin',
+    restore: 'Khôi phục',
+    keepTitle: 'Giữ lại tin đăng này?',
+    keepHint:
+      'Tin sẽ hiển thị lại. Những người đã báo cáo không thể làm ẩn tin lần nữa, trừ khi nội dung thay đổi.',
+    hideTitle: 'Ẩn tin đăng này?',
+    outcomes: {
+      keep: 'Quản trị viên đã giữ lại tin này.',
+      hide: 'Quản trị viên đã ẩn tin này.',
+    },
+  },
+  lookup: {
+    title: 'Tra cứu',
+    label: 'Mã đơn, email, tên, ID hoặc đường dẫn',
+    prompt: 'Tìm đơn hàng, người dùng hoặc tin đăng.',
+    nothing: 'Không có kết quả. Mã đơn, email và tên phải nhập chính xác.',
+    users: 'Người dùng',
+    listings: 'Tin đăng',
+    orders: 'Đơn hàng',
+    email: 'Email',
+    sealed: 'Hồ sơ niêm phong của tài khoản đã xóa',
+    suspended: 'Đang tạm ngưng',
+    suspend: 'Tạm ngưng người bán',
+    suspendHint:
+      'Tin đăng bị ẩn và tiền bán hàng tạm giữ lại. Các đơn đang xử lý vẫn tiếp tục. Người bán sẽ đọc được lý do này.',
+    reinstate: 'Gỡ tạm ngưng',
+    open: 'Mở',
+  },
+  log: {
+    title: 'Nhật ký quyết định',
+    filters: {
+      decisions: 'Quyết định',
+      views: 'Lượt xem riêng tư',
+    },
+    empty: 'Chưa có gì được ghi lại.',
+  },
+};
