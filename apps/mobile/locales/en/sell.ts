@@ -1,3 +1,6 @@
+import { photos } from './photos';
+
 export const sell = {
+  photos,
   errors: {},
 };

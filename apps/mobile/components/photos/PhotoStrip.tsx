@@ -1,0 +1,49 @@
+import { cardPhotoUrl } from '@marketplace/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Image } from '@/components/ui';
+import { serverUrl } from '@/lib/api';
+import { PhotoViewer } from './PhotoViewer';
+import { PrivatePhoto } from './PrivatePhoto';
+
+/** Thumbnails that open the viewer. */
+export function PhotoStrip({
+  urls,
+  label,
+  isPrivate,
+}: {
+  urls: string[];
+  label: string;
+  isPrivate?: boolean;
+}) {
+  const { t } = useTranslation();
+  const [opened, setOpened] = useState<number>();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {urls.map((url, index) => (
+        <Pressable
+          key={url}
+          role="button"
+          aria-label={`${label}: ${t('sell.photos.position', { number: index + 1, total: urls.length })}`}
+          onPress={() => setOpened(index)}
+          className="h-20 w-20 overflow-hidden rounded-card border border-line bg-fill active:opacity-70"
+        >
+          {isPrivate ? (
+            <PrivatePhoto url={url} label="" className="h-full w-full" />
+          ) : (
+            <Image alt="" source={serverUrl(cardPhotoUrl(url))} className="h-full w-full" />
+          )}
+        </Pressable>
+      ))}
+      {opened !== undefined && (
+        <PhotoViewer
+          urls={urls}
+          index={opened}
+          isPrivate={isPrivate}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </View>
+  );
+}
