@@ -14,9 +14,9 @@ export const isOnline = (method: PaymentMethod): method is OnlineMethod =>
 
 /** How long the buyer has to pay, and the largest total that the method takes. */
 export const paymentTerms: Record<PaymentMethod, { window: number; maxTotalJpy: number | null }> = {
-  card: { window: 30 * MINUTE, maxTotalJpy: 9_999_999 },
-  paypay: { window: 30 * MINUTE, maxTotalJpy: 1_000_000 },
-  apple_pay: { window: 30 * MINUTE, maxTotalJpy: 9_999_999 },
+  card: { window: 30 * MINUTE, maxTotalJpy: null },
+  paypay: { window: 30 * MINUTE, maxTotalJpy: null },
+  apple_pay: { window: 30 * MINUTE, maxTotalJpy: null },
   // The lowest of the processors' caps.
   konbini: { window: 72 * HOUR, maxTotalJpy: 299_000 },
   bank_transfer: { window: 120 * HOUR, maxTotalJpy: null },

@@ -1,0 +1,39 @@
+import { authenticate } from './accounts/sessions';
+import { modules } from './modules';
+import type { Context } from './platform/context';
+import { createHttpServer, type HttpOptions } from './platform/httpServer';
+import { createJobRunner, type JobRunner } from './platform/jobRunner';
+import type { Route } from './platform/route';
+import { serveWebApp } from './platform/webApp';
+
+export interface AppOptions extends HttpOptions {
+  moreRoutes?: (runner: JobRunner) => Route[];
+}
+
+export type App = Awaited<ReturnType<typeof createApp>>;
+
+/** The whole product on one context. It neither listens nor runs due work until told to. */
+export async function createApp(context: Context, options: AppOptions = {}) {
+  const runner = await createJobRunner(
+    context,
+    modules.flatMap(({ workers = [] }) => workers),
+  );
+  const http = await createHttpServer(context, options);
+  const routes = [
+    ...modules.flatMap((module) => module.routes),
+    ...(options.moreRoutes?.(runner) ?? []),
+  ];
+  for (const addRoute of routes) addRoute(http, context, authenticate);
+  await serveWebApp(http);
+
+  return {
+    context,
+    http,
+    runner,
+    /** Finishes the requests and the due work under way, then lets go of the database. */
+    async close() {
+      await Promise.all([http.close(), runner.stop()]);
+      await context.database.close();
+    },
+  };
+}

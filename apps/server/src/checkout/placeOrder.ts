@@ -1,0 +1,187 @@
+import {
+  addressSnapshot,
+  isOnline,
+  type KonbiniChain,
+  type Language,
+  later,
+  listingSnapshot,
+  type NewOrder,
+  type OnlineMethod,
+  orderAmounts,
+  paymentTerms,
+} from '@marketplace/contract';
+import { and, eq, sql } from 'drizzle-orm';
+import { loadUser, lockUser } from '../accounts/users';
+import { addressesOf } from '../addresses/addressBook';
+import { isPastBestBefore } from '../listings/bestBefore';
+import { lockListing, moveStock } from '../listings/listings';
+import type { ListingRow } from '../listings/tables';
+import { hasBadge } from '../listings/views';
+import { setOrderClock } from '../orders/moveOrder';
+import { notifyAwaitingPayment } from '../orders/notices';
+import { lockOrder, roleIn, updateOrder } from '../orders/orders';
+import { type OrderRow, orders } from '../orders/tables';
+import { actionsOf } from '../orders/timing';
+import { attemptsOf, closeAttempts, openAttempt } from '../payments/attempts';
+import { offeredMethods } from '../payments/providers';
+import { newReferenceCode } from '../payments/referenceCode';
+import type { Transaction, Viewer } from '../platform/context';
+import { prepared } from '../platform/database';
+import { refuse, refuseField } from '../platform/errors';
+import { unpaidLimitsOf } from './unpaidLimits';
+
+type Terms = Pick<
+  OrderRow,
+  | 'buyerId'
+  | 'sellerId'
+  | 'listingId'
+  | 'idempotencyKey'
+  | 'titleSnapshot'
+  | 'listingSnapshot'
+  | 'addressSnapshot'
+  | 'unitPriceJpy'
+  | 'quantity'
+  | 'shippingFeeJpy'
+  | 'paymentMethod'
+>;
+
+/** Writes an order on these terms and takes its stock. Its listing must be locked and on sale. */
+export async function createOrder(tx: Transaction, terms: Terms): Promise<OrderRow> {
+  const [order] = await tx.db
+    .insert(orders)
+    .values({
+      ...terms,
+      ...orderAmounts(terms.unitPriceJpy, terms.quantity, terms.shippingFeeJpy),
+      referenceCode: terms.paymentMethod === 'bank_transfer' ? newReferenceCode() : null,
+      paymentDeadline: later(tx.now, paymentTerms[terms.paymentMethod].window),
+      status: 'pending_payment',
+      statusAt: tx.now,
+      timeline: [{ status: 'pending_payment', by: 'buyer', at: tx.now.toISOString() }],
+      createdAt: tx.now,
+    })
+    .onConflictDoNothing({ target: orders.referenceCode, where: sql`reference_code is not null` })
+    .returning();
+  // The random reference code had been used before.
+  if (!order) return createOrder(tx, terms);
+  await moveStock(tx, order.listingId, -order.quantity);
+  await setOrderClock(tx, order);
+  return order;
+}
+
+const openAttemptFor = (
+  tx: Transaction,
+  order: OrderRow,
+  language: Language,
+  konbiniChain: KonbiniChain | null,
+) =>
+  openAttempt(tx, {
+    orderId: order.id,
+    buyerId: order.buyerId,
+    method: order.paymentMethod,
+    konbiniChain,
+    amountJpy: order.totalJpy,
+    description: order.titleSnapshot,
+    language,
+    expiresAt: order.paymentDeadline,
+  });
+
+function requireOnSale(
+  tx: Transaction,
+  listing: ListingRow,
+  { quantity, expectedTotalJpy }: NewOrder,
+) {
+  const { status, stock, priceJpy, shippingFeeJpy } = listing;
+  if ((status !== 'active' && status !== 'sold_out') || isPastBestBefore(listing, tx.now))
+    refuse('listing_unavailable');
+  if (stock < quantity) refuseField('quantity', 'not_enough_stock', { stock });
+  const { totalJpy } = orderAmounts(priceJpy, quantity, shippingFeeJpy);
+  if (totalJpy !== expectedTotalJpy)
+    refuse('total_changed', { details: { totalJpy, priceJpy, shippingFeeJpy } });
+}
+
+const selectByKey = prepared((db) =>
+  db
+    .select()
+    .from(orders)
+    .where(
+      and(
+        eq(orders.buyerId, sql.placeholder('buyerId')),
+        eq(orders.idempotencyKey, sql.placeholder('idempotencyKey')),
+      ),
+    ),
+);
+
+export async function placeOrder(
+  tx: Transaction,
+  buyerId: string,
+  idempotencyKey: string,
+  input: NewOrder,
+): Promise<OrderRow> {
+  const { listingId, quantity, paymentMethod } = input;
+  // The buyer's lock makes twin requests, and the counting of unpaid orders, take turns.
+  const buyer = await lockUser(tx, buyerId);
+  const [original] = await selectByKey(tx, { buyerId, idempotencyKey });
+  if (original) return original;
+
+  if (!buyer.phone) refuseField('phone', 'phone_required');
+  if (!offeredMethods(tx).includes(paymentMethod))
+    refuseField('paymentMethod', 'method_unavailable');
+  const address =
+    (await addressesOf(tx, buyerId)).find(({ id }) => id === input.addressId) ??
+    refuseField('addressId', 'not_found');
+  const limits = await unpaidLimitsOf(tx, buyerId);
+  limits.requireRoom();
+
+  const listing = await lockListing(tx, listingId);
+  if (listing.sellerId === buyerId) refuse('own_listing');
+  requireOnSale(tx, listing, input);
+  const bar = limits.barFrom(paymentMethod, listing.id, input.expectedTotalJpy);
+  if (bar) refuseField('paymentMethod', bar);
+
+  const sellerDisclosure =
+    listing.sellerType === 'business' ? (await loadUser(tx, listing.sellerId)).disclosure : null;
+  const order = await createOrder(tx, {
+    buyerId,
+    sellerId: listing.sellerId,
+    listingId,
+    idempotencyKey,
+    titleSnapshot: listing.title,
+    listingSnapshot: listingSnapshot.parse({
+      ...listing,
+      officialImport: hasBadge(listing),
+      sellerDisclosure,
+    }),
+    addressSnapshot: addressSnapshot.parse(address),
+    unitPriceJpy: listing.priceJpy,
+    quantity,
+    shippingFeeJpy: listing.shippingFeeJpy,
+    paymentMethod,
+  });
+  if (paymentMethod !== 'bank_transfer')
+    await openAttemptFor(
+      tx,
+      order,
+      buyer.language,
+      paymentMethod === 'konbini' ? input.konbiniChain : null,
+    );
+  if (!isOnline(paymentMethod)) await notifyAwaitingPayment(tx, order);
+  return order;
+}
+
+/** Opens a new try, unless one by the same method is still open. */
+export async function retryPayment(
+  tx: Transaction,
+  viewer: Pick<Viewer, 'id' | 'role' | 'language'>,
+  orderId: string,
+  paymentMethod: OnlineMethod,
+): Promise<OrderRow> {
+  const order = await lockOrder(tx, orderId);
+  if (!actionsOf(order, roleIn(order, viewer), tx.now).includes('pay'))
+    refuse('action_not_allowed', { details: { status: order.status } });
+  const [latest] = await attemptsOf(tx, orderId);
+  if (latest?.state === 'open' && latest.method === paymentMethod) return order;
+  await closeAttempts(tx, orderId);
+  const switched = await updateOrder(tx, orderId, { paymentMethod });
+  await openAttemptFor(tx, switched, viewer.language, null);
+  return switched;
+}

@@ -1,0 +1,60 @@
+import { orderCalls, paymentCalls } from '@marketplace/contract';
+import { and, desc, eq, inArray } from 'drizzle-orm';
+import { orders } from '../orders/tables';
+import { asOrder } from '../orders/views';
+import { attemptsOf, startAttempt } from '../payments/attempts';
+import { offeredMethods } from '../payments/providers';
+import { type Context, transact } from '../platform/context';
+import { type Module, route } from '../platform/route';
+import { placeOrder, retryPayment } from './placeOrder';
+import { unpaidLimitsOf } from './unpaidLimits';
+
+/** Gets the numbers into the first answer. If the provider is away, due work gets them later. */
+async function fetchKonbiniSlip(context: Context, orderId: string) {
+  const [attempt] = await attemptsOf(context, orderId);
+  if (!attempt) return;
+  await startAttempt(context, attempt).catch((err: unknown) =>
+    context.log.warn({ err }, 'A konbini payment did not start'),
+  );
+}
+
+async function lastMethodOf({ db }: Context, buyerId: string) {
+  const latestOn = (turn: boolean) =>
+    db
+      .select({ number: orders.number, method: orders.paymentMethod })
+      .from(orders)
+      .where(and(eq(orders.buyerId, buyerId), inArray(orders.buyersTurn, [turn])))
+      .orderBy(desc(orders.number))
+      .limit(1);
+  const rows = await latestOn(true).unionAll(latestOn(false));
+  return rows.sort((a, b) => b.number - a.number)[0]?.method ?? null;
+}
+
+export const checkoutModule: Module = {
+  routes: [
+    route(paymentCalls.methods, async (context, { viewer, query }) => {
+      const limits = await unpaidLimitsOf(context, viewer.id);
+      return {
+        items: offeredMethods(context).map((method) => ({
+          method,
+          bar: limits.barFrom(method, query.listingId, query.totalJpy),
+        })),
+        lastUsed: await lastMethodOf(context, viewer.id),
+        now: context.clock.now(),
+      };
+    }),
+    route(orderCalls.place, async (context, { viewer, body, idempotencyKey }) => {
+      const order = await transact(context, (tx) =>
+        placeOrder(tx, viewer.id, idempotencyKey, body),
+      );
+      if (order.paymentMethod === 'konbini') await fetchKonbiniSlip(context, order.id);
+      return asOrder(context, order, 'buyer');
+    }),
+    route(orderCalls.retryPayment, async (context, { viewer, params, body }) => {
+      const order = await transact(context, (tx) =>
+        retryPayment(tx, viewer, params.id, body.paymentMethod),
+      );
+      return asOrder(context, order, 'buyer');
+    }),
+  ],
+};

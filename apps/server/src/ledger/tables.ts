@@ -1,0 +1,44 @@
+import { sql } from 'drizzle-orm';
+import { bigint, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { moment, yen } from '../platform/columns';
+
+export const ledgerAccounts = [
+  // Where money is. A debit adds to these.
+  'provider',
+  'bank',
+  // Whose it is. A credit adds to these.
+  'held',
+  'refunds_due',
+  'seller_balance',
+  'payouts_due',
+  'suspense',
+  'fees',
+] as const;
+export type LedgerAccount = (typeof ledgerAccounts)[number];
+
+/**
+ * One row is both sides of an entry, so the ledger cannot be out of balance. No row holds a shared
+ * account's total, which every purchase would have to wait for. A trigger refuses changes.
+ */
+export const postings = pgTable(
+  'postings',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    /** What made the posting, such as `fee:<order>`. The same cause cannot post twice. */
+    cause: text().notNull().unique(),
+    debit: text({ enum: ledgerAccounts }).notNull(),
+    credit: text({ enum: ledgerAccounts }).notNull(),
+    amountJpy: yen().notNull(),
+    orderId: uuid(),
+    /** Whose `seller_balance` it is. */
+    sellerId: uuid(),
+    at: moment().notNull(),
+  },
+  (table) => [
+    index().on(table.orderId),
+    index()
+      .on(table.sellerId, table.id)
+      .where(sql`seller_id is not null`),
+    check('moves_money', sql`amount_jpy > 0 and debit <> credit`),
+  ],
+);

@@ -1,0 +1,30 @@
+import { listingCalls } from '@marketplace/contract';
+import { lockUser } from '../accounts/users';
+import { transact } from '../platform/context';
+import { type Module, route } from '../platform/route';
+import { bestBeforeWorker } from './bestBefore';
+import { lockOwnListing } from './listings';
+import { editListing, publishListing } from './publishing';
+import { asOwnListing, showListing } from './views';
+
+export const listingsModule: Module = {
+  routes: [
+    route(listingCalls.publish, (context, { viewer, body, idempotencyKey }) =>
+      transact(context, async (tx) => {
+        const seller = await lockUser(tx, viewer.id);
+        return asOwnListing(await publishListing(tx, seller, body, idempotencyKey), seller);
+      }),
+    ),
+    route(listingCalls.get, async (context, { params, optionalViewer }) =>
+      showListing(context, params.id, await optionalViewer()),
+    ),
+    route(listingCalls.edit, (context, { viewer, params, body }) =>
+      transact(context, async (tx) => {
+        const seller = await lockUser(tx, viewer.id);
+        const listing = await lockOwnListing(tx, params.id, seller.id);
+        return asOwnListing(await editListing(tx, seller, listing, body), seller);
+      }),
+    ),
+  ],
+  workers: [bestBeforeWorker],
+};

@@ -1,0 +1,59 @@
+import { languages } from '@marketplace/contract';
+import { eq, sql } from 'drizzle-orm';
+import { type UserRow, users } from '../accounts/tables';
+import { asSellerCard } from '../accounts/users';
+import type { Context, Viewer } from '../platform/context';
+import { prepared } from '../platform/database';
+import { refuse } from '../platform/errors';
+import { type ListingRow, listings } from './tables';
+
+export const hasBadge = (listing: Pick<ListingRow, 'importStatus'>): boolean =>
+  listing.importStatus === 'approved';
+
+export function asCard<Row extends Pick<ListingRow, 'importStatus' | 'translations'>>(
+  listing: Row,
+) {
+  const titles = languages.flatMap((language) => {
+    const title = listing.translations[language]?.title;
+    return title ? [[language, title] as const] : [];
+  });
+  return {
+    ...listing,
+    officialImport: hasBadge(listing),
+    translatedTitles: Object.fromEntries(titles),
+  };
+}
+
+function asPublicListing(listing: ListingRow, seller: UserRow) {
+  const { reportCount, paused, hiddenReason, hiddenNote, importStatus, productCode, ...shown } =
+    asCard(listing);
+  const { importerName, importStatusAt: checkedAt } = listing;
+  const importCheck =
+    hasBadge(listing) && importerName && checkedAt ? { importerName, checkedAt } : null;
+  return { ...shown, importCheck, seller: asSellerCard(seller) };
+}
+
+/** As its seller or an operator sees it. */
+export const asOwnListing = (listing: ListingRow, seller: UserRow) => ({
+  ...listing,
+  ...asPublicListing(listing, seller),
+  hiddenReason:
+    listing.hiddenReason ?? (listing.sellerSuspended ? ('seller_suspended' as const) : null),
+});
+
+const selectWithSeller = prepared((db) =>
+  db
+    .select({ listing: listings, seller: users })
+    .from(listings)
+    .innerJoin(users, eq(users.id, listings.sellerId))
+    .where(eq(listings.id, sql.placeholder('id'))),
+);
+
+export async function showListing(context: Context, id: string, viewer: Viewer | null) {
+  const { listing, seller } = (await selectWithSeller(context, { id }))[0] ?? refuse('not_found');
+  const own = viewer?.id === seller.id && !listing.deletedAt;
+  if (own || viewer?.role === 'operator') return asOwnListing(listing, seller);
+  if (listing.status === 'draft') refuse('not_found');
+  if (listing.status === 'hidden' || listing.status === 'deleted') refuse('listing_removed');
+  return asPublicListing(listing, seller);
+}

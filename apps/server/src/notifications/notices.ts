@@ -1,0 +1,87 @@
+import type { Language } from '@marketplace/contract';
+import { eq, sql } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { newId } from '../platform/columns';
+import type { Transaction } from '../platform/context';
+import { prepared } from '../platform/database';
+import { defineJob, schedule, worker } from '../platform/jobs';
+import { type NoticeRow, notices } from './tables';
+
+/** Mail about security and money cannot be turned off. */
+export type NoticeTopic = 'security' | 'money' | 'orders' | 'messages' | 'listings';
+
+type Wording<Params> = Record<Language, (params: Params) => [title: string, text: string]>;
+
+// Notices are stored unworded, so that the inbox follows its reader's language.
+const kinds = new Map<string, { topic: NoticeTopic; wording: Wording<never> }>();
+
+const noticeMail = defineJob('notice.mail', 'mail');
+
+const { placeholder } = sql;
+
+const insertNotice = prepared((db) =>
+  db
+    .insert(notices)
+    .values({
+      id: placeholder('id'),
+      userId: placeholder('userId'),
+      kind: placeholder('kind'),
+      cause: placeholder('cause'),
+      params: placeholder('params'),
+      link: placeholder('link'),
+      at: placeholder('at'),
+    })
+    .onConflictDoNothing()
+    .returning({ id: notices.id }),
+);
+
+/**
+ * Declares a kind of notice, and answers the function that writes one in the transaction of its
+ * cause. A user gets one notice of a kind for each `cause`. `Params` must survive JSON.
+ */
+export function defineNotice<Params extends object>(
+  kind: string,
+  topic: NoticeTopic,
+  wording: Wording<Params>,
+) {
+  kinds.set(kind, { topic, wording });
+  return async (
+    tx: Transaction,
+    notice: { userId: string; cause: string; link: string; params: Params },
+  ) => {
+    const [written] = await insertNotice(tx, { ...notice, id: newId(), kind, at: tx.now });
+    if (written) await schedule(tx, noticeMail, { key: written.id, dueAt: tx.now });
+  };
+}
+
+export function wordNotice({ kind, params }: NoticeRow, language: Language) {
+  const definition = kinds.get(kind);
+  if (!definition) throw new Error(`No notice is of kind ${kind}`);
+  const [title, text] = definition.wording[language](params as never);
+  return { topic: definition.topic, title, text };
+}
+
+const selectWithReader = prepared((db) =>
+  db
+    .select({
+      notice: notices,
+      email: users.email,
+      language: users.language,
+      mutedTopics: users.mutedTopics,
+    })
+    .from(notices)
+    .innerJoin(users, eq(users.id, notices.userId))
+    .where(eq(notices.id, placeholder('id'))),
+);
+
+export const noticeMailWorker = worker(noticeMail, async (context, { key }) => {
+  const [row] = await selectWithReader(context, { id: key });
+  if (!row?.email) return;
+  const { topic, title, text } = wordNotice(row.notice, row.language);
+  if (row.mutedTopics.includes(topic)) return;
+  await context.mailer.send({
+    to: row.email,
+    subject: title,
+    text: `${text}\n\n${context.settings.publicUrl}${row.notice.link}`,
+  });
+});

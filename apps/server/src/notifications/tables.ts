@@ -1,0 +1,25 @@
+import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { idColumn, moment } from '../platform/columns';
+
+export const notices = pgTable(
+  'notices',
+  {
+    id: idColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    kind: text().notNull(),
+    cause: text().notNull(),
+    params: jsonb().notNull(),
+    /** The app's path to the notice's subject. */
+    link: text().notNull(),
+    at: moment().notNull(),
+    readAt: moment(),
+  },
+  (table) => [
+    unique().on(table.userId, table.kind, table.cause),
+    index().on(table.userId, table.id),
+  ],
+);
+export type NoticeRow = typeof notices.$inferSelect;

@@ -1,0 +1,46 @@
+import type { OrderRole } from '@marketplace/contract';
+import { asPerson, loadUser } from '../accounts/users';
+import { attemptsOf, pagePath } from '../payments/attempts';
+import { refundsOf } from '../payments/refunds';
+import type { AttemptRow } from '../payments/tables';
+import type { Context } from '../platform/context';
+import type { OrderRow } from './tables';
+import { actionsOf, nextDeadline } from './timing';
+
+export const asOrderSummary = (order: OrderRow, role: OrderRole, now: Date) => ({
+  ...order,
+  coverUrl: order.listingSnapshot.photoUrls[0] ?? null,
+  role,
+  actions: actionsOf(order, role, now),
+  nextDeadline: nextDeadline(order, now),
+});
+
+function paymentOf({ settings }: Context, order: OrderRow, attempt: AttemptRow | undefined) {
+  const { state } = attempt ?? {};
+  return {
+    receivedJpy: order.receivedJpy,
+    missingJpy: order.status === 'pending_payment' ? order.totalJpy - order.receivedJpy : 0,
+    pageUrl: attempt && state === 'open' && attempt.method !== 'konbini' ? pagePath(attempt) : null,
+    lastOutcome: state === 'failed' || state === 'cancelled' ? state : null,
+    konbini: attempt?.konbini ?? null,
+    referenceCode: order.referenceCode,
+    bankAccount: order.referenceCode ? settings.bankAccount : null,
+  };
+}
+
+export async function asOrder(context: Context, order: OrderRow, role: OrderRole) {
+  const now = context.clock.now();
+  const forSeller = role === 'seller';
+  const [attempt] = await attemptsOf(context, order.id);
+  return {
+    ...asOrderSummary(order, role, now),
+    buyer: asPerson(await loadUser(context, order.buyerId)),
+    seller: asPerson(await loadUser(context, order.sellerId)),
+    addressSnapshot: forSeller && !order.paidAt ? null : order.addressSnapshot,
+    paymentRef: order.referenceCode ?? order.paidAttemptId ?? attempt?.id ?? order.id,
+    payment: forSeller ? null : paymentOf(context, order, attempt),
+    refunds: forSeller ? [] : await refundsOf(context, order.id),
+    timeline: order.timeline.map((entry) => ({ ...entry, at: new Date(entry.at) })),
+    now,
+  };
+}

@@ -1,0 +1,145 @@
+import { isOnline } from '@marketplace/contract';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { loadUser } from '../accounts/users';
+import { newId } from '../platform/columns';
+import { type Context, transact, type Transaction } from '../platform/context';
+import { only, prepared } from '../platform/database';
+import { refuseField } from '../platform/errors';
+import { defineJob, schedule } from '../platform/jobs';
+import { newToken } from '../platform/vault';
+import { providerFor, providerNamed } from './providers';
+import { type AttemptRow, paymentAttempts as attempts } from './tables';
+
+/** Keeps asking the provider about one attempt until it has ended there, since events get lost. */
+export const followAttemptJob = defineJob('payment.follow', 'provider');
+
+export const pagePath = ({ pageToken }: AttemptRow): string => `/pay/${pageToken}`;
+
+const { placeholder } = sql;
+const byId = eq(attempts.id, placeholder('id'));
+const byOrder = eq(attempts.orderId, placeholder('orderId'));
+
+const insertAttempt = prepared((db) =>
+  db
+    .insert(attempts)
+    .values({
+      id: placeholder('id'),
+      orderId: placeholder('orderId'),
+      buyerId: placeholder('buyerId'),
+      provider: placeholder('provider'),
+      method: placeholder('method'),
+      konbiniChain: placeholder('konbiniChain'),
+      amountJpy: placeholder('amountJpy'),
+      description: placeholder('description'),
+      language: placeholder('language'),
+      pageToken: placeholder('pageToken'),
+      expiresAt: placeholder('expiresAt'),
+      state: 'open',
+    })
+    .returning(),
+);
+
+type NewAttempt = Pick<
+  AttemptRow,
+  | 'orderId'
+  | 'buyerId'
+  | 'method'
+  | 'konbiniChain'
+  | 'amountJpy'
+  | 'description'
+  | 'language'
+  | 'expiresAt'
+>;
+
+/** An online attempt starts at the provider when its page is opened; a konbini one at once. */
+export async function openAttempt(tx: Transaction, attempt: NewAttempt): Promise<AttemptRow> {
+  const provider =
+    providerFor(tx, attempt.method) ?? refuseField('paymentMethod', 'method_unavailable');
+  const row = only(
+    await insertAttempt(tx, {
+      ...attempt,
+      id: newId(),
+      provider: provider.name,
+      pageToken: newToken(),
+    }),
+  );
+  if (!isOnline(row.method)) await schedule(tx, followAttemptJob, { key: row.id, dueAt: tx.now });
+  return row;
+}
+
+const selectAttempt = prepared((db) => db.select().from(attempts).where(byId));
+const selectOfOrder = prepared((db) =>
+  db.select().from(attempts).where(byOrder).orderBy(desc(attempts.id)),
+);
+
+export const findAttempt = async (context: Context, id: string): Promise<AttemptRow | undefined> =>
+  (await selectAttempt(context, { id }))[0];
+
+/** Newest first. */
+export const attemptsOf = (context: Context, orderId: string) =>
+  selectOfOrder(context, { orderId });
+
+export async function findAttemptByPage(
+  { db }: Context,
+  pageToken: string,
+): Promise<AttemptRow | undefined> {
+  return (await db.select().from(attempts).where(eq(attempts.pageToken, pageToken)))[0];
+}
+
+/** Starts an open attempt at its provider, unless that is done. Calls the network. */
+export async function startAttempt(context: Context, attempt: AttemptRow): Promise<AttemptRow> {
+  if (attempt.reference !== null || attempt.state !== 'open') return attempt;
+  const { id, method, amountJpy, description, language, expiresAt, konbiniChain } = attempt;
+  const { phone } = await loadUser(context, attempt.buyerId);
+  const returnUrl = `${context.settings.publicUrl}${pagePath(attempt)}/return`;
+  const { reference, url, konbini } = await providerNamed(context, attempt.provider).start({
+    attemptId: id,
+    method,
+    amountJpy,
+    description,
+    language,
+    expiresAt,
+    konbiniChain,
+    returnUrl,
+    phone: phone ?? '',
+  });
+  return transact(context, async (tx) => {
+    await tx.db
+      .update(attempts)
+      .set({ reference, url, konbini })
+      .where(and(eq(attempts.id, id), isNull(attempts.reference)));
+    await schedule(tx, followAttemptJob, { key: id, dueAt: tx.now });
+    return only(await selectAttempt(tx, { id }));
+  });
+}
+
+const updateState = prepared((db) =>
+  db
+    .update(attempts)
+    .set({ state: sql`${placeholder('state')}` })
+    .where(byId),
+);
+
+/** The attempt's order must be locked. */
+export async function setAttemptState(
+  tx: Transaction,
+  id: string,
+  state: AttemptRow['state'],
+): Promise<void> {
+  await updateState(tx, { id, state });
+}
+
+const closeOpen = prepared((db) =>
+  db
+    .update(attempts)
+    .set({ state: 'closed' })
+    .where(and(byOrder, eq(attempts.state, 'open')))
+    .returning({ id: attempts.id }),
+);
+
+/** Gives up on an order's open attempts, and has them cancelled at their providers. */
+export async function closeAttempts(tx: Transaction, orderId: string): Promise<void> {
+  for (const { id } of await closeOpen(tx, { orderId })) {
+    await schedule(tx, followAttemptJob, { key: id, dueAt: tx.now });
+  }
+}

@@ -1,0 +1,129 @@
+import { formatYen, isOnline, later, MINUTE } from '@marketplace/contract';
+import { and, eq, sql } from 'drizzle-orm';
+import { post } from '../ledger/ledger';
+import { defineNotice } from '../notifications/notices';
+import { type Context, transact, type Transaction } from '../platform/context';
+import { only, prepared } from '../platform/database';
+import { defineJob, schedule, worker } from '../platform/jobs';
+import { findAttempt } from './attempts';
+import { providerNamed } from './providers';
+import { type RefundRow, refunds } from './tables';
+
+const providerRefundJob = defineJob('refund.provider', 'provider');
+
+const notifyNeedsAccount = defineNotice<{ amountJpy: number }>('refund.needs_details', 'money', {
+  vi: ({ amountJpy }) => [
+    'Cần tài khoản để hoàn tiền',
+    `Hãy cho chúng tôi biết tài khoản ngân hàng để hoàn lại ${formatYen(amountJpy, 'vi')} cho bạn.`,
+  ],
+  ja: ({ amountJpy }) => [
+    '返金先の口座をご登録ください',
+    `${formatYen(amountJpy, 'ja')}を返金します。お振込先の口座をご登録ください。`,
+  ],
+  en: ({ amountJpy }) => [
+    'Where should your refund go?',
+    `Give us a bank account and we will return ${formatYen(amountJpy, 'en')} to you.`,
+  ],
+});
+
+export const notifyRefundSent = defineNotice<{ amountJpy: number }>('refund.sent', 'money', {
+  vi: ({ amountJpy }) => [
+    'Đã hoàn tiền',
+    `Chúng tôi đã hoàn lại ${formatYen(amountJpy, 'vi')}. Có thể mất vài ngày để tiền về tới bạn.`,
+  ],
+  ja: ({ amountJpy }) => [
+    '返金しました',
+    `${formatYen(amountJpy, 'ja')}を返金しました。反映まで数日かかる場合があります。`,
+  ],
+  en: ({ amountJpy }) => [
+    'Your refund has been sent',
+    `We have returned ${formatYen(amountJpy, 'en')}. It may take a few days to show.`,
+  ],
+});
+
+export const refundNotice = ({ id, buyerId, orderId, amountJpy }: RefundRow) => ({
+  userId: buyerId,
+  cause: id,
+  link: `/orders/${orderId}`,
+  params: { amountJpy },
+});
+
+type NewRefund = Pick<
+  RefundRow,
+  'orderId' | 'buyerId' | 'amountJpy' | 'reason' | 'attemptId' | 'payerName'
+>;
+
+/** Moves money from an order's held funds to its buyer. Online payments go back the way they came. */
+export async function openRefund(tx: Transaction, input: NewRefund): Promise<void> {
+  const attempt = input.attemptId ? await findAttempt(tx, input.attemptId) : undefined;
+  const online = attempt !== undefined && isOnline(attempt.method);
+  const refund = only(
+    await tx.db
+      .insert(refunds)
+      .values({
+        ...input,
+        route: online ? 'provider' : 'transfer',
+        status: online ? 'due' : 'needs_details',
+        createdAt: tx.now,
+      })
+      .returning(),
+  );
+  const { id, amountJpy, orderId } = refund;
+  await post(tx, {
+    cause: `refund:${id}`,
+    debit: 'held',
+    credit: 'refunds_due',
+    amountJpy,
+    orderId,
+  });
+  if (online) await schedule(tx, providerRefundJob, { key: id, dueAt: tx.now });
+  else await notifyNeedsAccount(tx, refundNotice(refund));
+}
+
+const selectOfOrder = prepared((db) =>
+  db
+    .select()
+    .from(refunds)
+    .where(eq(refunds.orderId, sql.placeholder('orderId')))
+    .orderBy(refunds.id),
+);
+
+export const refundsOf = (context: Context, orderId: string) => selectOfOrder(context, { orderId });
+
+export const providerRefundWorker = worker(providerRefundJob, async (context, { key }) => {
+  const waiting = and(
+    eq(refunds.id, key),
+    eq(refunds.route, 'provider'),
+    eq(refunds.status, 'due'),
+  );
+  const [refund] = await context.db.select().from(refunds).where(waiting);
+  if (!refund?.attemptId) return;
+  const attempt = await findAttempt(context, refund.attemptId);
+  if (!attempt?.reference) throw new Error('A provider refund has no started payment');
+
+  const { id, amountJpy, orderId } = refund;
+  const payment = { attemptId: attempt.id, reference: attempt.reference };
+  const outcome = await providerNamed(context, attempt.provider).refund(payment, { id, amountJpy });
+  if (outcome === 'pending') return later(context.clock.now(), 10 * MINUTE);
+
+  await transact(context, async (tx) => {
+    const sent = outcome === 'sent';
+    const changed = await tx.db
+      .update(refunds)
+      .set(
+        sent ? { status: 'sent', sentAt: tx.now } : { route: 'transfer', status: 'needs_details' },
+      )
+      .where(waiting)
+      .returning({ id: refunds.id });
+    if (changed.length === 0) return;
+    if (sent)
+      await post(tx, {
+        cause: `refund_sent:${id}`,
+        debit: 'refunds_due',
+        credit: 'provider',
+        amountJpy,
+        orderId,
+      });
+    await (sent ? notifyRefundSent : notifyNeedsAccount)(tx, refundNotice(refund));
+  });
+});

@@ -1,0 +1,68 @@
+import {
+  konbiniChains,
+  type KonbiniSlip,
+  languages,
+  paymentMethods,
+  refundReasons,
+  refundRoutes,
+  refundStatuses,
+} from '@marketplace/contract';
+import { sql } from 'drizzle-orm';
+import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { idColumn, moment, yen } from '../platform/columns';
+
+/** One try at paying an order through a provider. */
+export const paymentAttempts = pgTable(
+  'payment_attempts',
+  {
+    id: idColumn(),
+    orderId: uuid().notNull(),
+    buyerId: uuid().notNull(),
+    provider: text().notNull(),
+    method: text({ enum: paymentMethods }).notNull(),
+    konbiniChain: text({ enum: konbiniChains }),
+    amountJpy: yen().notNull(),
+    description: text().notNull(),
+    language: text({ enum: languages }).notNull(),
+    /** `closed` is our own giving up. Money that arrives all the same still makes it `paid`. */
+    state: text({ enum: ['open', 'paid', 'failed', 'cancelled', 'closed'] }).notNull(),
+    pageToken: text().notNull().unique(),
+    /** These three come from the provider, once the payment has been started there. */
+    reference: text(),
+    url: text(),
+    konbini: jsonb().$type<KonbiniSlip>(),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [index().on(table.orderId)],
+);
+export type AttemptRow = typeof paymentAttempts.$inferSelect;
+
+export const refunds = pgTable(
+  'refunds',
+  {
+    id: idColumn(),
+    orderId: uuid().notNull(),
+    buyerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    amountJpy: yen().notNull(),
+    reason: text({ enum: refundReasons }).notNull(),
+    route: text({ enum: refundRoutes }).notNull(),
+    status: text({ enum: refundStatuses }).notNull(),
+    /** The provider's payment that the money came by, if any. */
+    attemptId: uuid().references(() => paymentAttempts.id),
+    /** Who paid, as the bank's statement names them. */
+    payerName: text(),
+    createdAt: moment().notNull(),
+    sentAt: moment(),
+  },
+  (table) => [
+    index().on(table.orderId),
+    index().on(table.buyerId),
+    index()
+      .on(table.status, table.id)
+      .where(sql`status <> 'sent'`),
+  ],
+);
+export type RefundRow = typeof refunds.$inferSelect;

@@ -1,0 +1,67 @@
+import type { BankAccount, Language, Role } from '@marketplace/contract';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Database, Db } from './database';
+import type { FileStore } from './fileStore';
+import type { PaymentProvider } from './paymentProvider';
+import type { Vault } from './vault';
+
+export type Mode = 'sandbox' | 'production';
+
+export interface Clock {
+  now(): Date;
+}
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+export interface Settings {
+  mode: Mode;
+  /** The origin that users reach, for links in mail and providers' return addresses. */
+  publicUrl: string;
+  /** The owner's account. Without it, bank transfer is not offered. */
+  bankAccount: BankAccount | null;
+  /** The bank's 10-digit 委託者コード for payout files. */
+  bankClientCode: string;
+  /** The owner's own texts, in the languages that the owner wrote them in. */
+  legal: Record<'terms' | 'privacy' | 'disclosure', Partial<Record<Language, string>>>;
+}
+
+/** Everything outside the code. The sandbox and production differ only in what they put here. */
+export interface Context {
+  db: Db;
+  database: Database;
+  clock: Clock;
+  files: FileStore;
+  mailer: Mailer;
+  providers: PaymentProvider[];
+  vault: Vault;
+  settings: Settings;
+  log: FastifyBaseLogger;
+}
+
+/** A context whose `db` is one transaction, all of which happens at `now`. */
+export interface Transaction extends Context {
+  now: Date;
+}
+
+/** `work` may run again after a deadlock, so it must touch nothing but the database. */
+export function transact<T>(context: Context, work: (tx: Transaction) => Promise<T>): Promise<T> {
+  if ('now' in context) throw new Error('Transactions do not nest');
+  return context.database.transaction((db) => work({ ...context, db, now: context.clock.now() }));
+}
+
+/** The signed-in caller. */
+export interface Viewer {
+  id: string;
+  sessionId: string;
+  role: Role;
+  language: Language;
+  email: string;
+}

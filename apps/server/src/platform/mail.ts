@@ -1,0 +1,30 @@
+import { createTransport } from 'nodemailer';
+import { newId } from './columns';
+import type { Mail, Mailer, Transaction } from './context';
+import { defineJob, schedule, worker } from './jobs';
+
+const TIME_LIMIT = 15_000;
+
+export function smtpMailer(url: string, from: string): Mailer {
+  const transport = createTransport({
+    url,
+    connectionTimeout: TIME_LIMIT,
+    greetingTimeout: TIME_LIMIT,
+    socketTimeout: TIME_LIMIT,
+  });
+  return {
+    async send({ to, subject, text }) {
+      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+    },
+  };
+}
+
+const mailJob = defineJob('mail', 'mail');
+
+/** The mail waits encrypted, since it may hold a code, and is erased once sent. */
+export const queueMail = (tx: Transaction, mail: Mail): Promise<void> =>
+  schedule(tx, mailJob, { key: newId(), dueAt: tx.now, payload: tx.vault.sealJson(mail) });
+
+export const mailWorker = worker(mailJob, async ({ mailer, vault }, { payload }) => {
+  if (payload) await mailer.send(vault.openJson<Mail>(payload));
+});

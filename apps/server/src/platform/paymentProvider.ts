@@ -1,0 +1,57 @@
+import type { KonbiniChain, KonbiniSlip, Language, PaymentMethod } from '@marketplace/contract';
+
+export interface PaymentRequest {
+  /** Ours, and new for each try. */
+  attemptId: string;
+  method: PaymentMethod;
+  amountJpy: number;
+  description: string;
+  language: Language;
+  expiresAt: Date;
+  /** Where the provider's page sends the buyer afterwards. */
+  returnUrl: string;
+  konbiniChain: KonbiniChain | null;
+  phone: string;
+}
+
+export interface StartedPayment {
+  /** The provider's own name for the payment. */
+  reference: string;
+  /** The provider's page, for card, PayPay and Apple Pay. */
+  url?: string;
+  konbini?: KonbiniSlip;
+}
+
+export interface KnownPayment {
+  attemptId: string;
+  reference: string;
+}
+
+export type PaymentStatus =
+  | { state: 'pending' }
+  | { state: 'failed' | 'cancelled' }
+  | { state: 'paid'; amountJpy: number; paidAt: Date };
+
+export interface ProviderEvent {
+  attemptId: string;
+  /** Only from an authenticated event. Without it the event is a hint to ask for the status. */
+  status?: PaymentStatus;
+}
+
+/** Every call may be repeated, and throws when the provider gives no clear answer. */
+export interface PaymentProvider {
+  /** Events arrive at `/pay/events/<name>`. */
+  name: string;
+  methods: readonly PaymentMethod[];
+  start(request: PaymentRequest): Promise<StartedPayment>;
+  status(payment: KnownPayment): Promise<PaymentStatus>;
+  /** Stops further payment. A payment already made stays made. */
+  cancel(payment: KnownPayment): Promise<void>;
+  /** `refused` is final: the money is then returned by bank transfer. */
+  refund(
+    payment: KnownPayment,
+    refund: { id: string; amountJpy: number },
+  ): Promise<'sent' | 'pending' | 'refused'>;
+  /** Null for a request that is not one of this provider's events. */
+  readEvent(request: { headers: Record<string, unknown>; body: string }): ProviderEvent | null;
+}

@@ -1,0 +1,16 @@
+import { serviceCalls } from '@marketplace/contract';
+import { sql } from 'drizzle-orm';
+import { refuse } from './errors';
+import { mailWorker } from './mail';
+import { rateCountSweeper } from './rateLimit';
+import { type Module, route } from './route';
+
+export const platformModule: Module = {
+  routes: [
+    route(serviceCalls.health, async ({ db, settings }) => {
+      await db.execute(sql`select 1`).catch(() => refuse('unavailable'));
+      return { status: 'ok' as const, mode: settings.mode };
+    }),
+  ],
+  workers: [mailWorker, rateCountSweeper],
+};

@@ -1,0 +1,26 @@
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { moment } from './columns';
+
+/** Facts about the installation itself, such as its mode. */
+export const facts = pgTable('facts', { name: text().primaryKey(), value: text().notNull() });
+
+export const dueWork = pgTable(
+  'due_work',
+  {
+    job: text().notNull(),
+    key: text().notNull(),
+    lane: text({ enum: ['database', 'mail', 'provider'] }).notNull(),
+    payload: text(),
+    dueAt: moment().notNull(),
+    failures: integer().notNull().default(0),
+    lease: uuid(),
+    leasedUntil: moment(),
+  },
+  (table) => [primaryKey({ columns: [table.job, table.key] }), index().on(table.lane, table.dueAt)],
+);
+
+export const rateCounts = pgTable(
+  'rate_counts',
+  { key: text().primaryKey(), count: integer().notNull(), resetsAt: moment().notNull() },
+  (table) => [index().on(table.resetsAt)],
+);

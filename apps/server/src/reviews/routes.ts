@@ -1,0 +1,3 @@
+import type { Module } from '../platform/route';
+
+export const reviewsModule: Module = { routes: [] };

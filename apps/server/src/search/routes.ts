@@ -1,0 +1,3 @@
+import type { Module } from '../platform/route';
+
+export const searchModule: Module = { routes: [] };

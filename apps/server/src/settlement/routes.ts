@@ -1,0 +1,9 @@
+import type { Module } from '../platform/route';
+import { eventRoute } from './events';
+import { followAttemptWorker } from './followAttempt';
+import { hostedPageRoutes } from './hostedPage';
+
+export const settlementModule: Module = {
+  routes: [eventRoute, hostedPageRoutes],
+  workers: [followAttemptWorker],
+};

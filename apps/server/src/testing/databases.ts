@@ -1,0 +1,32 @@
+import { PGlite } from '@electric-sql/pglite';
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+import type { Database } from '../platform/database';
+import { openPostgres } from '../platform/postgres';
+import { migratePglite } from '../sandbox/embeddedDatabase';
+
+/** Races show only on a real server: PGlite has one connection. */
+export const onPostgres = process.env.TEST_ENGINE === 'postgres';
+
+/** A new, empty database on the server that TEST_DATABASE_URL names. */
+export async function createPostgresDatabase(serverUrl = process.env.TEST_DATABASE_URL) {
+  if (!serverUrl)
+    throw new Error('Set TEST_DATABASE_URL to a PostgreSQL server, or use `npm test`');
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  async function run(statement: string) {
+    const client = new pg.Client(serverUrl);
+    await client.connect();
+    await client.query(statement).finally(() => client.end());
+  }
+  await run(`create database ${name}`);
+  const url = new URL(serverUrl);
+  url.pathname = name;
+  return { url: url.href, drop: () => run(`drop database ${name} with (force)`) };
+}
+
+export async function openTestDatabase(): Promise<Database> {
+  if (!onPostgres) return migratePglite(await PGlite.create());
+  const { url, drop } = await createPostgresDatabase();
+  const database = await openPostgres(url);
+  return { ...database, close: () => database.close().then(drop) };
+}

@@ -1,0 +1,27 @@
+import { defineConfig } from 'vitest/config';
+
+const server = (engine: 'pglite' | 'postgres') => ({
+  test: {
+    name: engine,
+    include: ['apps/server/src/**/*.test.ts'],
+    env: { TEST_ENGINE: engine },
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'contract',
+          include: ['packages/contract/src/**/*.test.ts'],
+          testTimeout: 60_000,
+        },
+      },
+      server('pglite'),
+      server('postgres'),
+    ],
+  },
+});
