@@ -1,0 +1,2 @@
+export { fakeApi } from './fakeApi';
+export { aUser, renderApp, setOnline } from './renderApp';

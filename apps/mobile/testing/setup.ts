@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
+import { shownToast } from '@/components/ui/toast';
+import { queryClient } from '@/lib/api';
+import { fakeApi } from './fakeApi';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// A timer that collects old answers would keep Jest from exiting.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({ mutations, queries: { ...queries, gcTime: Infinity } });
+
+let warnings: string[] = [];
+
+beforeEach(() => {
+  warnings = [];
+  fakeApi.reset();
+  for (const level of ['warn', 'error'] as const) {
+    jest.spyOn(console, level).mockImplementation((...parts) => {
+      const warning = parts.join(' ');
+      // Answers and layouts arrive on timers, as they do on a phone; tests wait for what shows.
+      if (!warning.includes('not wrapped in act')) warnings.push(warning);
+    });
+  }
+});
+
+afterEach(async () => {
+  cleanup();
+  queryClient.clear();
+  shownToast.set(null);
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+  expect(warnings).toEqual([]);
+});

@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+export { createApi } from './api';
+export { test } from './fixtures';
+export { jpeg } from './photos';
+export { screenshot } from './screenshot';
+export { freshEmail, type Actor, type Shop } from './Shop';

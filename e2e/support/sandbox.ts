@@ -1,0 +1,64 @@
+import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import pg from 'pg';
+
+export const projectRoot = path.resolve(import.meta.dirname, '../..');
+
+async function runSql(url: string, statement: string) {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+async function createDatabase(clusterUrl: string) {
+  const name = `e2e_${randomUUID().replaceAll('-', '')}`;
+  await runSql(clusterUrl, `create database ${name}`);
+  const url = new URL(clusterUrl);
+  url.pathname = name;
+  return { url: url.href, drop: () => runSql(clusterUrl, `drop database ${name} with (force)`) };
+}
+
+/** Starts a sandbox of its own: on PostgreSQL given `TEST_DATABASE_URL`, else on PGlite. */
+export async function startSandbox({ demoShop }: { demoShop: boolean }) {
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'marketplace-e2e-'));
+  const cluster = process.env.TEST_DATABASE_URL;
+  const database = cluster ? await createDatabase(cluster) : undefined;
+  const server = spawn(
+    process.execPath,
+    ['--import', 'tsx', 'apps/server/src/cli/main.ts', 'sandbox', ...(demoShop ? [] : ['--empty'])],
+    {
+      cwd: projectRoot,
+      env: {
+        ...process.env,
+        HOST: '127.0.0.1',
+        PORT: '0',
+        DATA_DIR: dataDir,
+        DATABASE_URL: database?.url,
+      },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
+  const exited = once(server, 'exit');
+
+  async function stop() {
+    server.kill();
+    await exited;
+    await database?.drop();
+    await rm(dataDir, { recursive: true, force: true });
+  }
+
+  const origin = await new Promise<string | undefined>((resolve) => {
+    server.stdout.on('data', (chunk) => {
+      const address = /Open (http:\/\/127\.0\.0\.1:\d+)/.exec(String(chunk))?.[1];
+      if (address) resolve(address);
+    });
+    void exited.then(() => resolve(undefined));
+  });
+  if (origin) return { origin, stop };
+  await stop();
+  throw new Error('The sandbox stopped before it was ready.');
+}
