@@ -15,7 +15,7 @@ export function SandboxCode({ email, onUse }: { email: string; onUse: (code: str
     { enabled: sandbox, refetchInterval: SECOND, gcTime: 0 },
   );
   const latest = mail.data?.items[0];
-  const code = latest && /^\d{6}$/m.exec(latest.text)?.[0];
+  const code = latest && /\d{6}$/.exec(latest.subject)?.[0];
   if (!sandbox) return null;
   return (
     <Notice tone="warning" icon="flask-outline" message={t('common.code.sandbox')}>

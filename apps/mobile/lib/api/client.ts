@@ -60,8 +60,12 @@ async function multipart({ upload = {}, file, onProgress }: AnyInput): Promise<A
 }
 
 function downloaded({ data, headers }: AxiosResponse<ArrayBuffer>): DownloadedFile {
-  const name = /filename="?([^";]+)/.exec(String(headers['content-disposition']))?.[1];
-  return { bytes: data, name: name ?? 'download', type: String(headers['content-type']) };
+  const name = /filename\*=UTF-8''([^;]+)/.exec(String(headers['content-disposition']))?.[1];
+  return {
+    bytes: data,
+    name: decodeURIComponent(name ?? 'download'),
+    type: String(headers['content-type']),
+  };
 }
 
 function readRefusal(response: AxiosResponse | undefined): Refusal {
