@@ -3,6 +3,11 @@ import { fold, hasAccents, spell, type Unit } from './fold';
 import { builtInGlossary } from './glossary/builtIn';
 import { longest, type Term } from './glossary/glossary';
 
+interface Wording {
+  title: string;
+  description: string;
+}
+
 // Words and Japanese characters are tokens as they stand. A sign sets each other kind apart.
 export const goodToken = (name: string): string => `#${name}`;
 export const unaccentedToken = (unit: Unit): string => `=${unit.key}`;
@@ -30,8 +35,8 @@ function writtenTokens(units: Unit[]): string[] {
   });
 }
 
-function glossaryTokens(units: Unit[], language: Language): string[] {
-  const phrases = builtInGlossary.phrasesIn(units, language === 'vi' && !hasAccents(units));
+function glossaryTokens(units: Unit[], guessAccents: boolean): string[] {
+  const phrases = builtInGlossary.phrasesIn(units, guessAccents);
   const meant = new Set(longest(units, phrases));
   return phrases.flatMap((phrase) =>
     meant.has(phrase)
@@ -43,8 +48,14 @@ function glossaryTokens(units: Unit[], language: Language): string[] {
   );
 }
 
-/** All that a title or a description can be found by. */
-export function textTokens(text: string, language: Language): string[] {
-  const units = fold(text);
-  return [...writtenTokens(units), ...glossaryTokens(units, language)];
+/** All that a listing's wording in one language can be found by. */
+export function wordingTokens({ title, description }: Wording, language: Language): string[] {
+  const [titleUnits, descriptionUnits] = [fold(title), fold(description)];
+  return [
+    ...writtenTokens(titleUnits),
+    ...glossaryTokens(titleUnits, language === 'vi' && !hasAccents(titleUnits)),
+    ...writtenTokens(descriptionUnits),
+    // In prose, a bare syllable is more often some other word than the name of a good.
+    ...glossaryTokens(descriptionUnits, false),
+  ];
 }

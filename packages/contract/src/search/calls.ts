@@ -1,23 +1,44 @@
 import { z } from 'zod';
-import { sellerType } from '../accounts';
-import { defineCall, flag, id, line, pageOf, pageQuery, wholeNumber } from '../common';
-import { category, conditions, listingCard, listingLimits } from '../listings';
+import { defineCall, id, idParams, instant, languages, line, pageOf, pageQuery } from '../common';
+import { listingCard } from '../listings';
+import { listingSort, MAX_SEARCH_LENGTH, searchFilters, searchText } from './query';
 
-export const MAX_SEARCH_LENGTH = 200;
-export const listingSorts = ['newest', 'price_asc', 'price_desc'] as const;
+export const searchResults = pageOf(listingCard).extend({
+  alsoSearched: z.array(z.string()).describe('Words of the other languages that were included'),
+  accentsIgnored: z.boolean().describe('Nothing matched with the accents as typed'),
+});
+export type SearchResults = z.output<typeof searchResults>;
 
-const priceBound = wholeNumber(0, listingLimits.maxPriceJpy);
+export const suggestion = z.object({ text: z.string(), translations: z.array(z.string()) });
+export type Suggestion = z.output<typeof suggestion>;
 
-export const searchFilters = z
-  .object({
-    category,
-    condition: z.enum([...conditions, 'used']),
-    minPriceJpy: priceBound,
-    maxPriceJpy: priceBound,
-    officialImport: flag,
-    sellerType,
-  })
-  .partial();
+const submittedText = line(1, MAX_SEARCH_LENGTH);
+
+export const searchEntry = z.object({
+  id,
+  userId: id,
+  query: z.string(),
+  filters: searchFilters,
+  at: instant,
+});
+
+export const glossaryLimits = { additions: 5000, spellings: 8, spellingLength: 40 } as const;
+
+const spellings = z
+  .array(line(1, glossaryLimits.spellingLength).regex(/[\p{L}\p{N}]/u, 'invalid'))
+  .max(glossaryLimits.spellings, 'too_many_spellings')
+  .default([]);
+
+export const newGlossaryAddition = z
+  .object({ vi: spellings, ja: spellings, en: spellings })
+  .refine((words) => languages.flatMap((language) => words[language]).length > 1, {
+    path: ['vi'],
+    error: 'two_spellings_needed',
+  });
+
+const words = z.array(z.string());
+export const glossaryAddition = z.object({ id, vi: words, ja: words, en: words, at: instant });
+export type GlossaryAddition = z.output<typeof glossaryAddition>;
 
 export const searchCalls = {
   listings: defineCall({
@@ -27,10 +48,71 @@ export const searchCalls = {
     access: 'anyone',
     query: pageQuery.extend({
       ...searchFilters.shape,
-      q: line(0, MAX_SEARCH_LENGTH).optional(),
+      q: searchText.optional(),
       sellerId: id.optional(),
-      sort: z.enum(listingSorts).default('newest'),
+      sort: listingSort.default('newest'),
     }),
-    answer: pageOf(listingCard),
+    answer: searchResults,
+  }),
+  suggestions: defineCall({
+    method: 'GET',
+    path: '/search-suggestions',
+    summary: 'Ways to finish a search; with no text, the goods listed most of late',
+    access: 'anyone',
+    query: z.object({ q: searchText.default(''), language: z.enum(languages).default('en') }),
+    answer: pageOf(suggestion),
+  }),
+  history: defineCall({
+    method: 'GET',
+    path: '/search-history',
+    summary: 'The last 20 distinct searches, newest first',
+    access: 'user',
+    answer: pageOf(searchEntry),
+  }),
+  remember: defineCall({
+    method: 'POST',
+    path: '/search-history',
+    summary: 'Put a submitted search at the top of the history',
+    access: 'user',
+    body: z.object({ query: submittedText, filters: searchFilters.default({}) }),
+    answer: searchEntry,
+    status: 201,
+  }),
+  forget: defineCall({
+    method: 'DELETE',
+    path: '/search-history/entry',
+    summary: 'Delete one search, named by its text so that a device can ask for it offline',
+    access: 'user',
+    query: z.object({ query: submittedText }),
+  }),
+  clearHistory: defineCall({
+    method: 'DELETE',
+    path: '/search-history',
+    summary: 'Clear the search history',
+    access: 'user',
+  }),
+  additions: defineCall({
+    method: 'GET',
+    path: '/operator/glossary',
+    summary: "Operators' additions to the glossary, newest first",
+    access: 'operator',
+    query: pageQuery,
+    answer: pageOf(glossaryAddition),
+  }),
+  addToGlossary: defineCall({
+    method: 'POST',
+    path: '/operator/glossary',
+    summary: 'Make some spellings find each other, in published listings too',
+    access: 'operator',
+    body: newGlossaryAddition,
+    answer: glossaryAddition,
+    status: 201,
+  }),
+  removeFromGlossary: defineCall({
+    method: 'DELETE',
+    path: '/operator/glossary/:id',
+    summary: 'Remove an addition',
+    access: 'operator',
+    params: idParams,
   }),
 };

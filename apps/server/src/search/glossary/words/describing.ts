@@ -49,6 +49,16 @@ can tho | cần thơ | カントー
 soc trang | sóc trăng | ソクチャン
 ca mau | cà mau | カマウ
 an giang | an giang | アンザン
+lang son | lạng sơn | ランソン
+tien giang | tiền giang | ティエンザン
+dong nai | đồng nai | ドンナイ
+bac kan | bắc kạn | バックカン
+cao bang | cao bằng | カオバン
+lao cai | lào cai | ラオカイ
+son la | sơn la | ソンラ
+kon tum | kon tum | コントゥム
+bac lieu | bạc liêu | バクリエウ
+binh duong | bình dương | ビンズオン
 chau doc | châu đốc | チャウドック
 dong thap | đồng tháp | ドンタップ
 sa dec | sa đéc | サデック
@@ -76,7 +86,7 @@ biti's, bitis | biti's | ビティス
 minh long | minh long | ミンロン
 
 # How goods are made, kept and worn
-dried, dry, dehydrated | khô, sấy, sấy khô, sấy dẻo | ドライ, 乾燥, 干し
+dried, dry, dehydrated, chips, crisps | khô, sấy, sấy khô, sấy dẻo, sấy giòn, sấy lạnh | ドライ, 乾燥, 干し, チップス
 fresh | tươi | 新鮮, フレッシュ, 生鮮
 frozen | đông lạnh, cấp đông | 冷凍
 instant | hòa tan, ăn liền | インスタント, 即席
@@ -97,6 +107,17 @@ hand painted | vẽ tay | 手描き, 手書き
 traditional | truyền thống, cổ truyền | 伝統, 伝統的
 vintage, antique | đồ cổ, cổ điển | ヴィンテージ, ビンテージ, アンティーク
 speciality, specialty | đặc sản | 特産品, 名産, 名物, 特産
+premium, luxury | cao cấp, thượng hạng | 高級, プレミアム
+pure, additive free | nguyên chất | 無添加, 純粋, ピュア
+sour | chua | 酸っぱい, サワー
+sweet | ngọt | スイート, 甘口, 甘い
+scented, fragrant | thơm | アロマ, 香り付き
+storage | đựng đồ | 収納
+wall, hanging | treo tường | 壁掛け
+folding | gấp gọn | 折りたたみ, 折り畳み
+electric | điện | 電気, 電動
+mini, small | cỡ nhỏ, mini | ミニ, 小さめ, 小型
+large, big | cỡ lớn, cỡ to | 大きめ, 大型
 set | bộ, combo | セット
 women, woman, ladies | nữ, phụ nữ | レディース, 女性, 婦人
 men, man | nam giới, cho nam, nam | メンズ, 男性, 紳士
@@ -121,7 +142,7 @@ flower, floral | hoa, bông hoa | 花, 花柄, フラワー
 lotus | sen, hoa sen | 蓮, ハス, ロータス
 jasmine | hoa nhài, hoa lài, nhài, lài | ジャスミン
 rose | hoa hồng | バラ, 薔薇, ローズ
-chrysanthemum, chamomile | hoa cúc, cúc | 菊, カモミール
+chrysanthemum, chamomile | hoa cúc, cúc | 菊, 菊花, カモミール
 butterfly pea | đậu biếc, hoa đậu biếc | バタフライピー
 hibiscus, roselle | bụp giấm, atiso đỏ | ハイビスカス, ローゼル
 peach blossom | hoa đào | 桃の花

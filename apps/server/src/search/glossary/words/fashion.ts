@@ -23,6 +23,15 @@ short trousers | quần short, quần đùi, quần soóc | ショートパン�
 pyjamas, pajamas, loungewear | đồ ngủ, đồ bộ, pijama, bộ ngủ | パジャマ, ルームウェア, 部屋着 | clothes
 robe, gown | áo choàng | ガウン, ローブ | clothes
 underwear | đồ lót, quần lót, áo lót | 下着, インナー | clothes
+bra | áo ngực | ブラジャー | underwear
+tank top, vest | áo ba lỗ, áo hai dây | タンクトップ, キャミソール | clothes
+down jacket, puffer | áo phao | ダウンジャケット | jacket
+windbreaker | áo gió | ウインドブレーカー | jacket
+leggings, tights | quần tất, quần bó | レギンス, タイツ | clothes
+uniform, workwear | đồng phục, đồ bảo hộ | 制服, 作業着 | clothes
+maternity | đồ bầu, cho bà bầu | マタニティ
+long sleeve | dài tay, tay dài | 長袖
+short sleeve | ngắn tay, tay ngắn, cộc tay | 半袖
 swimsuit, swimwear | đồ bơi, áo tắm | 水着 | clothes
 sportswear, jersey | đồ thể thao, áo đá bóng, áo bóng đá | スポーツウェア, ユニフォーム | clothes
 socks | tất, vớ | 靴下, ソックス, くつした
@@ -30,14 +39,17 @@ gloves | găng tay, bao tay | 手袋, グローブ
 scarf, shawl, stole | khăn choàng, khăn quàng, khăn quàng cổ, khăn | スカーフ, ストール, ショール, マフラー
 checked scarf, khan ran | khăn rằn | カンラン | scarf
 handkerchief | khăn tay, khăn mùi soa | ハンカチ
-turban, khan dong | khăn đóng, khăn xếp, khăn vấn, mấn | カンドン, ターバン
+turban, khan dong, ao dai turban | khăn đóng, khăn xếp, khăn vấn, mấn | カンドン, ターバン
 necktie, tie | cà vạt, cà vát | ネクタイ
 belt | thắt lưng, dây nịt, dây lưng | ベルト
+leather belt | thắt lưng da, dây nịt da | 革ベルト | leather + belt
 
 # Hats and shoes
-hat, cap | mũ, nón | 帽子, ハット, キャップ, ぼうし
+hat, cap | mũ, nón | 帽子, 帽, ハット, キャップ, ぼうし
+baseball cap | mũ lưỡi trai, nón kết | ベースボールキャップ, 野球帽, キャップ | hat
+bucket hat | mũ tai bèo, nón tai bèo | バケットハット | hat
 conical hat, non la, leaf hat | nón lá, nón bài thơ | ノンラー, ノンラ, 菅笠, すげ笠, 編み笠, 笠 | hat
-straw hat | mũ cói, nón cói, mũ rơm | 麦わら帽子, ストローハット | hat
+straw hat | mũ rơm, nón rơm | 麦わら帽子, ストローハット | seagrass + hat
 pith helmet | mũ cối, nón cối | ムーコイ | hat
 helmet | mũ bảo hiểm, nón bảo hiểm | ヘルメット
 shoes, footwear | giày, giầy, giày dép | 靴, シューズ, くつ
@@ -47,21 +59,30 @@ high heels | giày cao gót | ハイヒール, パンプス | shoes
 sandals | dép, xăng đan, giày sandal | サンダル
 flip flops | dép tông, dép lào, dép xỏ ngón | ビーチサンダル | sandals
 slippers | dép đi trong nhà, dép lê | スリッパ, ルームシューズ | sandals
-clogs | guốc | 下駄, 木靴
+clogs, wooden clogs, wooden sandals | guốc, guốc mộc, guốc gỗ | 下駄, 木靴, 木製サンダル
 
 # Bags and jewellery
 bag | túi, túi xách, giỏ xách | バッグ, かばん, 鞄, バック
 handbag | túi xách tay, túi cầm tay | ハンドバッグ | bag
+clutch, clutch bag | ví cầm tay | クラッチバッグ | bag
+waist bag, bum bag | túi đeo hông, túi bao tử | ウエストポーチ | bag
+card holder, card case | ví đựng thẻ | カードケース, 名刺入れ
 tote, tote bag | túi tote | トートバッグ, トート | bag
 shoulder bag, crossbody bag | túi đeo chéo, túi đeo vai | ショルダーバッグ, ポシェット | bag
-basket bag, straw bag | túi đan, giỏ đi chợ, làn nhựa | かごバッグ, プラカゴ, ストローバッグ | bag
+basket bag | túi mây, túi đan mây | かごバッグ | rattan + bag
+straw bag | túi cói, túi cỏ bàng | ストローバッグ | seagrass + bag
+market bag | giỏ đi chợ, làn nhựa | プラカゴ, 市場かご | bag
 backpack, rucksack | ba lô, balo, cặp sách | リュック, バックパック, リュックサック | bag
 pouch | túi nhỏ, túi rút, túi dây rút | ポーチ, 巾着 | bag
+embroidered pouch | túi thêu | 刺繍ポーチ | embroidery + pouch
 wallet, purse | ví, bóp | 財布, さいふ, ウォレット, 小銭入れ
 suitcase | va li, vali | スーツケース
 jewellery, jewelry, accessory | trang sức, phụ kiện, nữ trang | アクセサリー, ジュエリー
 necklace, pendant | dây chuyền, vòng cổ | ネックレス, ペンダント | jewellery
 bracelet, bangle | vòng tay, lắc tay | ブレスレット, バングル, 腕輪 | jewellery
+anklet | lắc chân | アンクレット | jewellery
+wig | tóc giả | ウィッグ, かつら
+false eyelashes | mi giả, lông mi giả | つけまつげ
 earring | bông tai, hoa tai, khuyên tai | ピアス, イヤリング | jewellery
 ring | nhẫn | 指輪, リング | jewellery
 brooch | ghim cài áo, cài áo | ブローチ | jewellery
@@ -75,7 +96,7 @@ fabric, cloth, textile | vải | 生地, 布, ファブリック
 silk | lụa, tơ tằm, lụa tơ tằm | シルク, 絹
 cotton | vải bông, sợi bông, cotton | コットン, 綿
 linen, hemp | vải lanh, lanh, đũi, gai dầu | リネン, 麻, ヘンプ
-brocade, ethnic textile | thổ cẩm, gấm | 錦織, 民族織物, ブロケード, トーカム, 織物
+brocade, ethnic textile | thổ cẩm, gấm | 錦織, 民族織物, 少数民族の織物, ブロケード, トーカム, 織物
 wool, knit, crochet | len, móc len | ウール, ニット, 毛糸, かぎ針編み
 lace | ren | レース
 velvet | nhung | ベルベット, ビロード
@@ -95,6 +116,7 @@ wood, wooden | gỗ | 木製, ウッド, 木材, 天然木, 木の
 ebony | gỗ mun | 黒檀 | wood
 rosewood | gỗ trắc, gỗ hương, cẩm lai | 紫檀, ローズウッド | wood
 coconut shell | gáo dừa | ココナッツシェル, ココナッツの殻, ヤシ殻 | coconut
+coconut bowl | bát dừa, chén dừa | ココナッツボウル | coconut shell + bowl
 horn, buffalo horn | sừng, sừng trâu | 水牛の角, 水牛角, バッファローホーン
 mother of pearl, shell inlay | xà cừ, khảm trai, vỏ trai, khảm | 螺鈿, らでん, 貝細工, シェル
 eggshell | vỏ trứng | 卵殻

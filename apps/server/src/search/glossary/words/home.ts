@@ -32,6 +32,22 @@ sieve, colander, strainer | rổ, rá, rây | ザル, 笊
 winnowing tray | mẹt, nia, sàng | 平ざる, 盆ざる | tray
 mould, mold | khuôn | 抜き型, 焼き型 | kitchenware
 grill | vỉ nướng, bếp nướng | 焼き網, グリル | kitchenware
+tongs | kẹp gắp | トング | kitchenware
+spatula | xẻng nấu ăn, sạn, bàn xẻng | フライ返し, ヘラ | kitchenware
+rice paddle | muôi cơm, vá cơm | しゃもじ | kitchenware
+pressure cooker | nồi áp suất | 圧力鍋 | pot
+air fryer | nồi chiên không dầu | ノンフライヤー | kitchenware
+stove | bếp ga, bếp gas, bếp từ | コンロ | kitchenware
+juicer | máy ép, vắt cam | ジューサー | kitchenware
+grinder, mill | cối xay | グラインダー, コーヒーミル | kitchenware
+bottle opener | đồ khui, mở bia | 栓抜き | kitchenware
+skewer | que xiên, xiên | 串, 竹串
+trivet | lót nồi, rế | 鍋敷き
+food cover | lồng bàn | フードカバー, 蝿帳
+food container | hộp đựng thực phẩm | 保存容器, タッパー | box
+cling film | màng bọc, màng bọc thực phẩm | ラップ, 食品用ラップ
+foil | giấy bạc | アルミホイル
+scales | cái cân, cân điện tử | はかり, キッチンスケール
 tray | khay, mâm | トレー, トレイ, お盆
 coaster | lót ly, lót cốc, đế lót ly | コースター
 placemat, place mat | tấm lót bàn ăn, lót đĩa | ランチョンマット, プレースマット
@@ -66,6 +82,7 @@ face pack, sheet mask | mặt nạ | フェイスパック, フェイスマス�
 scrub | tẩy da chết, tẩy tế bào chết | スクラブ | cosmetics
 perfume | nước hoa | 香水, パフューム
 essential oil, aroma oil | tinh dầu | 精油, エッセンシャルオイル, アロマオイル | oil
+lemongrass oil | tinh dầu sả, dầu sả | レモングラスオイル | lemongrass + essential oil
 medicated oil, green oil | dầu gió, dầu xanh, dầu nóng | 薬用オイル, 緑油, ザウゾー | oil
 balm | cao sao vàng, dầu cù là, cao xoa | バーム, 軟膏
 cajeput, cajeput oil | tràm, dầu tràm | カユプテ, カユプテオイル
@@ -75,15 +92,47 @@ towel | khăn tắm, khăn mặt, khăn bông, khăn lau | タオル, バスタ�
 tissue, wipes | khăn giấy, giấy ăn, khăn ướt | ティッシュ
 toilet paper | giấy vệ sinh | トイレットペーパー
 nappy, diaper | tã, bỉm | おむつ
+baby bottle | bình sữa | 哺乳瓶
+baby carrier | địu | 抱っこ紐
+cradle | nôi | ゆりかご
+cotton bud, cotton swab | tăm bông | 綿棒
+cotton pad | bông tẩy trang | コットンパフ
+sanitary pad | băng vệ sinh | 生理用ナプキン, 生理用品
+deodorant | lăn khử mùi, khử mùi | デオドラント, 制汗剤
+nail polish | sơn móng, sơn móng tay | マニキュア | cosmetics
+hair dye | thuốc nhuộm tóc | ヘアカラー, 毛染め | cosmetics
+hair wax, pomade | sáp vuốt tóc | ヘアワックス | cosmetics
+serum | tinh chất dưỡng | 美容液 | cosmetics
+toner | nước hoa hồng | 化粧水 | cosmetics
+make up remover | nước tẩy trang, tẩy trang | クレンジング, メイク落とし | cosmetics
+hand wash | nước rửa tay | ハンドソープ | soap
+bath salts, foot soak | muối tắm, ngâm chân | 入浴剤, バスソルト
+ear pick | lấy ráy tai | 耳かき
+cupping set | giác hơi | 吸い玉, カッピング
 detergent, washing powder | bột giặt, nước giặt | 洗剤, 洗濯洗剤
 fabric softener | nước xả, nước xả vải | 柔軟剤
 washing up liquid, dish soap | nước rửa chén, nước rửa bát | 食器用洗剤, 台所用洗剤 | detergent
 floor cleaner | nước lau sàn, nước lau nhà | 床用洗剤 | detergent
 sponge | miếng rửa chén, bọt biển, mút rửa bát | スポンジ, たわし
-broom | chổi | ほうき, 箒
+broom, grass broom | chổi, chổi đót, chổi cỏ, chổi chít, chổi quét nhà | ほうき, 箒, 草ほうき
 mop | cây lau nhà | モップ
 basin, bucket | thau, xô, chậu rửa | 洗面器, バケツ, たらい
 hanger | móc áo, móc treo, mắc áo | ハンガー
+clothes peg, peg | kẹp quần áo, kẹp phơi | 洗濯ばさみ
+bin bag, rubbish bag, trash bag | túi rác | ゴミ袋
+bin, trash can | thùng rác, sọt rác | ゴミ箱
+dustpan | hót rác, ky hốt rác | ちりとり
+duster | chổi lông gà | はたき
+lighter | bật lửa, hộp quẹt | ライター
+iron | bàn ủi, bàn là | アイロン
+hair dryer | máy sấy tóc | ドライヤー, ヘアドライヤー
+hair clipper | tông đơ | バリカン
+torch, flashlight | đèn pin | 懐中電灯
+padlock | ổ khóa | 南京錠
+rope | dây thừng | ロープ
+sewing thread, thread | chỉ may, kim chỉ | 縫い糸, 裁縫
+air freshener | sáp thơm, xịt phòng | 芳香剤
+bleach | nước tẩy, thuốc tẩy | 漂白剤
 mosquito net | màn chống muỗi, mùng, màn tuyn | 蚊帳
 mosquito repellent, mosquito coil | nhang muỗi, đuổi muỗi, hương muỗi | 蚊取り線香, 虫除け, 虫よけ
 
@@ -94,9 +143,22 @@ table, desk | bàn | テーブル, 机 | furniture
 chair, stool | ghế, ghế đẩu | 椅子, イス, チェア, スツール | furniture
 shelf, rack | kệ, giá sách | 棚, ラック, シェルフ | furniture
 cabinet | tủ | キャビネット, タンス | furniture
-hammock | võng | ハンモック
+hammock | võng, võng lưới, võng dù, võng xếp | ハンモック
 mat, sleeping mat | chiếu | ござ, 茣蓙, マット
 rug, carpet | thảm | ラグ, カーペット, 絨毯
+doormat | thảm chùi chân | 玄関マット | rug
+mattress | nệm, đệm | マットレス
+bed | giường | ベッド | furniture
+sofa | ghế sofa, sô pha | ソファ, ソファー | furniture
+folding screen | bình phong | 屏風, 衝立 | furniture
+ashtray | gạt tàn | 灰皿
+candle holder | chân nến | キャンドルホルダー, 燭台
+birdcage, bird cage | lồng chim | 鳥かご
+bell | chuông | ベル, 鈴, 鐘
+brass bell | chuông đồng | 真鍮ベル | brass + bell
+artificial flower | hoa giả, hoa lụa | 造花
+votive paper, joss paper | vàng mã, tiền vàng | 冥銭, 紙銭
+piggy bank | heo đất, lợn đất | 貯金箱
 pillow, cushion | gối, đệm ngồi | 枕, まくら, クッション, 座布団
 cushion cover, pillowcase | vỏ gối, áo gối | クッションカバー, 枕カバー | pillow
 blanket, quilt | chăn, mền | 毛布, ブランケット, 布団, キルト
@@ -105,10 +167,12 @@ curtain, blind | rèm, màn cửa, mành | カーテン, すだれ, のれん
 lamp, light | đèn | ランプ, 照明, ライト
 lampshade, lamp shade | chao đèn, chụp đèn | ランプシェード | lamp
 lantern | đèn lồng, lồng đèn | ランタン, 提灯, ちょうちん | lamp
+star lantern | đèn ông sao | 星形ランタン, 星のランタン | lantern
 candle | nến, đèn cầy | キャンドル, ろうそく, 蝋燭
-incense, incense stick, joss stick | nhang, hương thắp, nụ trầm, hương trầm, hương nén | お香, 線香, インセンス, おこう
+incense, incense stick, joss stick | nhang, hương thắp, hương nén, hương vòng | お香, 線香, インセンス, おこう
 incense burner, censer | lư hương, bát hương, lư trầm | 香炉, お香立て, 香立て
 agarwood, oud | trầm hương, trầm | 沈香
+agarwood incense | hương trầm, nụ trầm | 沈香線香 | agarwood + incense
 altar | bàn thờ, đồ thờ | 仏壇, 祭壇, 仏具
 mirror | gương | 鏡, ミラー
 clock, watch | đồng hồ | 時計, 腕時計
@@ -117,7 +181,7 @@ electric fan | quạt điện, quạt máy | 扇風機
 vase | bình hoa, lọ hoa, bình bông, lục bình sứ, lộc bình | 花瓶, 花器, フラワーベース, かびん, 一輪挿し
 plant pot, planter, flowerpot | chậu cây, chậu hoa, chậu | 植木鉢, プランター, 鉢カバー
 basket | giỏ, làn, thúng, sọt | かご, 籠, バスケット
-box | hộp | 箱, ボックス, 小物入れ
+box | hộp | 箱, 小箱, ボックス, 小物入れ
 jewellery box, jewelry box | hộp trang sức, hộp đựng trang sức | ジュエリーボックス, 宝石箱 | box
 photo frame, picture frame | khung ảnh, khung hình, khung tranh | フォトフレーム, 写真立て, 額縁
 wind chime | chuông gió | 風鈴
@@ -134,16 +198,23 @@ painting, picture, artwork | tranh | 絵画, 絵, アート
 dong ho print, dong ho painting | tranh đông hồ | ドンホー版画, ドンホー絵, ドンホー | woodblock print
 woodblock print, folk painting, folk print | tranh dân gian, tranh khắc gỗ | 版画, 木版画, 民画 | painting
 calligraphy | thư pháp | 書道, カリグラフィー
+oil painting | tranh sơn dầu | 油絵, 油彩 | painting
+watercolour, watercolor | màu nước | 水彩, 水彩画
+sand | cát | 砂
+quilling | giấy xoắn, giấy cuốn | クイリング
+papier mache mask, theatre mask | mặt nạ giấy bồi, mặt nạ tuồng | お面, 張り子のお面, 仮面
+couplet | câu đối | 対聯
+map | bản đồ | 地図
 poster | áp phích, tranh cổ động | ポスター
 statue, figurine, sculpture | tượng | 置物, 彫像, フィギュア, 彫刻
 buddha | phật | 仏像, ブッダ
 carving, carved | chạm khắc, điêu khắc | 彫り, 手彫り
 wood carving | tượng gỗ | 木彫り, 木彫 | wood + statue
-water puppet, puppet | rối nước, con rối, múa rối nước | 水上人形, 水上人形劇, 操り人形
+water puppet, puppet | rối nước, con rối nước, con rối, múa rối nước | 水上人形, 水上人形劇, 操り人形
 doll | búp bê | 人形, ドール
 soft toy, plush, stuffed animal | thú bông, gấu bông, thú nhồi bông | ぬいぐるみ, あみぐるみ | toy
 toy | đồ chơi | おもちゃ, 玩具
-bamboo dragonfly | chuồn chuồn tre | 竹とんぼ, バランストンボ | toy
+bamboo dragonfly, balancing dragonfly | chuồn chuồn tre | 竹とんぼ, バランストンボ | bamboo + dragonfly
 to he | tò he | トーヘー | toy
 kite | con diều, diều sáo | 凧 | toy
 shuttlecock | cầu đá, đá cầu | ダーカウ | toy
@@ -152,9 +223,9 @@ board game | bầu cua, cờ cá ngựa, ô ăn quan, lô tô | ボードゲー�
 lion dance | múa lân, đầu lân | 獅子舞
 model ship, model boat | mô hình thuyền, thuyền mô hình | 帆船模型, 船の模型
 musical instrument | nhạc cụ | 楽器
-flute | sáo, sáo trúc | 笛, フルート | musical instrument
+flute | sáo | 笛, フルート | musical instrument
 zither, dan tranh | đàn tranh | ダントラン, 琴 | musical instrument
-monochord, dan bau | đàn bầu | ダンバウ, 一弦琴 | musical instrument
+monochord, dan bau, monochord zither | đàn bầu | ダンバウ, 一弦琴 | musical instrument
 trung xylophone | đàn t'rưng, đàn tơ rưng | トルン, 竹琴 | musical instrument
 jaw harp | đàn môi | 口琴, ダンモイ | musical instrument
 drum | cái trống, trống đồng, trống cơm | 太鼓, 銅鼓 | musical instrument
@@ -165,6 +236,16 @@ dictionary | từ điển | 辞書, 辞典 | book
 stationery | văn phòng phẩm | 文房具, 文具
 notebook | sổ tay, vở, sổ | ノート, 手帳 | stationery
 pen | bút, bút bi | ペン, ボールペン | stationery
+pencil | bút chì | 鉛筆 | stationery
+pen holder | ống đựng bút, ống cắm bút | ペン立て | stationery
+pencil case | hộp bút, túi bút | 筆箱, ペンケース | stationery
+bookmark | dấu trang, kẹp sách | しおり, 栞 | stationery
+pop up card, 3d card | thiệp 3d, thiệp nổi | ポップアップカード, 立体カード | greeting card
+playing cards | bộ bài, bài tây, tam cúc | トランプ
+jigsaw, puzzle | xếp hình | パズル | toy
+spinning top | con quay | 独楽 | toy
+racket | vợt | ラケット
+fishing rod | cần câu | 釣り竿
 greeting card, card | thiệp | カード, グリーティングカード
 postcard | bưu thiếp | ポストカード, 絵はがき, 絵葉書
 calendar | lịch, lịch treo tường | カレンダー

@@ -3,8 +3,9 @@ export const pantry = `
 # Coffee, tea and other drinks
 drink, beverage | đồ uống, thức uống, nước giải khát | 飲み物, 飲料, ドリンク
 coffee | cà phê, cafe, café, càphê, cà fê, cafê | コーヒー, 珈琲, コーヒ, カフェ
-coffee bean | cà phê hạt, hạt cà phê, cà phê nguyên hạt | コーヒー豆, 珈琲豆 | coffee
-ground coffee | cà phê bột, cà phê xay, cà phê rang xay | コーヒー粉, 粉コーヒー | coffee
+whole bean, bean | nguyên hạt, hạt | 豆, ホール
+coffee bean | cà phê hạt, hạt cà phê, cà phê nguyên hạt | コーヒー豆, 珈琲豆 | coffee + whole bean
+ground coffee | cà phê bột, cà phê xay, cà phê rang xay | コーヒー粉, 粉コーヒー | coffee + flour
 robusta | cà phê vối, robusta | ロブスタ | coffee
 arabica | cà phê chè, arabica | アラビカ | coffee
 weasel coffee, civet coffee | cà phê chồn | ジャコウネココーヒー, イタチコーヒー, コピルアク | coffee
@@ -55,33 +56,37 @@ hoisin, hoisin sauce | tương đen, tương phở | 海鮮醤, ホイシンソ�
 oyster sauce | dầu hào | オイスターソース | sauce
 ketchup | tương cà | ケチャップ | sauce
 soybean paste | tương bần, tương hột | 味噌, ミソ | sauce
-sate, satay, chilli oil, chili oil | sa tế | サテ, サテトム, ラー油 | sauce
+sate, satay, satay paste, chili satay paste, chilli oil, chili oil | sa tế | サテ, サテトム, ラー油 | sauce
 fermented tofu | chao | 腐乳
 vinegar | giấm, dấm | 酢, ビネガー
 oil | dầu | オイル, 油
 cooking oil | dầu ăn | 食用油, サラダ油 | oil
+coconut oil | dầu dừa | ココナッツオイル, ヤシ油 | coconut + oil
 coconut milk, coconut cream | nước cốt dừa, cốt dừa, sữa dừa | ココナッツミルク, ココナッツクリーム | coconut
 caramel sauce | nước màu, nước hàng | カラメルソース | sauce
 
 # Noodles, wrappers and flour
 noodle | mì, mỳ | 麺, ヌードル, めん
+dried noodle | mì khô | 乾麺 | dried + noodle
 instant noodle, ramen | mì gói, mì tôm, mì ăn liền, mỳ tôm, mỳ gói, mì ly | インスタントラーメン, 即席麺, ラーメン, カップ麺, 袋麺 | instant + noodle
 pho, pho noodle | phở, bánh phở | フォー | noodle
 rice noodle | mì gạo, mỳ gạo, mì chũ, mỳ chũ | 米麺, ライスヌードル, 米粉麺 | noodle
-rice vermicelli, vermicelli | bún | ブン, ビーフン | rice noodle
+rice vermicelli, vermicelli | bún, bún khô, bún gạo | ブン, ビーフン, ブン乾麺 | rice noodle
 glass noodle, cellophane noodle | miến, miến dong, bún tàu | 春雨, はるさめ, ミエン | noodle
+pasta, macaroni | nui, mì ý | マカロニ, パスタ
+egg noodle | mì trứng | 卵麺, 中華麺 | egg + noodle
 hu tieu | hủ tiếu, hủ tíu | フーティウ, フーティユ | rice noodle
 bun bo hue, bun bo | bún bò, bún bò huế | ブンボーフエ, ブンボー | rice vermicelli
 bun cha | bún chả | ブンチャー | rice vermicelli
 bun rieu | bún riêu | ブンリュウ, ブンリエウ | rice vermicelli
-mi quang | mì quảng, mỳ quảng | ミークアン, ミークワン | noodle
+mi quang, quang noodle | mì quảng, mỳ quảng | ミークアン, ミークワン | noodle
 cao lau | cao lầu | カオラウ | noodle
 banh canh | bánh canh | バインカイン | noodle
 banh da | bánh đa | バインダー
 banh hoi | bánh hỏi | バインホイ | rice noodle
 rice paper, spring roll wrapper, rice wrapper | bánh tráng, bánh đa nem, lá nem, vỏ ram | ライスペーパー, 生春巻きの皮, 春巻きの皮, バインチャン
 rice paper salad | bánh tráng trộn | バインチャンチョン | rice paper
-flour, powder | bột | 粉, パウダー, 粉末
+flour, powder, powdered, ground | bột, xay | 粉, パウダー, 粉末, 挽き
 rice flour | bột gạo | 米粉, 上新粉 | flour
 sticky rice flour, glutinous rice flour | bột nếp | もち粉, 白玉粉 | flour
 wheat flour | bột mì, bột mỳ | 小麦粉 | flour
@@ -121,25 +126,31 @@ steamed bun, bao | bánh bao | 肉まん, バインバオ, 中華まん
 dumpling | há cảo, sủi cảo, hoành thánh | 餃子, ギョウザ, ワンタン
 porridge, congee | cháo | お粥, おかゆ, 粥
 soup, broth | canh, súp, nước dùng, nước lèo | スープ
-hot pot, hotpot | lẩu | 火鍋, 鍋の素, 鍋料理
+hot pot, hotpot | lẩu | 火鍋, 鍋料理
+hot pot base | cốt lẩu | 鍋の素, 鍋つゆ | hot pot + spice
 salad | gỏi, nộm | サラダ
 beef stew, bo kho | bò kho | ボーコー, ビーフシチュー
 braised fish | cá kho | 魚の煮付け, カーコー | fish
 
 # Sweets and snacks
-snack, sweets, confectionery | đồ ăn vặt, ăn vặt, bánh kẹo, bim bim | お菓子, 菓子, おかし, スナック, おやつ, スイーツ
+snack, confectionery | đồ ăn vặt, ăn vặt, bánh kẹo, bim bim | お菓子, 菓子, おかし, スナック, おやつ, スイーツ
 cake | bánh ngọt, bánh bông lan, bánh | ケーキ
-candy, sweet, toffee | kẹo | キャンディ, キャンディー, 飴, キャラメル, あめ | snack
+candy, sweets, toffee | kẹo | キャンディ, キャンディー, 飴, キャラメル, あめ | snack
 coconut candy | kẹo dừa | ココナッツキャンディ, ココナッツキャンディー, ココナッツ飴 | coconut + candy
-peanut brittle | kẹo lạc, kẹo đậu phộng, cu đơ, kẹo cu đơ | ピーナッツ飴, ピーナッツおこし | peanut + candy
-sesame candy | mè xửng, kẹo vừng, kẹo mè | ごま飴, メースン | sesame + candy
+peanut brittle, cu do, cu do peanut candy | kẹo lạc, kẹo đậu phộng, cu đơ, kẹo cu đơ | ピーナッツ飴, クードー飴, ピーナッツおこし | peanut + candy
+sesame candy | mè xửng, kẹo mè xửng, kẹo vừng, kẹo mè | ごま飴, メースン | sesame + candy
 chocolate | sô cô la, socola, sôcôla | チョコレート, チョコ | snack
+gummy, gummy sweets, gummy candy | kẹo dẻo | グミ | candy
+chewing gum | kẹo cao su | チューインガム | snack
+nougat | kẹo hạnh phúc | ヌガー | candy
+popcorn | bắp rang, bắp rang bơ, bỏng ngô | ポップコーン | snack
+egg roll biscuit | bánh ống, bánh kẹp | エッグロール | biscuit
+rice dumpling, mochi | bánh giầy, bánh dày, bánh trôi | 餅, 団子 | snack
 biscuit, cookie | bánh quy, bánh qui | クッキー, ビスケット | snack
 wafer | bánh xốp, bánh quế | ウエハース | snack
 cracker, rice cracker | bánh gạo | せんべい, 煎餅, クラッカー | snack
 prawn cracker, shrimp chip, shrimp cracker | bánh phồng tôm, phồng tôm | えびせん, 海老せん, えびせんべい, エビチップス | snack
 scorched rice, rice crust | cơm cháy | おこげ | snack
-chips, crisps | sấy giòn | チップス | dried
 mooncake, moon cake | bánh trung thu, bánh nướng, bánh dẻo | 月餅, げっぺい | snack
 pia cake, banh pia | bánh pía | バインピア, ピア, ピアケーキ | snack
 mung bean cake, green bean cake | bánh đậu xanh | 緑豆ケーキ, 緑豆菓子, バインダウサイン, 緑豆落雁 | snack
@@ -155,5 +166,5 @@ nata de coco | thạch dừa | ナタデココ | coconut + jelly
 sweet soup | chè | チェー, ぜんざい
 ice cream | kem que, kem ly | アイスクリーム
 jam, candied, preserves | mứt | ジャム, 砂糖漬け, ムット
-salted dried fruit, o mai | ô mai, xí muội | オーマイ, 干し梅 | snack
+salted dried fruit, o mai, salted dried apricot, salted apricot, salted plum | ô mai, xí muội | オーマイ, 干し梅 | snack
 `;

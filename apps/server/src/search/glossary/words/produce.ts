@@ -7,7 +7,7 @@ dragon fruit, dragonfruit, pitaya | thanh long | ドラゴンフルーツ, ピ�
 durian | sầu riêng | ドリアン | fruit
 jackfruit, jack fruit | mít | ジャックフルーツ, パラミツ | fruit
 lychee, litchi, lichee | vải thiều, quả vải, trái vải | ライチ, レイシ, 茘枝 | fruit
-longan | nhãn, nhãn lồng, long nhãn | リュウガン, 龍眼, 竜眼, ロンガン | fruit
+longan | nhãn, nhãn lồng | リュウガン, 龍眼, 竜眼, ロンガン | fruit
 rambutan | chôm chôm | ランブータン | fruit
 mangosteen | măng cụt | マンゴスチン | fruit
 banana | chuối | バナナ | fruit
@@ -30,7 +30,7 @@ star apple, milk fruit | vú sữa | スターアップル, ミルクフルー�
 starfruit, star fruit, carambola | khế | スターフルーツ | fruit
 sapodilla | hồng xiêm, sa pô chê, sapoche | サポジラ | fruit
 persimmon | quả hồng, trái hồng, hồng giòn | 柿 | fruit
-tamarind | me | タマリンド | fruit
+tamarind | me, me chua, me ngọt | タマリンド | fruit
 plum | mận, mận hậu | スモモ, プラム | fruit
 rose apple, wax apple | quả roi, trái mận | レンブ, ローズアップル | fruit
 apricot | quả mơ, trái mơ | アンズ, 杏, 梅 | fruit
@@ -49,6 +49,7 @@ acerola | sơ ri | アセロラ | fruit
 noni | nhàu | ノニ | fruit
 sugarcane, sugar cane | mía | サトウキビ
 raisin | nho khô | レーズン | dried + grape
+dried longan | long nhãn | 龍眼肉 | dried + longan
 dried persimmon | hồng treo gió, hồng sấy, hồng khô | 干し柿, 干柿 | dried + persimmon
 dried lychee | vải sấy, vải khô | ドライライチ | dried + lychee
 dried pineapple | thơm sấy | ドライパイン | dried + pineapple
@@ -100,7 +101,7 @@ spring onion, scallion | hành lá | ネギ, 葱 | vegetable
 garlic | tỏi | にんにく, ガーリック, 大蒜
 chives | hẹ | ニラ | vegetable
 scallion bulb, rakkyo | củ kiệu | らっきょう | vegetable
-herb | rau thơm, thảo mộc, thảo dược | ハーブ, 香草, 薬草
+herb, herbal | rau thơm, thảo mộc, thảo dược | ハーブ, 香草, 薬草
 coriander, cilantro | rau mùi, ngò rí, ngò | パクチー, コリアンダー, 香菜 | herb
 sawtooth herb, culantro | mùi tàu, ngò gai | ノコギリコリアンダー | herb
 vietnamese mint, laksa leaf | rau răm | ラウラム, ベトナムコリアンダー | herb
@@ -145,6 +146,12 @@ macadamia, macadamia nut | mắc ca, macca, hạt mắc ca | マカダミア, �
 almond | hạnh nhân | アーモンド | nut
 walnut | óc chó | くるみ, 胡桃 | nut
 chestnut | hạt dẻ | 栗, マロン | nut
+pistachio | hạt dẻ cười | ピスタチオ | nut
+sacha inchi | sachi, hạt sachi | サチャインチ | nut
+goji, goji berry | kỷ tử | クコの実, ゴジベリー
+monk fruit | la hán quả, quả la hán | 羅漢果
+liquorice, licorice | cam thảo | 甘草
+betel, areca | trầu cau, lá trầu, quả cau | キンマ, ビンロウ
 sesame | vừng, mè | ごま, 胡麻, セサミ
 lotus seed | hạt sen | 蓮の実, ハスの実, ロータスシード | lotus
 melon seed, watermelon seed | hạt dưa | スイカの種
@@ -154,9 +161,14 @@ basil seed | hạt é | バジルシード
 chia, chia seed | hạt chia | チアシード
 job's tears | ý dĩ, bo bo | ハトムギ
 cereal, granola | ngũ cốc | シリアル, グラノーラ, 雑穀
+oats, oatmeal | yến mạch | オートミール, オーツ麦
+seeds for planting, seed | hạt giống | 種, 種子
+seedling | cây giống | 苗, 苗木
+pea | đậu hà lan | えんどう豆, グリーンピース | bean
+long bean, green bean | đậu đũa, đậu cô ve, đậu que | ささげ, いんげん | vegetable
 
 # Spices
-spice, seasoning | gia vị | スパイス, 調味料, 香辛料
+spice, seasoning | gia vị | スパイス, 調味料, 香辛料, の素
 pepper, peppercorn | tiêu, hạt tiêu, hồ tiêu | 胡椒, コショウ, コショー, ペッパー | spice
 black pepper, black peppercorn | tiêu đen, hạt tiêu đen | 黒胡椒, 黒こしょう, ブラックペッパー | black + pepper
 white pepper | tiêu trắng, tiêu sọ | 白胡椒, ホワイトペッパー | white + pepper
@@ -164,7 +176,7 @@ chilli, chili, chile, chilli pepper, chili pepper | ớt | 唐辛子, とうが�
 ginger | gừng | 生姜, しょうが, ジンジャー | spice
 turmeric | nghệ | ウコン, ターメリック | spice
 galangal | riềng | ガランガル, ナンキョウ | spice
-cinnamon, cassia | quế | シナモン, 桂皮, 肉桂 | spice
+cinnamon, cassia, cinnamon stick | quế, quế thanh, quế cây, vỏ quế | シナモン, シナモンスティック, 桂皮, 肉桂 | spice
 star anise | hoa hồi, đại hồi, hồi | 八角, スターアニス | spice
 cardamom | thảo quả | カルダモン, 草果 | spice
 clove | đinh hương | クローブ, 丁子 | spice
@@ -178,6 +190,11 @@ shrimp salt | muối tôm | エビ塩, 海老塩 | shrimp + salt
 sugar | đường | 砂糖, シュガー
 palm sugar | đường thốt nốt | パームシュガー, ヤシ砂糖 | sugar
 rock sugar | đường phèn | 氷砂糖 | sugar
+brown sugar | đường nâu, đường đen, mật mía | 黒糖, 黒砂糖 | sugar
+yeast | men nở, men rượu | イースト, 酵母
+vanilla | va ni, vani | バニラ
+mustard | mù tạt | マスタード
+saffron | nhụy hoa nghệ tây | サフラン | spice
 msg, monosodium glutamate | mì chính, bột ngọt | うま味調味料, 味の素 | spice
 stock powder, bouillon, seasoning powder | hạt nêm, bột nêm, bột canh | スープの素, だしの素, ブイヨン | spice
 
@@ -190,6 +207,15 @@ duck | thịt vịt, vịt | アヒル, 鴨, ダック | meat
 buffalo | thịt trâu, trâu | 水牛
 goat | thịt dê, dê | ヤギ, 山羊
 frog | ếch | カエル
+chicken feet | chân gà | 鶏の足, 鶏足, もみじ | chicken
+chicken wing | cánh gà | 手羽先, 手羽 | chicken
+pig ear | tai heo, tai lợn | 豚耳, ミミガー | pork
+pork rib, spare rib | sườn, sườn heo, sườn lợn | スペアリブ | pork
+pork belly | ba chỉ, ba rọi | 豚バラ | pork
+trotter, pig feet | chân giò, giò heo, móng giò | 豚足 | pork
+pork rind, crackling | da heo, bì lợn, tóp mỡ | 豚皮 | pork
+offal, tripe | lòng heo, lòng lợn, lòng bò, nội tạng | ホルモン, もつ | meat
+silkworm pupae | nhộng, nhộng tằm | さなぎ
 egg | trứng, hột gà, hột vịt | 卵, たまご, 玉子
 salted egg | trứng muối, hột vịt muối | 塩卵, 塩漬け卵 | egg
 balut | trứng vịt lộn, hột vịt lộn | ホビロン, バロット | egg
@@ -201,6 +227,13 @@ basa, pangasius, catfish | cá basa, cá ba sa, cá tra, cá trê | バサ, パ�
 snakehead | cá lóc, cá quả | 雷魚, ライギョ | fish
 mackerel | cá thu, cá nục | サバ, 鯖, サワラ | fish
 tuna | cá ngừ | マグロ, ツナ, 鮪 | fish
+salmon | cá hồi | サーモン, 鮭 | fish
+carp | cá chép, cá trắm | 鯉 | fish
+herring | cá trích | ニシン | fish
+pomfret | cá chim | マナガツオ | fish
+goby | cá bống, cá kèo | ハゼ | fish
+stingray | cá đuối | エイヒレ | fish
+mussel, cockle | vẹm, sò huyết | ムール貝, 赤貝 | seafood
 sardine | cá mòi | イワシ, 鰯, サーディン | fish
 tilapia | cá rô phi, cá điêu hồng | ティラピア | fish
 yellowstripe scad | cá chỉ vàng | ホソヒラアジ | fish
@@ -210,7 +243,8 @@ black tiger, tiger prawn | tôm sú | ブラックタイガー | shrimp
 lobster | tôm hùm | ロブスター, 伊勢海老 | seafood
 squid, cuttlefish | mực | イカ, 烏賊 | seafood
 dried squid | mực khô, khô mực | スルメ, さきいか, あたりめ | dried + squid
-dried fish | cá khô, khô cá | 干物, 干し魚, 煮干し | dried + fish
+dried fish | cá khô, khô cá | 干物, 干し魚 | dried + fish
+dried anchovy | cá cơm khô | 煮干し, ちりめんじゃこ | dried + anchovy
 octopus | bạch tuộc | タコ, 蛸 | seafood
 crab | cua, ghẹ | カニ, 蟹 | seafood
 clam | nghêu, ngao, hến | アサリ, ハマグリ, シジミ | seafood
