@@ -4,19 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Image, StatusChip, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { useLanguage } from '@/hooks/useLanguage';
 import { serverUrl } from '@/lib/api';
+import { FavouriteButton } from './FavouriteButton';
 
-export function ListingCard({ listing }: { listing: Card }) {
+function Cover({ listing }: { listing: Card }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const navigation = useNavigation();
   const [cover] = listing.photoUrls;
   return (
-    <Pressable
-      role="link"
-      onPress={() => navigation.navigate('Listing', { id: listing.id })}
-      className="grow overflow-hidden rounded-card border border-line bg-surface active:opacity-80"
-    >
+    <View>
       <Image
         alt=""
         recyclingKey={listing.id}
@@ -25,19 +21,67 @@ export function ListingCard({ listing }: { listing: Card }) {
         placeholderContentFit="cover"
         className="aspect-square w-full bg-fill"
       />
-      {listing.officialImport && (
-        <View className="absolute inset-x-2 top-2">
-          <StatusChip tone="gold" icon="ribbon" label={t('common.officialImport')} />
+      {listing.status !== 'active' && (
+        <View className="absolute inset-0 items-center justify-center bg-surface/60">
+          <Text variant="label" tone="inverse" className="rounded-full bg-ink px-3 py-1">
+            {t(`common.listingStatus.${listing.status}`)}
+          </Text>
         </View>
       )}
-      <View className="grow justify-between gap-1 p-2.5">
-        <Text variant="small" lang={listing.language} numberOfLines={2}>
-          {listing.title}
-        </Text>
-        <Text variant="heading" weight="bold" tone="brand">
-          {format.yen(listing.priceJpy)}
-        </Text>
+      {listing.officialImport && (
+        <View className="absolute left-2 right-11 top-2.5">
+          <StatusChip tone="gold" label={t('browse.card.officialImport')} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function ListingCard({ listing }: { listing: Card }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const reader = useLanguage();
+  const navigation = useNavigation();
+  const translation = reader === listing.language ? undefined : listing.translatedTitles[reader];
+  const facts = [
+    listing.condition !== 'new' && t('common.condition.used'),
+    listing.shippingFeeJpy === 0
+      ? t('browse.card.freeShipping')
+      : t('browse.card.shipping', { fee: format.yen(listing.shippingFeeJpy) }),
+  ];
+
+  return (
+    <View className="grow overflow-hidden rounded-card border border-line bg-surface">
+      <Pressable
+        role="link"
+        onPress={() => navigation.navigate('Listing', { id: listing.id })}
+        className="grow active:opacity-80"
+      >
+        <Cover listing={listing} />
+        <View className="grow justify-between gap-1 p-2.5">
+          <View>
+            <Text variant="small" lang={listing.language} numberOfLines={2}>
+              {listing.title}
+            </Text>
+            {translation ? (
+              <Text variant="caption" tone="muted" numberOfLines={1}>
+                {translation}
+              </Text>
+            ) : null}
+          </View>
+          <View>
+            <Text variant="heading" weight="bold" tone="brand">
+              {format.yen(listing.priceJpy)}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+          </View>
+        </View>
+      </Pressable>
+      <View className="absolute right-0 top-0">
+        <FavouriteButton size="small" listingId={listing.id} title={listing.title} />
       </View>
-    </Pressable>
+    </View>
   );
 }

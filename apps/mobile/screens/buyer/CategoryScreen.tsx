@@ -1,7 +1,54 @@
-import type { Category } from '@marketplace/contract';
-import type { StaticScreenProps } from '@react-navigation/native';
-import { Screen } from '@/components/ui';
+import { categories, searchCalls, type Category, type ListingSort } from '@marketplace/contract';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListingGrid } from '@/components/listings/ListingGrid';
+import { SortTabs } from '@/components/search/SortTabs';
+import { EmptyState, IconButton, Screen } from '@/components/ui';
+import { usePagedCall } from '@/hooks/useCall';
+import { useGoBack } from '@/hooks/useGoBack';
+import { wantsKeyboard } from '@/lib/search/wantsKeyboard';
 
-export default function CategoryScreen(_props: StaticScreenProps<{ category: Category }>) {
-  return <Screen title="Category" />;
+export default function CategoryScreen({ route }: StaticScreenProps<{ category: Category }>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const { category } = route.params;
+  const [sort, setSort] = useState<ListingSort>('newest');
+  const query = usePagedCall(
+    searchCalls.listings,
+    { query: { category, sort } },
+    { keepOffline: true },
+  );
+
+  function searchWithin() {
+    wantsKeyboard.set(true);
+    navigation.navigate('Tabs', { screen: 'Search', params: { category } }, { pop: true });
+  }
+
+  return (
+    <Screen
+      title={categories.includes(category) ? t(`common.category.${category}`) : ''}
+      scroll={false}
+      actions={
+        <IconButton
+          icon="search-outline"
+          label={t('browse.category.search')}
+          onPress={searchWithin}
+        />
+      }
+    >
+      <ListingGrid
+        query={query}
+        header={<SortTabs value={sort} onChange={setSort} />}
+        empty={
+          <EmptyState
+            icon="basket-outline"
+            title={t('browse.category.empty')}
+            action={{ label: t('browse.keepBrowsing'), onPress: goBack }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,5 +1,27 @@
-import { Screen } from '@/components/ui';
+import { searchCalls } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AdditionForm } from '@/components/glossary/AdditionForm';
+import { AdditionRow } from '@/components/glossary/AdditionRow';
+import { EmptyState, PagedList, Screen } from '@/components/ui';
+import { usePagedCall } from '@/hooks/useCall';
 
 export default function OperatorGlossaryScreen() {
-  return <Screen title="OperatorGlossary" />;
+  const { t } = useTranslation();
+  const query = usePagedCall(searchCalls.additions);
+  return (
+    <Screen title={t('browse.glossary.title')} scroll={false}>
+      <PagedList
+        query={query}
+        keyExtractor={({ id }) => id}
+        renderItem={(addition) => <AdditionRow key={addition.id} addition={addition} />}
+        header={
+          <View className="px-4 pb-1.5 pt-4">
+            <AdditionForm />
+          </View>
+        }
+        empty={<EmptyState icon="language-outline" title={t('browse.glossary.empty')} />}
+      />
+    </Screen>
+  );
 }

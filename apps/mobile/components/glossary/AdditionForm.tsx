@@ -1,0 +1,55 @@
+import { languages, newGlossaryAddition, searchCalls } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormField, Panel, SubmitButton, Text, toast } from '@/components/ui';
+import { useAction } from '@/hooks/useCall';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+
+const commaList = z
+  .string()
+  .transform((text) => text.split(/[,，、]/).filter((spelling) => spelling.trim()));
+
+const additionForm = z
+  .object({ vi: commaList, ja: commaList, en: commaList })
+  .check(({ value, issues }) => {
+    // A language's spellings share one field, so a fault in any of them belongs to that field.
+    for (const { path, message } of newGlossaryAddition.safeParse(value).error?.issues ?? []) {
+      issues.push({ code: 'custom', path: path.slice(0, 1), message, input: value });
+    }
+  });
+
+const examples = { vi: 'bánh khoái', ja: 'バインコアイ', en: 'hue pancake, banh khoai' };
+
+export function AdditionForm() {
+  const { t } = useTranslation();
+  const { control, submit, reset } = useSchemaForm(additionForm, { vi: '', ja: '', en: '' });
+  const add = useAction(searchCalls.addToGlossary, {
+    onSuccess: () => {
+      reset();
+      toast(t('browse.glossary.added'));
+    },
+  });
+
+  return (
+    <Panel>
+      <Text variant="small" tone="muted">
+        {t('browse.glossary.explanation')}
+      </Text>
+      {languages.map((language) => (
+        <FormField
+          key={language}
+          control={control}
+          name={language}
+          label={t(`common.language.${language}`)}
+          placeholder={examples[language]}
+          autoCapitalize="none"
+        />
+      ))}
+      <SubmitButton
+        control={control}
+        label={t('common.add')}
+        onPress={submit((body) => add.mutateAsync({ body }))}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,28 @@
+import { MINUTE, searchCalls, searchText, type Suggestion } from '@marketplace/contract';
+import { useEffect, useState } from 'react';
+import { useCall } from '../useCall';
+import { useLanguage } from '../useLanguage';
+
+const TYPING_PAUSE = 120;
+
+/** Only reads the text: writing to a field would break off Telex or Japanese composition. */
+export function useSuggestions(text: string): Suggestion[] {
+  const language = useLanguage();
+  const [q, setQ] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setQ(text), TYPING_PAUSE);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  const { data } = useCall(
+    searchCalls.suggestions,
+    { query: { q, language } },
+    {
+      enabled: searchText.safeParse(q).success,
+      staleTime: MINUTE,
+      gcTime: MINUTE,
+      placeholderData: (previous) => previous,
+    },
+  );
+  return data?.items ?? [];
+}
