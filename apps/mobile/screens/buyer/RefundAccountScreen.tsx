@@ -1,6 +1,32 @@
+import { payoutCalls } from '@marketplace/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { Screen } from '@/components/ui';
+import { useTranslation } from 'react-i18next';
+import { PanelSkeleton } from '@/components/payouts/PanelSkeleton';
+import { RefundProgress } from '@/components/payouts/RefundProgress';
+import { SavedAccount } from '@/components/payouts/SavedAccount';
+import { QueryState, Screen } from '@/components/ui';
+import { useAction, useCall } from '@/hooks/useCall';
 
-export default function RefundAccountScreen(_props: StaticScreenProps<{ refundId: string }>) {
-  return <Screen title="RefundAccount" />;
+export default function RefundAccountScreen({ route }: StaticScreenProps<{ refundId: string }>) {
+  const { t } = useTranslation();
+  const params = { id: route.params.refundId };
+  const query = useCall(payoutCalls.refundAccount, { params });
+  const save = useAction(payoutCalls.setRefundAccount);
+  return (
+    <Screen title={t('payouts.refund.title')}>
+      <QueryState query={query} skeleton={<PanelSkeleton />}>
+        {(data) => (
+          <>
+            <RefundProgress {...data} />
+            <SavedAccount
+              account={data.bankAccount}
+              needsFixing={data.problem !== null}
+              editable={data.editable}
+              onSave={(body) => save.mutateAsync({ params, body })}
+            />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
 }

@@ -1,5 +1,34 @@
-import { Screen } from '@/components/ui';
+import { payoutCalls } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MoneyPanels } from '@/components/finance/MoneyPanels';
+import { WaitingRow } from '@/components/finance/WaitingRow';
+import { PanelSkeleton } from '@/components/payouts/PanelSkeleton';
+import { EmptyState, PagedList, QueryState, Screen, Text } from '@/components/ui';
+import { useCall, usePagedCall } from '@/hooks/useCall';
 
 export default function OperatorFinanceScreen() {
-  return <Screen title="OperatorFinance" />;
+  const { t } = useTranslation();
+  const finance = useCall(payoutCalls.finance);
+  const waiting = usePagedCall(payoutCalls.waitingMoney, { query: {} });
+  return (
+    <Screen title={t('payouts.finance.title')} scroll={false}>
+      <PagedList
+        query={waiting}
+        gap={8}
+        renderItem={(money) => <WaitingRow key={money.id} money={money} />}
+        empty={<EmptyState icon="checkmark-done-outline" title={t('payouts.finance.empty')} />}
+        header={
+          <View className="gap-4 p-4 pb-2">
+            <QueryState query={finance} skeleton={<PanelSkeleton rows={7} />}>
+              {(data) => <MoneyPanels finance={data} />}
+            </QueryState>
+            <Text role="heading" variant="heading">
+              {t('payouts.finance.waiting')}
+            </Text>
+          </View>
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,5 +1,19 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BatchLines } from '@/components/payouts/BatchLines';
+import { OutgoingLists } from '@/components/payouts/OutgoingLists';
 import { Screen } from '@/components/ui';
 
 export default function OperatorPayoutsScreen() {
-  return <Screen title="OperatorPayouts" />;
+  const { t } = useTranslation();
+  const [batchId, setBatchId] = useState<string>();
+  return (
+    <Screen
+      title={t('payouts.operator.title')}
+      scroll={false}
+      onBack={batchId ? () => setBatchId(undefined) : undefined}
+    >
+      {batchId ? <BatchLines batchId={batchId} /> : <OutgoingLists onOpenBatch={setBatchId} />}
+    </Screen>
+  );
 }

@@ -54,6 +54,13 @@ export const operatorPayoutCalls = {
     query: pageQuery,
     answer: pageOf(batch),
   }),
+  batch: defineCall({
+    ...reading,
+    path: '/operator/batches/:id',
+    summary: 'One batch',
+    params: idParams,
+    answer: batch,
+  }),
   exportBatch: defineCall({
     method: 'POST',
     path: '/operator/batches',

@@ -1,0 +1,35 @@
+import type { EarningOrder } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+
+export function EarningOrderRow({ order }: { order: EarningOrder }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Order', { id: order.id })}
+      className="flex-row items-center gap-3 rounded-card border border-line bg-surface p-3.5 active:bg-fill"
+    >
+      <View className="flex-1">
+        <Text numberOfLines={2}>{order.titleSnapshot}</Text>
+        <Text variant="small" tone="muted">
+          {t(`common.orderStatus.${order.status}`)} ·{' '}
+          {format.day(order.completedAt ?? order.createdAt)}
+        </Text>
+        <Text variant="small" tone="muted">
+          {t('payouts.earnings.sum', {
+            total: format.yen(order.totalJpy),
+            fee: format.yen(order.feeJpy),
+          })}
+        </Text>
+      </View>
+      <Text variant="heading">{format.yen(order.payoutJpy)}</Text>
+      <Icon name="chevron-forward" size={18} tone="muted" />
+    </Pressable>
+  );
+}

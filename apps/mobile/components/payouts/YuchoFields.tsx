@@ -1,0 +1,54 @@
+import { payoutCalls, yuchoAccountInput, type BankAccount } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FormField, SubmitButton, Text } from '@/components/ui';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { api } from '@/lib/api';
+import { HolderField } from './HolderField';
+
+export function YuchoFields({ onReview }: { onReview: (account: BankAccount) => void }) {
+  const { t } = useTranslation();
+  const { control, submit, setError } = useSchemaForm(yuchoAccountInput, {
+    symbol: '',
+    number: '',
+    holderKana: '',
+  });
+
+  const review = submit(async (account) => {
+    const { items } = await api(payoutCalls.branches, {
+      params: { bankCode: account.bankCode },
+      query: { q: account.branchCode },
+    });
+    const [branch] = items;
+    if (branch) onReview({ ...account, bankName: 'ゆうちょ銀行', branch: branch.name });
+    else setError('symbol', { message: 'invalid_yucho_symbol' });
+  });
+
+  return (
+    <>
+      <Text variant="small" tone="muted">
+        {t('payouts.form.yuchoHint')}
+      </Text>
+      <View className="flex-row gap-3">
+        <FormField
+          control={control}
+          name="symbol"
+          label={t('payouts.form.yuchoSymbol')}
+          placeholder="1xxx0"
+          inputMode="numeric"
+          className="flex-1"
+        />
+        <FormField
+          control={control}
+          name="number"
+          label={t('payouts.form.yuchoNumber')}
+          placeholder="xxxxxxx1"
+          inputMode="numeric"
+          className="flex-1"
+        />
+      </View>
+      <HolderField control={control} name="holderKana" />
+      <SubmitButton control={control} label={t('payouts.form.review')} onPress={review} />
+    </>
+  );
+}
