@@ -57,6 +57,22 @@ CREATE TABLE "decisions" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "disputes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"opened_by" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"status" text NOT NULL,
+	"return_requested_at" timestamp (3) with time zone,
+	"return_shipment" jsonb,
+	"resolution_reason" text,
+	"opened_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	CONSTRAINT "disputes_orderId_unique" UNIQUE("order_id")
+);
+--> statement-breakpoint
 CREATE TABLE "postings" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "postings_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"cause" text NOT NULL,
@@ -128,6 +144,41 @@ CREATE TABLE "media" (
 	"viewer_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"erase_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"cover_url" text,
+	"closed" boolean DEFAULT false NOT NULL,
+	"last_message_id" uuid,
+	"last_message_at" timestamp (3) with time zone,
+	"buyer_unread" integer DEFAULT 0 NOT NULL,
+	"seller_unread" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "conversations_subjectId_buyerId_unique" UNIQUE("subject_id","buyer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"author_role" text NOT NULL,
+	"text" text NOT NULL,
+	"phrase" text,
+	"photo_urls" jsonb NOT NULL,
+	"erased" boolean DEFAULT false NOT NULL,
+	"idempotency_key" text,
+	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notices" (
@@ -240,6 +291,17 @@ CREATE TABLE "rate_counts" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"reviewer_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"stars" integer NOT NULL,
+	"comment" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reviews_orderId_unique" UNIQUE("order_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sandbox_mail" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"to" text NOT NULL,
@@ -267,17 +329,31 @@ CREATE TABLE "search_index" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputes" ADD CONSTRAINT "disputes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputes" ADD CONSTRAINT "disputes_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_attempt_id_payment_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."payment_attempts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "decisions_subject_id_index" ON "decisions" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "disputes_open_index" ON "disputes" USING btree ("id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "disputes_opened_by_id_index" ON "disputes" USING btree ("opened_by","id");--> statement-breakpoint
+CREATE INDEX "disputes_seller_id_id_index" ON "disputes" USING btree ("seller_id","id");--> statement-breakpoint
 CREATE INDEX "postings_order_id_index" ON "postings" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "postings_seller_id_id_index" ON "postings" USING btree ("seller_id","id") WHERE seller_id is not null;--> statement-breakpoint
 CREATE INDEX "listings_seller_id_status_serial_index" ON "listings" USING btree ("seller_id","status","serial");--> statement-breakpoint
@@ -285,6 +361,11 @@ CREATE UNIQUE INDEX "listings_seller_id_idempotency_key_index" ON "listings" USI
 CREATE UNIQUE INDEX "listings_seller_id_product_code_index" ON "listings" USING btree ("seller_id","product_code") WHERE product_code is not null and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_erase_at_index" ON "media" USING btree ("erase_at") WHERE erase_at is not null;--> statement-breakpoint
+CREATE INDEX "conversations_buyer_id_last_message_id_index" ON "conversations" USING btree ("buyer_id","last_message_id");--> statement-breakpoint
+CREATE INDEX "conversations_seller_id_last_message_id_index" ON "conversations" USING btree ("seller_id","last_message_id");--> statement-breakpoint
+CREATE INDEX "messages_conversation_id_id_index" ON "messages" USING btree ("conversation_id","id");--> statement-breakpoint
+CREATE INDEX "messages_author_id_index" ON "messages" USING btree ("author_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_conversation_id_author_id_idempotency_key_index" ON "messages" USING btree ("conversation_id","author_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "notices_user_id_id_index" ON "notices" USING btree ("user_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_reference_code_index" ON "orders" USING btree ("reference_code") WHERE reference_code is not null;--> statement-breakpoint
 CREATE INDEX "orders_buyer_id_buyers_turn_number_index" ON "orders" USING btree ("buyer_id","buyers_turn","number");--> statement-breakpoint
@@ -298,4 +379,6 @@ CREATE INDEX "refunds_buyer_id_index" ON "refunds" USING btree ("buyer_id");--> 
 CREATE INDEX "refunds_status_id_index" ON "refunds" USING btree ("status","id") WHERE status <> 'sent';--> statement-breakpoint
 CREATE INDEX "due_work_lane_due_at_index" ON "due_work" USING btree ("lane","due_at");--> statement-breakpoint
 CREATE INDEX "rate_counts_resets_at_index" ON "rate_counts" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "reviews_seller_id_id_index" ON "reviews" USING btree ("seller_id","id");--> statement-breakpoint
+CREATE INDEX "reviews_reviewer_id_index" ON "reviews" USING btree ("reviewer_id");--> statement-breakpoint
 CREATE INDEX "sandbox_mail_to_id_index" ON "sandbox_mail" USING btree ("to","id");

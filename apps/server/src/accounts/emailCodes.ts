@@ -62,7 +62,7 @@ export async function sendCode(
       .values({ emailDigest: tx.vault.digest(email), purpose, ...fresh })
       .onConflictDoUpdate({ target: [emailCodes.emailDigest, emailCodes.purpose], set: fresh });
     const subject = `${codeNames[purpose][language]}: ${code}`;
-    await queueMail(tx, { to: email, subject, text: `${subject}\n\n${advice[language]}` });
+    await queueMail(tx, { to: email, subject, text: `${code}\n\n${advice[language]}` });
   });
   return { expiresInSeconds: CODE_LIFE / SECOND };
 }

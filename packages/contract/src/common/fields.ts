@@ -60,6 +60,8 @@ export function typed<T>(read: (text: string) => T | undefined, code: string) {
 export const wholeNumber = (min: number, max: number, outOfRange = 'out_of_range') =>
   z
     .union([z.number(), z.string()], 'required')
+    // As text, the number 2.125 would read as 2,125.
+    .refine((value) => typeof value === 'string' || Number.isInteger(value), 'not_a_whole_number')
     .transform(String)
     .pipe(typed(readAmount, 'not_a_whole_number'))
     .pipe(z.number().min(min, outOfRange).max(max, outOfRange));

@@ -1,3 +1,5 @@
 import type { Refusals } from '../common';
 
-export const disputeRefusals = {} as const satisfies Refusals;
+export const disputeRefusals = {
+  return_not_requested: [409, 'The operator has not asked for a return.'],
+} as const satisfies Refusals;

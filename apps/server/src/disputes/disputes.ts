@@ -1,0 +1,185 @@
+import type { newDispute, Shipment } from '@marketplace/contract';
+import { eq } from 'drizzle-orm';
+import type { z } from 'zod';
+import { logDecision } from '../decisions/decisions';
+import {
+  closeConversation,
+  findOrStartConversation,
+  subjectOfOrder,
+} from '../messages/conversations';
+import { appendMessage, lockConversation, sendMessage } from '../messages/messages';
+import { defineNotice } from '../notifications/notices';
+import { moveOrder } from '../orders/moveOrder';
+import { lockOrder, roleIn } from '../orders/orders';
+import { newId } from '../platform/columns';
+import type { Context, Transaction, Viewer } from '../platform/context';
+import { only } from '../platform/database';
+import { refuse } from '../platform/errors';
+import { type DisputeRow, disputes } from './tables';
+
+type Caller = Pick<Viewer, 'id' | 'role'>;
+
+export async function loadDispute({ db }: Context, id: string): Promise<DisputeRow> {
+  return (await db.select().from(disputes).where(eq(disputes.id, id)))[0] ?? refuse('not_found');
+}
+
+async function updateDispute({ db }: Transaction, id: string, changes: Partial<DisputeRow>) {
+  return only(await db.update(disputes).set(changes).where(eq(disputes.id, id)).returning());
+}
+
+export async function openDispute(
+  tx: Transaction,
+  caller: Caller,
+  input: z.output<typeof newDispute>,
+): Promise<DisputeRow> {
+  const order = await lockOrder(tx, input.orderId);
+  const role = roleIn(order, caller);
+  if (role === 'buyer' && order.status === 'disputed' && order.disputeId)
+    return loadDispute(tx, order.disputeId);
+
+  const id = newId();
+  await moveOrder(tx, order, 'dispute', role, { disputeId: id });
+  const conversation = await findOrStartConversation(tx, {
+    ...subjectOfOrder(order),
+    kind: 'dispute',
+    subjectId: id,
+  });
+  await appendMessage(tx, conversation, {
+    authorId: caller.id,
+    authorRole: role,
+    text: input.description,
+    phrase: null,
+    photoUrls: input.photoUrls,
+  });
+  const rows = await tx.db
+    .insert(disputes)
+    .values({
+      id,
+      orderId: order.id,
+      conversationId: conversation.id,
+      openedBy: caller.id,
+      sellerId: order.sellerId,
+      reason: input.reason,
+      status: 'open',
+      openedAt: tx.now,
+    })
+    .returning();
+  return only(rows);
+}
+
+/** Takes the order's lock, under which exactly one decision finds the dispute still open. */
+async function lockOpenDispute(
+  tx: Transaction,
+  id: string,
+  caller: Caller,
+  needed: 'operator' | 'buyer',
+) {
+  const order = await lockOrder(tx, (await loadDispute(tx, id)).orderId);
+  if (roleIn(order, caller) !== needed) refuse(needed === 'operator' ? 'own_case' : 'forbidden');
+  const dispute = await loadDispute(tx, id);
+  if (dispute.status !== 'open') refuse('already_decided');
+  return { order, dispute };
+}
+
+const notifyReturnWanted = defineNotice<{ title: string }>('dispute.return_requested', 'money', {
+  vi: ({ title }) => [
+    'Hãy gửi trả hàng',
+    `Để được hoàn tiền, hãy gửi trả “${title}” bằng dịch vụ có theo dõi và nhập mã vận đơn trong mục khiếu nại.`,
+  ],
+  ja: ({ title }) => [
+    '商品の返送をお願いします',
+    `返金の前に、「${title}」を追跡できる方法で返送し、申し立ての画面に追跡番号をご入力ください。`,
+  ],
+  en: ({ title }) => [
+    'Please return the item',
+    `Before a refund, send “${title}” back by a tracked service and enter its number in the dispute.`,
+  ],
+});
+
+export async function requestReturn(
+  tx: Transaction,
+  operator: Caller,
+  id: string,
+  reason: string,
+): Promise<DisputeRow> {
+  const { order, dispute } = await lockOpenDispute(tx, id, operator, 'operator');
+  if (dispute.returnRequestedAt) refuse('already_decided');
+  const conversation = await lockConversation(tx, dispute.conversationId);
+  await sendMessage(tx, conversation, {
+    authorId: operator.id,
+    authorRole: 'operator',
+    text: reason,
+    phrase: null,
+    photoUrls: [],
+  });
+  await notifyReturnWanted(tx, {
+    userId: order.buyerId,
+    cause: id,
+    link: `/disputes/${id}`,
+    params: { title: order.titleSnapshot },
+  });
+  await logDecision(tx, {
+    operatorId: operator.id,
+    action: 'request_return',
+    subjectType: 'order',
+    subjectId: order.id,
+    reason,
+  });
+  return updateDispute(tx, id, { returnRequestedAt: tx.now });
+}
+
+const notifyReturnShipped = defineNotice<{ title: string }>('dispute.return_shipped', 'money', {
+  vi: ({ title }) => [
+    'Người mua đã gửi trả hàng',
+    `“${title}” đang được gửi trả. Khi nhận được, hãy báo trong mục khiếu nại.`,
+  ],
+  ja: ({ title }) => [
+    '購入者が商品を返送しました',
+    `「${title}」が返送されました。届きましたら申し立ての画面でお知らせください。`,
+  ],
+  en: ({ title }) => [
+    'The buyer has sent the item back',
+    `“${title}” is on its way back. Say so in the dispute when it arrives.`,
+  ],
+});
+
+export async function shipReturn(
+  tx: Transaction,
+  buyer: Caller,
+  id: string,
+  returnShipment: Shipment,
+): Promise<DisputeRow> {
+  const { order, dispute } = await lockOpenDispute(tx, id, buyer, 'buyer');
+  if (!dispute.returnRequestedAt) refuse('return_not_requested');
+  await notifyReturnShipped(tx, {
+    userId: order.sellerId,
+    cause: id,
+    link: `/disputes/${id}`,
+    params: { title: order.titleSnapshot },
+  });
+  return updateDispute(tx, id, { returnShipment });
+}
+
+export async function resolveDispute(
+  tx: Transaction,
+  operator: Caller,
+  id: string,
+  outcome: 'refund' | 'release',
+  reason: string,
+): Promise<DisputeRow> {
+  const { order, dispute } = await lockOpenDispute(tx, id, operator, 'operator');
+  await moveOrder(tx, order, outcome, 'operator');
+  await closeConversation(tx, dispute.conversationId);
+  await logDecision(tx, {
+    operatorId: operator.id,
+    action: `${outcome}_dispute`,
+    subjectType: 'order',
+    subjectId: order.id,
+    reason,
+  });
+  return updateDispute(tx, id, {
+    status: `resolved_${outcome}`,
+    resolutionReason: reason,
+    resolvedAt: tx.now,
+  });
+}
