@@ -73,6 +73,13 @@ CREATE TABLE "disputes" (
 	CONSTRAINT "disputes_orderId_unique" UNIQUE("order_id")
 );
 --> statement-breakpoint
+CREATE TABLE "favourites" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "postings" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "postings_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"cause" text NOT NULL,
@@ -322,15 +329,37 @@ CREATE TABLE "stand_in_payments" (
 	"refunds" jsonb DEFAULT '{}'::jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "glossary_additions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"vi" jsonb NOT NULL,
+	"ja" jsonb NOT NULL,
+	"en" jsonb NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"digest" text NOT NULL,
+	"query" text NOT NULL,
+	"filters" jsonb NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "search_index" (
 	"serial" bigint PRIMARY KEY NOT NULL,
-	"text" text NOT NULL
+	"price_jpy" bigint NOT NULL,
+	"recipe" integer NOT NULL,
+	"category" text NOT NULL,
+	"tokens" "tsvector" NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -347,6 +376,7 @@ ALTER TABLE "refunds" ADD CONSTRAINT "refunds_attempt_id_payment_attempts_id_fk"
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
@@ -354,6 +384,7 @@ CREATE INDEX "decisions_subject_id_index" ON "decisions" USING btree ("subject_i
 CREATE INDEX "disputes_open_index" ON "disputes" USING btree ("id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "disputes_opened_by_id_index" ON "disputes" USING btree ("opened_by","id");--> statement-breakpoint
 CREATE INDEX "disputes_seller_id_id_index" ON "disputes" USING btree ("seller_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "favourites_user_id_listing_id_index" ON "favourites" USING btree ("user_id","listing_id");--> statement-breakpoint
 CREATE INDEX "postings_order_id_index" ON "postings" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "postings_seller_id_id_index" ON "postings" USING btree ("seller_id","id") WHERE seller_id is not null;--> statement-breakpoint
 CREATE INDEX "listings_seller_id_status_serial_index" ON "listings" USING btree ("seller_id","status","serial");--> statement-breakpoint
@@ -381,4 +412,10 @@ CREATE INDEX "due_work_lane_due_at_index" ON "due_work" USING btree ("lane","due
 CREATE INDEX "rate_counts_resets_at_index" ON "rate_counts" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "reviews_seller_id_id_index" ON "reviews" USING btree ("seller_id","id");--> statement-breakpoint
 CREATE INDEX "reviews_reviewer_id_index" ON "reviews" USING btree ("reviewer_id");--> statement-breakpoint
-CREATE INDEX "sandbox_mail_to_id_index" ON "sandbox_mail" USING btree ("to","id");
+CREATE INDEX "sandbox_mail_to_id_index" ON "sandbox_mail" USING btree ("to","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "search_entries_user_id_digest_index" ON "search_entries" USING btree ("user_id","digest");--> statement-breakpoint
+CREATE INDEX "search_index_price_jpy_serial_index" ON "search_index" USING btree ("price_jpy","serial");--> statement-breakpoint
+CREATE INDEX "search_index_category_serial_index" ON "search_index" USING btree ("category","serial");--> statement-breakpoint
+CREATE INDEX "search_index_category_price_jpy_serial_index" ON "search_index" USING btree ("category","price_jpy","serial");--> statement-breakpoint
+CREATE INDEX "search_index_recipe_index" ON "search_index" USING btree ("recipe");--> statement-breakpoint
+CREATE INDEX "search_index_tokens_index" ON "search_index" USING gin ("tokens") WITH (fastupdate=off);

@@ -46,7 +46,10 @@ export function SearchResults({ search, sort, onSearch, onSort }: SearchResultsP
       header={
         <>
           <SortTabs value={sort} onChange={onSort} />
-          <FilterChips filters={filters} onChange={(left) => onSearch({ query: q, filters: left })} />
+          <FilterChips
+            filters={filters}
+            onChange={(left) => onSearch({ query: q, filters: left })}
+          />
           {answer?.accentsIgnored && (
             <Remark icon="text-outline" text={t('browse.search.accentsIgnored', { query: q })} />
           )}

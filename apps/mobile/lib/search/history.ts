@@ -10,9 +10,7 @@ export interface RecentSearch {
 }
 
 export type HistoryChange =
-  | ({ kind: 'remember' } & RecentSearch)
-  | { kind: 'forget'; query: string }
-  | { kind: 'clear' };
+  ({ kind: 'remember' } & RecentSearch) | { kind: 'forget'; query: string } | { kind: 'clear' };
 
 /**
  * The device sends changes, never its list. So a clear made offline reaches the server later, and

@@ -29,13 +29,16 @@ const normalise = (text: string) =>
     .replace(/[đð]/g, 'd')
     .replace(/['’]s\b|['’]|\p{Default_Ignorable_Code_Point}/gu, '');
 
+/** No Vietnamese syllable has these endings, so only English is changed. */
+const withoutPlural = (word: string) =>
+  (/^[a-z]{3,}s$/.test(word) ? pluralize.singular(word) : word)
+    // The ending -ies hides whether the singular is candy, cookie or chilli.
+    .replace(/(?<=[a-z]{3}[^aeiou\d])(?:ie|y)$/, 'i');
+
 function readWord(word: string): Pick<Unit, 'key' | 'accented' | 'script'> {
   const letters = [...word.normalize('NFD')].slice(0, MAX_WORD_LENGTH).join('');
   const key = letters.replace(ACCENTS, '');
-  if (key === letters) {
-    // No Vietnamese syllable ends in s, so only English is made singular.
-    return { key: /^[a-z]{3,}s$/.test(key) ? pluralize.singular(key) : key, script: 'word' };
-  }
+  if (key === letters) return { key: withoutPlural(key), script: 'word' };
   // The tone goes last, since people put it on either vowel: hoà, hòa.
   const accented = letters.replace(TONES, '') + (letters.match(TONES)?.join('') ?? '');
   return { key, accented, script: 'word' };

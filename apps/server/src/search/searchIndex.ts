@@ -1,29 +1,74 @@
-import { inArray } from 'drizzle-orm';
-import type { Transaction } from '../platform/context';
+import { type Category, type Language, languages, type Translations } from '@marketplace/contract';
+import { gt, inArray, lt, or, sql } from 'drizzle-orm';
+import { createHash } from 'node:crypto';
+import type { Context, Transaction } from '../platform/context';
 import { inChunks } from '../platform/database';
+import { type Facets, facetTokens } from './facets';
+import { builtInMeanings } from './glossary/builtIn';
 import { searchIndex } from './tables';
+import { wordingTokens } from './tokens';
+import { token } from './tsquery';
 
-interface Indexable {
-  serial: number;
+/** Raise it with any change to how tokens are made. A change of the glossary counts by itself. */
+const TOKEN_RULES = 1;
+
+const recipe = createHash('sha256')
+  .update(JSON.stringify([TOKEN_RULES, builtInMeanings]))
+  .digest()
+  .readInt32BE();
+
+interface Indexable extends Facets {
   status: string;
+  category: Category;
   title: string;
   description: string;
+  language: Language;
+  translations: Translations;
 }
 
+export function indexRow(listing: Indexable): typeof searchIndex.$inferInsert {
+  const { serial, priceJpy, category, translations } = listing;
+  const tokens = new Set([
+    ...facetTokens(listing),
+    ...wordingTokens(listing, listing.language),
+    ...languages.flatMap((language) => {
+      const wording = translations[language];
+      return wording ? wordingTokens(wording, language) : [];
+    }),
+  ]);
+  return { serial, priceJpy, category, recipe, tokens: [...tokens].map(token).join(' ') };
+}
+
+/** Call it in the transaction that changed the listings, so that no answer is ever stale. */
 export async function indexListings({ db }: Transaction, listings: Indexable[]): Promise<void> {
-  for (const chunk of inChunks(listings)) {
-    await db.delete(searchIndex).where(
-      inArray(
-        searchIndex.serial,
-        chunk.map(({ serial }) => serial),
-      ),
-    );
-    const rows = chunk
-      .filter(({ status }) => status === 'active')
-      .map(({ serial, title, description }) => ({
-        serial,
-        text: `${title} ${description}`.toLowerCase(),
-      }));
-    if (rows.length > 0) await db.insert(searchIndex).values(rows);
+  const offSale = listings.filter(({ status }) => status !== 'active').map(({ serial }) => serial);
+  for (const serials of inChunks(offSale)) {
+    await db.delete(searchIndex).where(inArray(searchIndex.serial, serials));
   }
+  for (const onSale of inChunks(listings.filter(({ status }) => status === 'active'))) {
+    await db
+      .insert(searchIndex)
+      .values(onSale.map(indexRow))
+      .onConflictDoUpdate({
+        target: searchIndex.serial,
+        set: {
+          priceJpy: sql`excluded.price_jpy`,
+          category: sql`excluded.category`,
+          tokens: sql`excluded.tokens`,
+          recipe,
+        },
+        // Rewriting a row writes each of its tokens again, which an edit of stock can be spared.
+        setWhere: sql`${searchIndex} is distinct from excluded`,
+      });
+  }
+}
+
+/** Listings that a release with other rules or another glossary indexed. */
+export async function outdatedSerials({ db }: Context, limit: number): Promise<number[]> {
+  const rows = await db
+    .select({ serial: searchIndex.serial })
+    .from(searchIndex)
+    .where(or(lt(searchIndex.recipe, recipe), gt(searchIndex.recipe, recipe)))
+    .limit(limit);
+  return rows.map(({ serial }) => serial);
 }

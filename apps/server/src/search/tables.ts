@@ -1,7 +1,61 @@
-import { bigint, pgTable, text } from 'drizzle-orm/pg-core';
+import { categories, type SearchFilters } from '@marketplace/contract';
+import {
+  bigint,
+  customType,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { idColumn, moment, yen } from '../platform/columns';
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 /** One row for each listing on sale. */
-export const searchIndex = pgTable('search_index', {
-  serial: bigint({ mode: 'number' }).primaryKey(),
-  text: text().notNull(),
+export const searchIndex = pgTable(
+  'search_index',
+  {
+    serial: bigint({ mode: 'number' }).primaryKey(),
+    priceJpy: yen().notNull(),
+    /** Which rules and built-in glossary made the tokens. */
+    recipe: integer().notNull(),
+    category: text({ enum: categories }).notNull(),
+    tokens: tsvector().notNull(),
+  },
+  (table) => [
+    index().on(table.priceJpy, table.serial),
+    index().on(table.category, table.serial),
+    index().on(table.category, table.priceJpy, table.serial),
+    index().on(table.recipe),
+    // A pending list would be read whole by every search.
+    index().using('gin', table.tokens).with({ fastupdate: 'off' }),
+  ],
+);
+
+export const glossaryAdditions = pgTable('glossary_additions', {
+  id: idColumn(),
+  vi: jsonb().$type<string[]>().notNull(),
+  ja: jsonb().$type<string[]>().notNull(),
+  en: jsonb().$type<string[]>().notNull(),
+  at: moment().notNull(),
 });
+
+export const searchEntries = pgTable(
+  'search_entries',
+  {
+    id: idColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** A digest of the history key, which may be longer than an index entry. */
+    digest: text().notNull(),
+    query: text().notNull(),
+    filters: jsonb().$type<SearchFilters>().notNull(),
+    at: moment().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.userId, table.digest)],
+);

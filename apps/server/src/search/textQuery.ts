@@ -1,7 +1,14 @@
 import { languages } from '@marketplace/contract';
 import { fold, hasAccents, spell, type Unit } from './fold';
 import { builtInGlossary } from './glossary/builtIn';
-import { type Glossary, isParticle, longest, type Phrase, type Term } from './glossary/glossary';
+import {
+  type Glossary,
+  isParticle,
+  isSearchable,
+  longest,
+  type Phrase,
+  type Term,
+} from './glossary/glossary';
 import { followsOn, goodToken, isCompound, phraseToken, unaccentedToken } from './tokens';
 import { allOf, anyOf, token } from './tsquery';
 
@@ -60,7 +67,7 @@ function widened(units: Unit[], terms: Term[], strictness: Strictness): string {
 function otherSpellings(units: Unit[], { start, end, terms }: Phrase): string[] {
   const typed = spell(units.slice(start, end));
   return terms
-    .filter(({ meaning }) => meaning.kind === 'good' || meaning.kind === 'addition')
+    .filter(({ meaning }) => isSearchable(meaning))
     .flatMap(({ language, meaning }) =>
       languages.flatMap((other) => (other === language ? [] : (meaning.spellings[other][0] ?? []))),
     )

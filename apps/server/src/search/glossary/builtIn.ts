@@ -26,13 +26,19 @@ const spellingsOf = ({ en, vi, ja }: Record<Language, string>): Spellings => ({
   ja: list(ja),
 });
 
-const entries = list([pantry, produce, home, fashion, describing].join('\n'), '\n')
-  .filter((row) => !row.startsWith('#'))
-  .map((row) => {
-    const [en = '', vi = '', ja = '', broader = ''] = row.split('|');
-    const spellings = spellingsOf({ en, vi, ja });
-    return { name: spellings.en[0] ?? '', spellings, broader: list(broader, '+') };
-  });
+const readEntries = (words: string, isProduct: boolean) =>
+  list(words, '\n')
+    .filter((row) => !row.startsWith('#'))
+    .map((row) => {
+      const [en = '', vi = '', ja = '', broader = ''] = row.split('|');
+      const spellings = spellingsOf({ en, vi, ja });
+      return { name: spellings.en[0] ?? '', spellings, isProduct, broader: list(broader, '+') };
+    });
+
+const entries = [
+  ...[pantry, produce, home, fashion].flatMap((words) => readEntries(words, true)),
+  ...readEntries(describing, false),
+];
 const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
 
 function marks(name: string): { needs: string[]; implies: string[] } {
@@ -44,15 +50,14 @@ function marks(name: string): { needs: string[]; implies: string[] } {
     : { needs: [name], implies: [name, ...inherited] };
 }
 
-export const goods = entries.map(({ name, spellings }): Meaning => ({
-  kind: 'good',
-  spellings,
-  ...marks(name),
-}));
-
-const notGoods: Meaning[] = [
+export const builtInMeanings: Meaning[] = [
+  ...entries.map(({ name, broader, ...entry }): Meaning => ({
+    kind: 'good',
+    ...entry,
+    ...marks(name),
+  })),
   { kind: 'filler', spellings: spellingsOf(fillers) },
   { kind: 'falseFriend', spellings: spellingsOf(falseFriends) },
 ];
 
-export const builtInGlossary = new Glossary([...goods, ...notGoods].flatMap(termsOf));
+export const builtInGlossary = new Glossary(builtInMeanings.flatMap(termsOf));

@@ -11,6 +11,8 @@ export type Meaning = { spellings: Spellings } & (
       needs: string[];
       /** What a listing that names it is marked with: `needs`, and every broader good. */
       implies: string[];
+      /** False for a place, a colour and the like. */
+      isProduct: boolean;
     }
   | { kind: 'addition'; searchFor: string[] }
   | { kind: 'filler' | 'falseFriend' }
@@ -34,6 +36,8 @@ interface Node {
   terms: Term[];
   next: Map<string, Node>;
 }
+
+export const isSearchable = ({ kind }: Meaning): boolean => kind === 'good' || kind === 'addition';
 
 export const termsOf = (meaning: Meaning): Term[] =>
   languages.flatMap((language) =>

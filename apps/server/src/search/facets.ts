@@ -1,0 +1,66 @@
+import { conditions, listingLimits, type SearchFilters } from '@marketplace/contract';
+import { allOf, anyOf, token } from './tsquery';
+
+/*
+ * Filters are tokens too, so that one index answers words and filters together. So are bands of
+ * each sort order, which let a search read its matches a slice at a time instead of all at once.
+ */
+
+export const SERIAL_BAND = '@s';
+export const PRICE_BAND = '@p';
+export const SERIALS_IN_BAND = 16_384;
+const PRICE_BAND_RATIO = 1.25;
+
+export const priceBand = (priceJpy: number): number =>
+  Math.floor(
+    Math.log(Math.max(1, priceJpy / listingLimits.minPriceJpy)) / Math.log(PRICE_BAND_RATIO),
+  );
+
+const OFFICIAL_IMPORT = '@import';
+const facet = (name: string, value: string) => `@${name}:${value}`;
+
+export interface Facets {
+  serial: number;
+  priceJpy: number;
+  category: string;
+  condition: string;
+  sellerId: string;
+  sellerType: string;
+  importStatus: string;
+}
+
+export const facetTokens = (listing: Facets): string[] => [
+  SERIAL_BAND + Math.floor(listing.serial / SERIALS_IN_BAND),
+  PRICE_BAND + priceBand(listing.priceJpy),
+  facet('category', listing.category),
+  facet('condition', listing.condition),
+  facet('seller', listing.sellerId),
+  facet('sellerType', listing.sellerType),
+  ...(listing.importStatus === 'approved' ? [OFFICIAL_IMPORT] : []),
+];
+
+export type Filters = SearchFilters & { sellerId?: string };
+
+function priceBands({ minPriceJpy, maxPriceJpy }: Filters): string[] {
+  if (minPriceJpy === undefined && maxPriceJpy === undefined) return [];
+  const first = priceBand(minPriceJpy ?? 0);
+  const last = Math.max(first, priceBand(maxPriceJpy ?? listingLimits.maxPriceJpy));
+  return Array.from({ length: last - first + 1 }, (_, step) => PRICE_BAND + (first + step));
+}
+
+/** A `tsquery` for the filters. It narrows prices to their bands only. */
+export function facetQuery(filters: Filters): string {
+  const { category, condition, sellerId, sellerType, officialImport } = filters;
+  const grades = conditions.filter(
+    (grade) => grade === condition || (condition === 'used' && grade !== 'new'),
+  );
+  const choices = [
+    category ? [facet('category', category)] : [],
+    grades.map((grade) => facet('condition', grade)),
+    sellerId ? [facet('seller', sellerId.toLowerCase())] : [],
+    sellerType ? [facet('sellerType', sellerType)] : [],
+    officialImport ? [OFFICIAL_IMPORT] : [],
+    priceBands(filters),
+  ];
+  return allOf(choices.map((choice) => anyOf(choice.map(token))));
+}
