@@ -20,7 +20,7 @@ import { afterAll, beforeAll } from 'vitest';
 import { diskStore } from '../platform/fileStore';
 import { createLog } from '../platform/log';
 import { createSandbox, type Sandbox } from '../sandbox/sandbox';
-import { type Client, clientOf } from './client';
+import { type Client, clientOf } from '../sandbox/client';
 import { openTestDatabase } from './databases';
 
 /** A Wednesday, 09:00 in Japan. A test's clock stands still until the test moves it. */
