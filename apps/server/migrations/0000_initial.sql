@@ -354,6 +354,16 @@ CREATE TABLE "search_index" (
 	"tokens" "tsvector" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "named_photos" (
+	"listing_id" uuid NOT NULL,
+	"position" smallint NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"key" text NOT NULL,
+	"url" text,
+	CONSTRAINT "named_photos_listing_id_position_pk" PRIMARY KEY("listing_id","position")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -377,6 +387,7 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "named_photos" ADD CONSTRAINT "named_photos_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
@@ -418,4 +429,5 @@ CREATE INDEX "search_index_price_jpy_serial_index" ON "search_index" USING btree
 CREATE INDEX "search_index_category_serial_index" ON "search_index" USING btree ("category","serial");--> statement-breakpoint
 CREATE INDEX "search_index_category_price_jpy_serial_index" ON "search_index" USING btree ("category","price_jpy","serial");--> statement-breakpoint
 CREATE INDEX "search_index_recipe_index" ON "search_index" USING btree ("recipe");--> statement-breakpoint
-CREATE INDEX "search_index_tokens_index" ON "search_index" USING gin ("tokens") WITH (fastupdate=off);
+CREATE INDEX "search_index_tokens_index" ON "search_index" USING gin ("tokens") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "named_photos_seller_id_key_index" ON "named_photos" USING btree ("seller_id","key");

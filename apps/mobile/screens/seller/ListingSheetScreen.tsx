@@ -1,5 +1,63 @@
-import { Screen } from '@/components/ui';
+import { sheetCalls } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ExportPanel } from '@/components/sheets/ExportPanel';
+import { PhotosPanel } from '@/components/sheets/PhotosPanel';
+import { PublishPanel } from '@/components/sheets/PublishPanel';
+import { UploadPanel } from '@/components/sheets/UploadPanel';
+import { UploadResult } from '@/components/sheets/UploadResult';
+import { EmptyState, QueryState, Screen, SkeletonList, Steps } from '@/components/ui';
+import { useSheetUpload } from '@/hooks/sheets/useSheetUpload';
+import { useCall } from '@/hooks/useCall';
+import { useSignedInUser } from '@/hooks/useSession';
+
+function SheetSteps() {
+  const { t } = useTranslation();
+  const progress = useCall(sheetCalls.progress);
+  const upload = useSheetUpload();
+  const labels = [t('sheets.steps.upload'), t('sheets.steps.photos'), t('sheets.steps.publish')];
+  return (
+    <QueryState query={progress} skeleton={<SkeletonList rows={3} />}>
+      {({ listings, drafts, ready, photos }) => (
+        <>
+          <Steps labels={labels} current={drafts === 0 ? 0 : ready < drafts ? 1 : 2} />
+          <View className="gap-4 lg:flex-row lg:items-start">
+            <View className="gap-4 lg:flex-1">
+              <UploadPanel upload={upload} />
+              {upload.result && <UploadResult key={upload.startedAt} result={upload.result} />}
+            </View>
+            <View className="gap-4 lg:flex-1">
+              <PhotosPanel photos={photos} />
+              <PublishPanel drafts={drafts} ready={ready} />
+              <ExportPanel listings={listings} />
+            </View>
+          </View>
+        </>
+      )}
+    </QueryState>
+  );
+}
 
 export default function ListingSheetScreen() {
-  return <Screen title="ListingSheet" />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sellerType } = useSignedInUser();
+  return (
+    <Screen title={t('sheets.title')}>
+      {sellerType === 'business' ? (
+        <SheetSteps />
+      ) : (
+        <EmptyState
+          icon="business-outline"
+          title={t('sheets.businessOnly.title')}
+          message={t('sheets.businessOnly.message')}
+          action={{
+            label: t('sheets.businessOnly.action'),
+            onPress: () => navigation.navigate('Verification'),
+          }}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,2 +1,4 @@
 export * from './calls';
+export * from './columns';
 export * from './refusals';
+export * from './sheet';

@@ -1,3 +1,37 @@
 import type { Refusals } from '../common';
 
-export const sheetRefusals = {} as const satisfies Refusals;
+export const sheetRefusals = {
+  sheet_too_large: [413, 'A listing sheet may have at most 10 MB and 10,000 rows.'],
+  sheet_unreadable: [
+    400,
+    'The file is not a CSV or .xlsx sheet, or is damaged or locked by a password.',
+  ],
+  sheet_encoding: [400, 'The text is not UTF-8, UTF-16 or Shift_JIS. Save the sheet as .xlsx.'],
+  sheet_open_quote: [400, 'A cell opens a quotation mark and never closes it.'],
+  sheet_no_headings: [400, 'No row of column headings was found. Start from the template.'],
+  sheet_repeated_column: [400, 'Two columns have the same meaning.'],
+  sheet_empty: [400, 'The sheet has no rows below its headings.'],
+
+  characters_lost: [
+    400,
+    'The spreadsheet has turned some characters into "?". Retype them and save as .xlsx.',
+  ],
+  formula_error: [400, 'The cell holds a formula error such as #NAME?.'],
+  code_rounded: [
+    400,
+    'The spreadsheet has rounded this code as a number. Format the column as text.',
+  ],
+  unknown_word: [400, 'This is not one of the words that the template lists for the column.'],
+  ambiguous_date: [
+    400,
+    'Day and month cannot be told apart. Write the year first, as in 2027-03-31.',
+  ],
+  extra_cells: [400, 'The row has more cells than there are headings. Look for a stray separator.'],
+  repeated_row: [400, 'An earlier row is for the same product.'],
+  unknown_listing: [400, 'None of your listings has this ID.'],
+  photo_is_link: [400, 'Photos are never fetched from a link. Write the file name.'],
+  photos_of_published: [
+    400,
+    'New photos are added to a published listing in the app. Leave this cell blank.',
+  ],
+} as const satisfies Refusals;

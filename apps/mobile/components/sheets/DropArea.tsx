@@ -1,0 +1,43 @@
+import { ActivityIndicator, Pressable } from 'react-native';
+import { Icon, Text, type IconName } from '@/components/ui';
+import { tones } from '@/constants/theme';
+import { useOnline } from '@/hooks/useOnline';
+import { useTranslation } from 'react-i18next';
+
+interface DropAreaProps {
+  icon: IconName;
+  label: string;
+  hint?: string;
+  busy: boolean;
+  onPress: () => unknown;
+}
+
+export function DropArea({ icon, label, hint, busy, onPress }: DropAreaProps) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const note = online ? hint : t('common.errors.offline');
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      disabled={busy || !online}
+      onPress={onPress}
+      className={`items-center gap-1 rounded-panel border-2 border-dashed p-5 active:opacity-70 ${online ? 'border-brand bg-page' : 'border-line-strong bg-fill'}`}
+    >
+      {busy ? (
+        <ActivityIndicator aria-label={label} color={tones.brand} className="h-8" />
+      ) : (
+        <Icon name={icon} size={32} tone={online ? 'brand' : 'muted'} />
+      )}
+      <Text variant="label" tone={online ? 'brand' : 'muted'} className="text-center">
+        {label}
+      </Text>
+      {note ? (
+        <Text variant="small" tone="muted" className="text-center">
+          {note}
+        </Text>
+      ) : null}
+    </Pressable>
+  );
+}

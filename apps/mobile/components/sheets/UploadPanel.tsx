@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { ErrorText, Panel, Text } from '@/components/ui';
+import type { useSheetUpload } from '@/hooks/sheets/useSheetUpload';
+import { DropArea } from './DropArea';
+import { SheetDownloads } from './SheetDownloads';
+
+export function UploadPanel({ upload }: { upload: ReturnType<typeof useSheetUpload> }) {
+  const { t } = useTranslation();
+  return (
+    <Panel title={t('sheets.upload.title')}>
+      <Text variant="small" tone="muted">
+        {t('sheets.upload.hint')}
+      </Text>
+      <DropArea
+        icon="document-text-outline"
+        label={t(upload.reading ? 'sheets.upload.reading' : 'sheets.upload.choose')}
+        hint={upload.fileName ?? t('sheets.upload.limits')}
+        busy={upload.reading}
+        onPress={upload.choose}
+      />
+      <ErrorText error={upload.error} />
+      <Text variant="label">{t('sheets.upload.template')}</Text>
+      <SheetDownloads label={t('sheets.upload.template')} />
+    </Panel>
+  );
+}

@@ -1,0 +1,73 @@
+import type { BatchOutcome, SheetProgress } from '@marketplace/contract';
+import { and, count, eq, gt, inArray, min, ne, sql } from 'drizzle-orm';
+import { isPastBestBefore, watchBestBefore } from '../listings/bestBefore';
+import { changeListings } from '../listings/listings';
+import { deleteListing } from '../listings/publishing';
+import { listings } from '../listings/tables';
+import type { Context, Transaction } from '../platform/context';
+import { only } from '../platform/database';
+import { draftsOf } from './namedPhotos';
+import { namedPhotos } from './tables';
+
+const PUBLISHED_AT_ONCE = 250;
+
+const hasPhoto = sql`${listings.photoUrls} <> '[]'`;
+
+export async function progressOf({ db }: Context, sellerId: string): Promise<SheetProgress> {
+  const counts = await db
+    .select({
+      listings: count(),
+      drafts: count(sql`case when ${listings.draft} then 1 end`),
+      ready: count(sql`case when ${listings.draft} and ${hasPhoto} then 1 end`),
+    })
+    .from(listings)
+    .where(and(eq(listings.sellerId, sellerId), ne(listings.status, 'deleted')));
+  const photos = await db
+    .select({
+      name: min(namedPhotos.name).mapWith(String),
+      attached: sql<boolean>`bool_and(coalesce(${listings.photoUrls} ? ${namedPhotos.url}, false))`,
+    })
+    .from(listings)
+    .innerJoin(namedPhotos, eq(namedPhotos.listingId, listings.id))
+    .where(draftsOf(sellerId))
+    .groupBy(namedPhotos.key)
+    .orderBy(namedPhotos.key);
+  return { ...only(counts), photos };
+}
+
+/** Publishes the next drafts that have a photo. */
+export async function publishDrafts(
+  tx: Transaction,
+  sellerId: string,
+  after?: string,
+): Promise<BatchOutcome & { nextPage: string | null }> {
+  const drafts = await tx.db
+    .select()
+    .from(listings)
+    .where(and(draftsOf(sellerId), hasPhoto, after ? gt(listings.id, after) : undefined))
+    .orderBy(listings.id)
+    .limit(PUBLISHED_AT_ONCE)
+    .for('no key update');
+  const spoilt = drafts.filter((draft) => isPastBestBefore(draft, tx.now));
+  const ids = drafts.filter((draft) => !spoilt.includes(draft)).map(({ id }) => id);
+  const published = await changeListings(tx, inArray(listings.id, ids), {
+    draft: false,
+    createdAt: tx.now,
+  });
+  await watchBestBefore(tx, published);
+  return {
+    done: published.length,
+    failures: spoilt.map(({ id, title }) => ({ id, title, code: 'best_before_passed' })),
+    nextPage: drafts[PUBLISHED_AT_ONCE - 1]?.id ?? null,
+  };
+}
+
+export async function discardDrafts(tx: Transaction, sellerId: string): Promise<void> {
+  const withPhotos = await tx.db
+    .select()
+    .from(listings)
+    .where(and(draftsOf(sellerId), hasPhoto))
+    .for('no key update');
+  for (const draft of withPhotos) await deleteListing(tx, draft);
+  await tx.db.update(listings).set({ deletedAt: tx.now }).where(draftsOf(sellerId));
+}

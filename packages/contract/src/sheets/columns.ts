@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import type { Language } from '../common';
+
+/** A listing sheet's columns, in the template's order, with their headings. */
+export const sheetHeadings = {
+  productCode: { vi: 'Mã sản phẩm', ja: '商品コード', en: 'Product code' },
+  title: { vi: 'Tiêu đề', ja: '商品名', en: 'Title' },
+  description: { vi: 'Mô tả', ja: '商品説明', en: 'Description' },
+  category: { vi: 'Danh mục', ja: 'カテゴリー', en: 'Category' },
+  condition: { vi: 'Tình trạng', ja: '商品の状態', en: 'Condition' },
+  priceJpy: { vi: 'Giá (yên)', ja: '価格（円）', en: 'Price (yen)' },
+  shippingFeeJpy: { vi: 'Phí vận chuyển (yên)', ja: '送料（円）', en: 'Shipping fee (yen)' },
+  stock: { vi: 'Tồn kho', ja: '在庫数', en: 'Stock' },
+  shipFromPrefecture: { vi: 'Gửi từ tỉnh', ja: '発送元', en: 'Ships from' },
+  photoUrls: { vi: 'Ảnh', ja: '写真', en: 'Photos' },
+  language: { vi: 'Ngôn ngữ', ja: '言語', en: 'Language' },
+  officialImport: { vi: 'Nhập khẩu chính ngạch', ja: '正規輸入', en: 'Official import' },
+  bestBefore: { vi: 'Hạn sử dụng', ja: '賞味期限', en: 'Best before' },
+  storage: { vi: 'Bảo quản', ja: '保存方法', en: 'Storage' },
+  netAmount: { vi: 'Khối lượng tịnh', ja: '内容量', en: 'Net amount' },
+  allergens: { vi: 'Chất gây dị ứng', ja: 'アレルゲン', en: 'Allergens' },
+  originProvince: { vi: 'Tỉnh xuất xứ', ja: '産地', en: 'Province of origin' },
+  titleVi: { vi: 'Tiêu đề tiếng Việt', ja: '商品名（ベトナム語）', en: 'Title in Vietnamese' },
+  descriptionVi: {
+    vi: 'Mô tả tiếng Việt',
+    ja: '商品説明（ベトナム語）',
+    en: 'Description in Vietnamese',
+  },
+  titleJa: { vi: 'Tiêu đề tiếng Nhật', ja: '商品名（日本語）', en: 'Title in Japanese' },
+  descriptionJa: {
+    vi: 'Mô tả tiếng Nhật',
+    ja: '商品説明（日本語）',
+    en: 'Description in Japanese',
+  },
+  titleEn: { vi: 'Tiêu đề tiếng Anh', ja: '商品名（英語）', en: 'Title in English' },
+  descriptionEn: { vi: 'Mô tả tiếng Anh', ja: '商品説明（英語）', en: 'Description in English' },
+  id: { vi: 'Mã tin đăng', ja: '出品ID', en: 'Listing ID' },
+  version: { vi: 'Phiên bản', ja: 'バージョン', en: 'Version' },
+} satisfies Record<string, Record<Language, string>>;
+
+export type SheetColumn = keyof typeof sheetHeadings;
+
+export const sheetColumns = Object.keys(sheetHeadings).filter(
+  (name): name is SheetColumn => name in sheetHeadings,
+);
+
+export const sheetColumn = z.enum(sheetColumns);
