@@ -409,6 +409,7 @@ CREATE INDEX "messages_conversation_id_id_index" ON "messages" USING btree ("con
 CREATE INDEX "messages_author_id_index" ON "messages" USING btree ("author_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_conversation_id_author_id_idempotency_key_index" ON "messages" USING btree ("conversation_id","author_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "notices_user_id_id_index" ON "notices" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "notices_user_id_index" ON "notices" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_reference_code_index" ON "orders" USING btree ("reference_code") WHERE reference_code is not null;--> statement-breakpoint
 CREATE INDEX "orders_buyer_id_buyers_turn_number_index" ON "orders" USING btree ("buyer_id","buyers_turn","number");--> statement-breakpoint
 CREATE INDEX "orders_seller_id_sellers_turn_number_index" ON "orders" USING btree ("seller_id","sellers_turn","number");--> statement-breakpoint

@@ -1,9 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '@/assets/mark.png';
+import { DemoAccounts } from '@/components/sandbox/DemoAccounts';
 import { GradientHeader, IconButton, Image, Text } from '@/components/ui';
+import { useSandbox } from '@/hooks/useSandbox';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
@@ -11,20 +13,19 @@ interface SignInFlowProps {
   onClose?: () => void;
   /** The address whose session has expired. */
   expiredEmail?: string;
-  /** Stands under the first step. */
-  children?: ReactNode;
 }
 
 /** Signs in by emailed code. Whoever shows it sees the session change, and takes it away. */
-export function SignInFlow({ onClose, expiredEmail, children }: SignInFlowProps) {
+export function SignInFlow({ onClose, expiredEmail }: SignInFlowProps) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [email, setEmail] = useState(expiredEmail ?? '');
+  const sandbox = useSandbox();
   const [sent, setSent] = useState(false);
 
   return (
     <ScrollView className="flex-1 bg-surface" keyboardShouldPersistTaps="handled">
-      <GradientHeader className="items-center gap-1 pb-11 pt-6">
+      <GradientHeader square className="items-center gap-1 pb-11 pt-6">
         <Image alt="" source={mark} contentFit="contain" className="h-16 w-16" />
         <Text variant="title" tone="inverse" lang="vi">
           Chợ Việt
@@ -60,7 +61,7 @@ export function SignInFlow({ onClose, expiredEmail, children }: SignInFlowProps)
                   setSent(true);
                 }}
               />
-              {children}
+              {sandbox && expiredEmail === undefined && <DemoAccounts />}
             </>
           )}
         </View>

@@ -2,6 +2,7 @@ import { accountCalls, MINUTE, SECOND } from '@marketplace/contract';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useHistorySync } from '@/hooks/search/useRecentSearches';
 import { useCall } from '@/hooks/useCall';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useOnline } from '@/hooks/useOnline';
@@ -29,6 +30,7 @@ export function BackgroundWork() {
   const online = useOnline();
   const { data: me } = useCall(accountCalls.me, {}, { refetchInterval: MINUTE });
 
+  useHistorySync();
   useEffect(() => watchConnection(), []);
   useEffect(() => watchForeground(), []);
   useEffect(() => storeCache(accountId), [accountId]);

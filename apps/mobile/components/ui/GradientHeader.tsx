@@ -8,21 +8,25 @@ import { useScreenInView } from '@/hooks/useScreenInView';
 
 /** The dark red header, drawn under the status bar. `className` lays out what is inside it. */
 export function GradientHeader({
+  square = false,
   className = 'px-4 pb-4 pt-3',
   children,
 }: {
+  /** Without the round bottom corners. */
+  square?: boolean;
   className?: string;
   children: ReactNode;
 }) {
   const { top } = useSafeAreaInsets();
   const underStatusBar = useScreenInView() && top > 0;
+  const corner = square ? 0 : radii.header;
   return (
     <LinearGradient
       colors={[colors.header.from, colors.header.to]}
       style={{
         paddingTop: top,
-        borderBottomLeftRadius: radii.header,
-        borderBottomRightRadius: radii.header,
+        borderBottomLeftRadius: corner,
+        borderBottomRightRadius: corner,
       }}
     >
       {underStatusBar && <StatusBar style="light" />}

@@ -2,7 +2,7 @@ import { DAY, SECOND } from '@marketplace/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, hydrate, type DehydratedState } from '@tanstack/react-query';
 import { accountStorageKey } from '@/lib/session/accountStorage';
-import { currentAccountId } from '@/lib/session/session';
+import { currentAccountId, GUEST } from '@/lib/session/session';
 import { queryClient } from './queryClient';
 
 // Android cannot read back a stored value of more than 2 MB.
@@ -29,6 +29,12 @@ function keptAnswers(accountId: string): DehydratedState {
       state.dataUpdatedAt > Date.now() - cacheLimits.age,
   });
   let room = cacheLimits.characters;
+  function fits(query: object) {
+    const { length } = JSON.stringify(query);
+    if (length > room) return false;
+    room -= length;
+    return true;
+  }
   return {
     mutations: [],
     queries: queries
@@ -38,7 +44,7 @@ function keptAnswers(accountId: string): DehydratedState {
         ...query,
         state: { ...state, data: firstPages(state.data), status: 'success' as const, error: null },
       }))
-      .filter((query) => (room -= JSON.stringify(query).length) >= 0),
+      .filter(fits),
   };
 }
 
@@ -68,6 +74,8 @@ export function storeCache(accountId: string): () => void {
   return () => {
     unsubscribe();
     clearTimeout(timer);
+    if (isCurrent()) return;
     queryClient.removeQueries({ queryKey: [accountId] });
+    if (accountId !== GUEST) void AsyncStorage.removeItem(key);
   };
 }

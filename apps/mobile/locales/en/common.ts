@@ -33,6 +33,7 @@ export const common = {
   buyerProtection: 'Buyer protection',
   taxIncluded: 'tax incl.',
   deletedUser: 'Deleted account',
+  unsaved: { title: 'Discard your changes?', discard: 'Discard', keep: 'Keep editing' },
   tabs: {
     Home: 'Home',
     Search: 'Search',

@@ -36,6 +36,7 @@ export const common: Translation<typeof en> = {
   buyerProtection: '購入者保護',
   taxIncluded: '税込',
   deletedUser: '退会済みユーザー',
+  unsaved: { title: '変更を破棄しますか？', discard: '破棄する', keep: '編集を続ける' },
   tabs: {
     Home: 'ホーム',
     Search: '検索',

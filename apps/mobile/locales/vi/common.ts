@@ -36,6 +36,7 @@ export const common: Translation<typeof en> = {
   buyerProtection: 'Bảo vệ người mua',
   taxIncluded: 'đã gồm thuế',
   deletedUser: 'Tài khoản đã xóa',
+  unsaved: { title: 'Bỏ các thay đổi chưa lưu?', discard: 'Bỏ thay đổi', keep: 'Tiếp tục sửa' },
   tabs: {
     Home: 'Trang chủ',
     Search: 'Tìm kiếm',

@@ -16,4 +16,5 @@ export const accountScreens = {
     { access: 'user' },
   ),
   Sandbox: route('sandbox', () => import('@/screens/account/SandboxScreen')),
+  NotFound: route('*', () => import('@/screens/welcome/NotFoundScreen')),
 };

@@ -1,5 +1,71 @@
-import { Screen } from '@/components/ui';
+import { accountCalls } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeletionBlockers } from '@/components/account/DeletionBlockers';
+import { Points } from '@/components/account/Points';
+import { Button, CodeDialog, QueryState, Screen, toast } from '@/components/ui';
+import { useCall } from '@/hooks/useCall';
+import { useSignedInUser } from '@/hooks/useSession';
+import { api } from '@/lib/api';
+import { forgetAccount } from '@/lib/session/signInOut';
+
+const forEveryone = [
+  ['erased', 'trash-outline'],
+  ['kept', 'receipt-outline'],
+] as const;
+const forSellers = [
+  ['earnings', 'wallet-outline'],
+  ['identity', 'lock-closed-outline'],
+] as const;
 
 export default function DeleteAccountScreen() {
-  return <Screen title="DeleteAccount" />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useSignedInUser();
+  const check = useCall(accountCalls.deletionCheck);
+  const [confirming, setConfirming] = useState(false);
+  const allowed = check.data?.openOrders.length === 0 && !check.data.needsPayoutAccount;
+
+  const points = [...forEveryone, ...(user.sellerType ? forSellers : [])].map(([key, icon]) => ({
+    icon,
+    title: t(`account.deletion.${key}.title`),
+    text: t(`account.deletion.${key}.text`, { years: 5 }),
+  }));
+
+  async function deleteAccount(code: string) {
+    await api(accountCalls.deleteAccount, { body: { code } });
+    navigation.reset({ routes: [{ name: 'Tabs' }] });
+    await forgetAccount();
+    toast(t('account.deletion.done'));
+  }
+
+  return (
+    <Screen
+      title={t('account.deletion.title')}
+      footer={
+        <Button
+          needsNetwork
+          label={t('account.deletion.action')}
+          disabled={!allowed}
+          onPress={() => setConfirming(true)}
+        />
+      }
+    >
+      <QueryState query={check}>
+        {(blockers) => (
+          <>
+            <DeletionBlockers {...blockers} />
+            <Points tone="muted" points={points} />
+          </>
+        )}
+      </QueryState>
+      <CodeDialog
+        open={confirming}
+        onClose={() => setConfirming(false)}
+        onSubmit={deleteAccount}
+        confirmLabel={t('account.deletion.confirm')}
+      />
+    </Screen>
+  );
 }

@@ -1,10 +1,30 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { HelpRows } from '@/components/account/AccountRows';
+import {
+  FeesPage,
+  LegalPage,
+  ProhibitedPage,
+  ProtectionPage,
+} from '@/components/account/helpPages';
+import { helpTopics, type HelpTopic } from '@/components/account/helpTopics';
 import { Screen } from '@/components/ui';
 
-export default function HelpScreen(
-  _props: StaticScreenProps<{
-    topic: 'protection' | 'fees' | 'prohibited' | 'terms' | 'privacy' | 'disclosure';
-  }>,
-) {
-  return <Screen title="Help" />;
+function Page({ topic }: { topic: HelpTopic }) {
+  if (topic === 'protection') return <ProtectionPage />;
+  if (topic === 'fees') return <FeesPage />;
+  if (topic === 'prohibited') return <ProhibitedPage />;
+  return <LegalPage topic={topic} />;
+}
+
+export default function HelpScreen({ route }: StaticScreenProps<{ topic: HelpTopic }>) {
+  const { t } = useTranslation();
+  const { topic } = route.params;
+  // A typed link may name any topic.
+  const known = helpTopics.includes(topic);
+  return (
+    <Screen title={known ? t(`account.help.titles.${topic}`) : t('account.rows.help')}>
+      {known ? <Page topic={topic} /> : <HelpRows />}
+    </Screen>
+  );
 }

@@ -1,5 +1,102 @@
-import { Screen } from '@/components/ui';
+import {
+  accountCalls,
+  DISPLAY_NAME_LENGTH,
+  languages,
+  phone,
+  profileChanges,
+  type User,
+} from '@marketplace/contract';
+import { Controller, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { AvatarEditor } from '@/components/account/AvatarEditor';
+import { Chip, Field, FormField, Labelled, Screen, SubmitButton, toast } from '@/components/ui';
+import { useAction } from '@/hooks/useCall';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useSignedInUser } from '@/hooks/useSession';
+import { setUser } from '@/lib/session';
+
+const profileForm = profileChanges
+  .pick({ displayName: true, spokenLanguages: true })
+  .required()
+  .extend({
+    phone: z
+      .string()
+      .transform((typed) => typed.trim() || null)
+      .pipe(phone.nullable()),
+  });
+
+const valuesOf = ({ displayName, phone, spokenLanguages }: User) => ({
+  displayName,
+  phone: phone ?? '',
+  spokenLanguages,
+});
 
 export default function ProfileScreen() {
-  return <Screen title="Profile" />;
+  const { t } = useTranslation();
+  const user = useSignedInUser();
+  const update = useAction(accountCalls.updateProfile, { onSuccess: setUser });
+  const { control, submit, reset } = useSchemaForm(profileForm, valuesOf(user));
+  useLeaveGuard(useFormState({ control }).isDirty);
+
+  const save = submit(async (body) => {
+    reset(valuesOf(await update.mutateAsync({ body })));
+    toast(t('common.saved'));
+  });
+
+  return (
+    <Screen
+      title={t('account.profile.title')}
+      background="surface"
+      footer={<SubmitButton control={control} label={t('common.save')} onPress={save} />}
+    >
+      <AvatarEditor user={user} />
+      <FormField
+        control={control}
+        name="displayName"
+        label={t('account.profile.name')}
+        hint={t('account.profile.nameHint', DISPLAY_NAME_LENGTH)}
+        limit={DISPLAY_NAME_LENGTH.max}
+        autoComplete="nickname"
+      />
+      <FormField
+        control={control}
+        name="phone"
+        label={t('account.profile.phone')}
+        hint={t('account.profile.phoneHint')}
+        inputMode="tel"
+        autoComplete="tel"
+      />
+      <Controller
+        control={control}
+        name="spokenLanguages"
+        render={({ field: { value, onChange } }) => (
+          <Labelled label={t('account.profile.spoken')} hint={t('account.profile.spokenHint')}>
+            <View className="flex-row flex-wrap gap-x-2">
+              {languages.map((language) => (
+                <Chip
+                  key={language}
+                  label={t(`common.language.${language}`)}
+                  selected={value.includes(language)}
+                  onPress={() =>
+                    onChange(
+                      languages.filter((each) => value.includes(each) !== (each === language)),
+                    )
+                  }
+                />
+              ))}
+            </View>
+          </Labelled>
+        )}
+      />
+      <Field
+        editable={false}
+        label={t('account.signIn.email')}
+        hint={t('account.profile.emailHint')}
+        value={user.email}
+      />
+    </Screen>
+  );
 }

@@ -49,6 +49,12 @@ export const accountsModule: Module = {
         return asOwnAccount(await updateUser(tx, user.id, body));
       }),
     ),
+    route(accountCalls.legalText, async ({ settings }, { params, query }) => {
+      const texts = settings.legal[params.topic];
+      const nearest = [query.language, 'en', 'ja', 'vi'] as const;
+      const language = nearest.find((each) => texts[each]) ?? query.language;
+      return { language, text: texts[language] ?? null };
+    }),
   ],
   workers: [sessionSweeper],
 };

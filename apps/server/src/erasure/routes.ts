@@ -1,3 +1,19 @@
-import type { Module } from '../platform/route';
+import { accountCalls } from '@marketplace/contract';
+import { requireFreshCode } from '../accounts/emailCodes';
+import { transact } from '../platform/context';
+import { type Module, route } from '../platform/route';
+import { eraseAccount } from './eraseAccount';
+import { findOpenOrders } from './openOrders';
 
-export const erasureModule: Module = { routes: [] };
+export const erasureModule: Module = {
+  routes: [
+    route(accountCalls.deletionCheck, async (context, { viewer }) => ({
+      openOrders: await findOpenOrders(context, viewer.id),
+      needsPayoutAccount: false,
+    })),
+    route(accountCalls.deleteAccount, async (context, { viewer, body }) => {
+      await requireFreshCode(context, viewer, body.code);
+      await transact(context, (tx) => eraseAccount(tx, viewer));
+    }),
+  ],
+};

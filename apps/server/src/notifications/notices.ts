@@ -1,4 +1,4 @@
-import type { Language } from '@marketplace/contract';
+import type { Language, NoticeTopic } from '@marketplace/contract';
 import { eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { newId } from '../platform/columns';
@@ -6,9 +6,6 @@ import type { Transaction } from '../platform/context';
 import { prepared } from '../platform/database';
 import { defineJob, schedule, worker } from '../platform/jobs';
 import { type NoticeRow, notices } from './tables';
-
-/** Mail about security and money cannot be turned off. */
-export type NoticeTopic = 'security' | 'money' | 'orders' | 'messages' | 'listings';
 
 type Wording<Params> = Record<Language, (params: Params) => [title: string, text: string]>;
 

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { idColumn, moment } from '../platform/columns';
@@ -20,6 +21,9 @@ export const notices = pgTable(
   (table) => [
     unique().on(table.userId, table.kind, table.cause),
     index().on(table.userId, table.id),
+    index()
+      .on(table.userId)
+      .where(sql`read_at is null`),
   ],
 );
 export type NoticeRow = typeof notices.$inferSelect;

@@ -5,6 +5,9 @@ import { defineJob, schedule, worker } from './jobs';
 
 const TIME_LIMIT = 15_000;
 
+// RFC 3463's codes for a bad recipient. Any other refusal may be the owner's to mend, so it waits.
+const NO_SUCH_MAILBOX = /\b5\d\d[ -]5\.1\.[1-3]\b/;
+
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
     url,
@@ -14,7 +17,11 @@ export function smtpMailer(url: string, from: string): Mailer {
   });
   return {
     async send({ to, subject, text }) {
-      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+      try {
+        await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+      } catch (error) {
+        if (!NO_SUCH_MAILBOX.test(String(error))) throw error;
+      }
     },
   };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   defineCall,
   email,
+  id,
   language,
   languages,
   line,
@@ -28,9 +29,15 @@ export const profileChanges = z
     avatarUrl: mediaUrl.nullable(),
     phone: phone.nullable(),
     language,
-    spokenLanguages: z.array(language).max(languages.length),
+    spokenLanguages: z
+      .array(language)
+      .max(languages.length)
+      .overwrite((list) => [...new Set(list)]),
   })
   .partial();
+
+export const legalTopics = ['terms', 'privacy', 'disclosure'] as const;
+export type LegalTopic = (typeof legalTopics)[number];
 
 export const accountCalls = {
   sendCode: defineCall({
@@ -76,5 +83,31 @@ export const accountCalls = {
     access: 'user',
     body: profileChanges,
     answer: user,
+  }),
+  deletionCheck: defineCall({
+    method: 'GET',
+    path: '/me/deletion',
+    summary: 'What stands in the way of deleting the account',
+    access: 'user',
+    answer: z.object({
+      openOrders: z.array(z.object({ id, title: z.string() })).describe('The oldest 20'),
+      needsPayoutAccount: z.boolean(),
+    }),
+  }),
+  deleteAccount: defineCall({
+    method: 'POST',
+    path: '/me/deletion',
+    summary: 'Delete the account and erase its personal data, given a fresh confirmation code',
+    access: 'user',
+    body: z.object({ code: emailCode }),
+  }),
+  legalText: defineCall({
+    method: 'GET',
+    path: '/legal/:topic',
+    summary: "The owner's terms, privacy notice or legal disclosure, in the nearest language",
+    access: 'anyone',
+    params: z.object({ topic: z.enum(legalTopics) }),
+    query: z.object({ language: language.default('ja') }),
+    answer: z.object({ language, text: z.string().nullable() }),
   }),
 };

@@ -7,4 +7,8 @@ export const accountRefusals = {
     429,
     'Too many wrong codes were entered for this address. Try again tomorrow.',
   ],
+  account_has_open_orders: [
+    409,
+    'An account cannot be deleted while it has open orders or unsent refunds.',
+  ],
 } as const satisfies Refusals;

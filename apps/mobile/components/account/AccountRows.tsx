@@ -1,0 +1,118 @@
+import type { User, VerificationStatus } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListRow, Panel, StatusChip } from '@/components/ui';
+import type { Tint } from '@/constants/theme';
+import { helpIcons, helpTopics } from './helpTopics';
+
+const verificationTints: Record<VerificationStatus, Tint> = {
+  none: 'muted',
+  pending: 'warning',
+  approved: 'success',
+  rejected: 'danger',
+};
+
+export function BuyingRows() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <Panel padded={false} title={t('account.rows.buying')}>
+      <ListRow
+        icon="receipt-outline"
+        title={t('account.rows.orders')}
+        onPress={() => navigate('Tabs', { screen: 'Orders' })}
+      />
+      <ListRow
+        icon="heart-outline"
+        title={t('account.rows.favourites')}
+        onPress={() => navigate('Favourites')}
+      />
+      <ListRow
+        icon="chatbubbles-outline"
+        title={t('account.rows.messages')}
+        onPress={() => navigate('Conversations')}
+      />
+      <ListRow
+        icon="location-outline"
+        title={t('account.rows.addresses')}
+        onPress={() => navigate('Addresses')}
+      />
+    </Panel>
+  );
+}
+
+export function SellingRows({ user }: { user: User }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const status = user.verificationStatus;
+  return (
+    <Panel padded={false} title={t('account.rows.selling')}>
+      <ListRow
+        icon="id-card-outline"
+        title={t('account.rows.verification')}
+        trailing={
+          <StatusChip
+            tone={verificationTints[status]}
+            label={t(`common.verificationStatus.${status}`)}
+          />
+        }
+        onPress={() => navigate('Verification')}
+      />
+      {status === 'approved' && (
+        <>
+          <ListRow
+            icon="pricetags-outline"
+            title={t('account.rows.myListings')}
+            onPress={() => navigate('MyListings')}
+          />
+          <ListRow
+            icon="wallet-outline"
+            title={t('account.rows.earnings')}
+            onPress={() => navigate('Earnings')}
+          />
+          <ListRow
+            icon="card-outline"
+            title={t('account.rows.payoutAccount')}
+            onPress={() => navigate('PayoutAccount')}
+          />
+          <ListRow
+            icon="storefront-outline"
+            title={t('account.rows.sellerPage')}
+            onPress={() => navigate('Seller', { id: user.id })}
+          />
+        </>
+      )}
+      {user.sellerType === 'business' && (
+        <>
+          <ListRow
+            icon="grid-outline"
+            title={t('account.rows.sheet')}
+            onPress={() => navigate('ListingSheet')}
+          />
+          <ListRow
+            icon="ribbon-outline"
+            title={t('account.rows.importPapers')}
+            onPress={() => navigate('ImportPapers')}
+          />
+        </>
+      )}
+    </Panel>
+  );
+}
+
+export function HelpRows() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <Panel padded={false} title={t('account.rows.help')}>
+      {helpTopics.map((topic) => (
+        <ListRow
+          key={topic}
+          icon={helpIcons[topic]}
+          title={t(`account.help.titles.${topic}`)}
+          onPress={() => navigate('Help', { topic })}
+        />
+      ))}
+    </Panel>
+  );
+}

@@ -1,0 +1,14 @@
+import { legalTopics } from '@marketplace/contract';
+import type { IconName } from '@/components/ui';
+
+export const helpTopics = ['protection', 'fees', 'prohibited', ...legalTopics] as const;
+export type HelpTopic = (typeof helpTopics)[number];
+
+export const helpIcons: Record<HelpTopic, IconName> = {
+  protection: 'shield-checkmark-outline',
+  fees: 'calculator-outline',
+  prohibited: 'ban-outline',
+  terms: 'document-text-outline',
+  privacy: 'lock-closed-outline',
+  disclosure: 'business-outline',
+};

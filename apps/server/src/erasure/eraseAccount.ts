@@ -1,0 +1,78 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { sessions, users } from '../accounts/tables';
+import { lockUser } from '../accounts/users';
+import { addresses } from '../addresses/tables';
+import { changeListings } from '../listings/listings';
+import { listings } from '../listings/tables';
+import { erasePhotosOf } from '../media/photoUse';
+import { media } from '../media/tables';
+import { eraseMessagesOf } from '../messages/departure';
+import { notices } from '../notifications/tables';
+import { orders } from '../orders/tables';
+import { refunds } from '../payments/tables';
+import type { Transaction, Viewer } from '../platform/context';
+import { refuse } from '../platform/errors';
+import { queueMail } from '../platform/mail';
+import { eraseReviewTextOf } from '../reviews/departure';
+import { farewell } from './farewell';
+import { findOpenOrders } from './openOrders';
+
+/** Buyers' orders go on showing the photos of what they bought. */
+async function eraseUnsoldPhotos({ db, now }: Transaction, sellerId: string) {
+  const sold = db
+    .select({ holder: sql`'listing:' || ${listings.id}` })
+    .from(listings)
+    .where(and(eq(listings.sellerId, sellerId), listings.everOrdered));
+  await db
+    .update(media)
+    .set({ holders: [], eraseAt: now })
+    .where(
+      and(
+        eq(media.ownerId, sellerId),
+        eq(media.purpose, 'listing'),
+        sql`not ${media.holders} && array${sold}`,
+      ),
+    );
+}
+
+async function eraseRecords({ db, now }: Transaction, userId: string) {
+  await db
+    .update(orders)
+    .set({ addressSnapshot: null, payerName: null })
+    .where(eq(orders.buyerId, userId));
+  await db.update(refunds).set({ payerName: null }).where(eq(refunds.buyerId, userId));
+  for (const table of [addresses, notices, sessions]) {
+    await db.delete(table).where(eq(table.userId, userId));
+  }
+  await db
+    .update(users)
+    .set({
+      email: null,
+      displayName: 'Deleted account',
+      avatarUrl: null,
+      phone: null,
+      spokenLanguages: [],
+      role: 'user',
+      disclosure: null,
+      mutedTopics: [],
+      deletedAt: now,
+    })
+    .where(eq(users.id, userId));
+}
+
+/** Erases who someone was, and leaves what others rely on: orders, ratings and the ledger. */
+export async function eraseAccount(tx: Transaction, viewer: Viewer): Promise<void> {
+  const user = await lockUser(tx, viewer.id);
+  // The listings go first: that waits for any sale under way, which the check then sees.
+  await changeListings(tx, and(eq(listings.sellerId, user.id), isNull(listings.deletedAt)), {
+    deletedAt: tx.now,
+  });
+  if ((await findOpenOrders(tx, user.id)).length > 0) refuse('account_has_open_orders');
+
+  await eraseMessagesOf(tx, user.id);
+  await eraseReviewTextOf(tx, user.id);
+  await eraseUnsoldPhotos(tx, user.id);
+  await erasePhotosOf(tx, user.id, ['avatar', 'identity', 'import', 'dispute']);
+  await eraseRecords(tx, user.id);
+  await queueMail(tx, { to: viewer.email, ...farewell[user.language] });
+}
