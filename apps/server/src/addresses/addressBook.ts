@@ -20,21 +20,57 @@ const selectAddresses = prepared((db) =>
 export const addressesOf = (context: Context, userId: string) =>
   selectAddresses(context, { userId });
 
-export async function addAddress(
-  tx: Transaction,
-  userId: string,
-  input: z.output<typeof addressInput>,
-) {
+type AddressInput = z.output<typeof addressInput>;
+
+/** The user's lock keeps the book at exactly one default. */
+async function lockBook(tx: Transaction, userId: string) {
   await lockUser(tx, userId);
-  const { length } = await addressesOf(tx, userId);
+  return addressesOf(tx, userId);
+}
+
+async function makeDefault({ db }: Transaction, userId: string, id: string) {
+  await db
+    .update(addresses)
+    .set({ isDefault: eq(addresses.id, id) })
+    .where(eq(addresses.userId, userId));
+}
+
+export async function addAddress(tx: Transaction, userId: string, input: AddressInput) {
+  const { length } = await lockBook(tx, userId);
   if (length >= MAX_ADDRESSES) refuse('address_book_full');
   const isDefault = length === 0 || input.isDefault === true;
-  if (isDefault)
-    await tx.db.update(addresses).set({ isDefault: false }).where(eq(addresses.userId, userId));
-  return only(
+  const added = only(
     await tx.db
       .insert(addresses)
       .values({ ...input, line2: input.line2 || null, userId, isDefault })
       .returning(),
   );
+  if (isDefault) await makeDefault(tx, userId, added.id);
+  return added;
+}
+
+/** The default stays so until another address is made the default. */
+export async function editAddress(
+  tx: Transaction,
+  userId: string,
+  id: string,
+  { isDefault, ...input }: AddressInput,
+) {
+  if (!(await lockBook(tx, userId)).some((address) => address.id === id)) refuse('not_found');
+  if (isDefault) await makeDefault(tx, userId, id);
+  return only(
+    await tx.db
+      .update(addresses)
+      .set({ ...input, line2: input.line2 || null })
+      .where(eq(addresses.id, id))
+      .returning(),
+  );
+}
+
+export async function removeAddress(tx: Transaction, userId: string, id: string) {
+  const book = await lockBook(tx, userId);
+  const removed = book.find((address) => address.id === id) ?? refuse('not_found');
+  await tx.db.delete(addresses).where(eq(addresses.id, id));
+  const newest = book.find((address) => address !== removed);
+  if (removed.isDefault && newest) await makeDefault(tx, userId, newest.id);
 }

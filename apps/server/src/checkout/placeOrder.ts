@@ -25,7 +25,7 @@ import { actionsOf } from '../orders/timing';
 import { attemptsOf, closeAttempts, openAttempt } from '../payments/attempts';
 import { offeredMethods } from '../payments/providers';
 import { newReferenceCode } from '../payments/referenceCode';
-import type { Transaction, Viewer } from '../platform/context';
+import type { Context, Transaction, Viewer } from '../platform/context';
 import { prepared } from '../platform/database';
 import { refuse, refuseField } from '../platform/errors';
 import { unpaidLimitsOf } from './unpaidLimits';
@@ -111,6 +111,9 @@ const selectByKey = prepared((db) =>
     ),
 );
 
+export const findByKey = async (context: Context, buyerId: string, idempotencyKey: string) =>
+  (await selectByKey(context, { buyerId, idempotencyKey }))[0];
+
 export async function placeOrder(
   tx: Transaction,
   buyerId: string,
@@ -120,7 +123,7 @@ export async function placeOrder(
   const { listingId, quantity, paymentMethod } = input;
   // The buyer's lock makes twin requests, and the counting of unpaid orders, take turns.
   const buyer = await lockUser(tx, buyerId);
-  const [original] = await selectByKey(tx, { buyerId, idempotencyKey });
+  const original = await findByKey(tx, buyerId, idempotencyKey);
   if (original) return original;
 
   if (!buyer.phone) refuseField('phone', 'phone_required');
@@ -168,6 +171,9 @@ export async function placeOrder(
   return order;
 }
 
+// Endless tries would let one order be used to test stolen cards.
+const MAX_TRIES = 10;
+
 /** Opens a new try, unless one by the same method is still open. */
 export async function retryPayment(
   tx: Transaction,
@@ -178,8 +184,10 @@ export async function retryPayment(
   const order = await lockOrder(tx, orderId);
   if (!actionsOf(order, roleIn(order, viewer), tx.now).includes('pay'))
     refuse('action_not_allowed', { details: { status: order.status } });
-  const [latest] = await attemptsOf(tx, orderId);
+  const tries = await attemptsOf(tx, orderId);
+  const [latest] = tries;
   if (latest?.state === 'open' && latest.method === paymentMethod) return order;
+  if (tries.length >= MAX_TRIES) refuse('rate_limited');
   await closeAttempts(tx, orderId);
   const switched = await updateOrder(tx, orderId, { paymentMethod });
   await openAttemptFor(tx, switched, viewer.language, null);

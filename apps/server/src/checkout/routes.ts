@@ -1,12 +1,12 @@
 import { orderCalls, paymentCalls } from '@marketplace/contract';
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { orders } from '../orders/tables';
 import { asOrder } from '../orders/views';
 import { attemptsOf, startAttempt } from '../payments/attempts';
 import { offeredMethods } from '../payments/providers';
 import { type Context, transact } from '../platform/context';
 import { type Module, route } from '../platform/route';
-import { placeOrder, retryPayment } from './placeOrder';
+import { findByKey, placeOrder, retryPayment } from './placeOrder';
 import { unpaidLimitsOf } from './unpaidLimits';
 
 /** Gets the numbers into the first answer. If the provider is away, due work gets them later. */
@@ -18,16 +18,19 @@ async function fetchKonbiniSlip(context: Context, orderId: string) {
   );
 }
 
-async function lastMethodOf({ db }: Context, buyerId: string) {
+async function lastChoiceOf(context: Context, buyerId: string) {
+  // One step into each half of the buyer's index, rather than a sort of all their orders.
   const latestOn = (turn: boolean) =>
-    db
-      .select({ number: orders.number, method: orders.paymentMethod })
+    context.db
+      .select({ id: orders.id, number: orders.number, method: orders.paymentMethod })
       .from(orders)
-      .where(and(eq(orders.buyerId, buyerId), inArray(orders.buyersTurn, [turn])))
+      .where(and(eq(orders.buyerId, buyerId), eq(orders.buyersTurn, turn)))
       .orderBy(desc(orders.number))
       .limit(1);
   const rows = await latestOn(true).unionAll(latestOn(false));
-  return rows.sort((a, b) => b.number - a.number)[0]?.method ?? null;
+  const [last] = rows.sort((a, b) => b.number - a.number);
+  const [attempt] = last?.method === 'konbini' ? await attemptsOf(context, last.id) : [];
+  return { lastUsed: last?.method ?? null, lastChain: attempt?.konbiniChain ?? null };
 }
 
 export const checkoutModule: Module = {
@@ -39,8 +42,7 @@ export const checkoutModule: Module = {
           method,
           bar: limits.barFrom(method, query.listingId, query.totalJpy),
         })),
-        lastUsed: await lastMethodOf(context, viewer.id),
-        now: context.clock.now(),
+        ...(await lastChoiceOf(context, viewer.id)),
       };
     }),
     route(orderCalls.place, async (context, { viewer, body, idempotencyKey }) => {
@@ -50,6 +52,9 @@ export const checkoutModule: Module = {
       if (order.paymentMethod === 'konbini') await fetchKonbiniSlip(context, order.id);
       return asOrder(context, order, 'buyer');
     }),
+    route(orderCalls.placed, async (context, { viewer, params }) => ({
+      orderId: (await findByKey(context, viewer.id, params.key))?.id ?? null,
+    })),
     route(orderCalls.retryPayment, async (context, { viewer, params, body }) => {
       const order = await transact(context, (tx) =>
         retryPayment(tx, viewer, params.id, body.paymentMethod),

@@ -7,7 +7,7 @@ import {
   type PaymentMethod,
   paymentTerms,
 } from '@marketplace/contract';
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, not, sql } from 'drizzle-orm';
 import { orders } from '../orders/tables';
 import type { Context } from '../platform/context';
 import { prepared } from '../platform/database';
@@ -33,6 +33,7 @@ const selectNeverPaid = prepared((db) =>
       and(
         eq(orders.buyerId, sql.placeholder('buyerId')),
         isNull(orders.paidAt),
+        not(orders.paidInTime),
         gt(orders.statusAt, sql.placeholder('since')),
       ),
     ),

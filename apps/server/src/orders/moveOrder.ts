@@ -12,7 +12,7 @@ import { openRefund } from '../payments/refunds';
 import type { Transaction } from '../platform/context';
 import { refuse } from '../platform/errors';
 import { defineJob, schedule, unschedule } from '../platform/jobs';
-import { notifyOfMove } from './notices';
+import { notifyOfMove } from './moveNotices';
 import { type OrderChanges, updateOrder } from './orders';
 import type { OrderRow } from './tables';
 import { allowedRows, nextWakeUp } from './timing';
@@ -93,6 +93,7 @@ export async function moveOrder(
   const moved = await updateOrder(tx, order.id, {
     ...changes,
     ...(stamp && { [stamp]: tx.now }),
+    ...(move === 'unpay' && { paidAt: null }),
     status: row.to,
     statusAt: tx.now,
     timeline: [...order.timeline, { status: row.to, by: actor, at: tx.now.toISOString() }],

@@ -1,43 +1,5 @@
-import {
-  formatDeadline,
-  formatYen,
-  type OrderActor,
-  type OrderStatus,
-} from '@marketplace/contract';
-import { defineNotice } from '../notifications/notices';
-import type { Transaction } from '../platform/context';
-import type { OrderRow } from './tables';
-import { nextDeadline } from './timing';
-
-/** `deadline` is the order's next one, and `amountJpy` the sum that matters to the reader. */
-interface Params {
-  title: string;
-  amountJpy: number;
-  deadline: string;
-}
-
-function orderNotice(
-  to: 'buyer' | 'seller',
-  amountOf: (order: OrderRow) => number,
-  ...definition: Parameters<typeof defineNotice<Params>>
-) {
-  const notify = defineNotice(...definition);
-  return (tx: Transaction, order: OrderRow, occasion: string = order.statusAt.toISOString()) =>
-    notify(tx, {
-      userId: to === 'buyer' ? order.buyerId : order.sellerId,
-      cause: `${order.id}:${occasion}`,
-      link: `/orders/${order.id}`,
-      params: {
-        title: order.titleSnapshot,
-        amountJpy: amountOf(order),
-        deadline: (nextDeadline(order, tx.now)?.at ?? tx.now).toISOString(),
-      },
-    });
-}
-
-const total = (order: OrderRow) => order.totalJpy;
-const payout = (order: OrderRow) => order.payoutJpy;
-const missing = (order: OrderRow) => order.totalJpy - order.receivedJpy;
+import { formatDeadline, formatYen } from '@marketplace/contract';
+import { missing, orderNotice, payout, total } from './orderNotice';
 
 export const notifyAwaitingPayment = orderNotice(
   'buyer',
@@ -75,36 +37,6 @@ export const notifyUnderpaid = orderNotice('buyer', missing, 'order.underpaid', 
   ],
 });
 
-const notifyPaymentHeld = orderNotice('buyer', total, 'order.payment_held', 'money', {
-  vi: (p) => [
-    'Đã nhận thanh toán',
-    `Chúng tôi giữ ${formatYen(p.amountJpy, 'vi')} cho “${p.title}” đến khi bạn nhận được hàng.`,
-  ],
-  ja: (p) => [
-    'お支払いを確認しました',
-    `「${p.title}」の代金${formatYen(p.amountJpy, 'ja')}は、商品が届くまで運営がお預かりします。`,
-  ],
-  en: (p) => [
-    'Payment received',
-    `We hold your ${formatYen(p.amountJpy, 'en')} for “${p.title}” until it reaches you.`,
-  ],
-});
-
-const notifySold = orderNotice('seller', payout, 'order.sold', 'orders', {
-  vi: (p) => [
-    'Bạn có đơn hàng mới',
-    `“${p.title}” đã được thanh toán. Hãy gửi hàng trước ${formatDeadline(p.deadline, 'vi')}.`,
-  ],
-  ja: (p) => [
-    '商品が売れました',
-    `「${p.title}」の支払いが完了しました。${formatDeadline(p.deadline, 'ja')}までに発送してください。`,
-  ],
-  en: (p) => [
-    'You have a sale',
-    `“${p.title}” is paid for. Ship it before ${formatDeadline(p.deadline, 'en')}.`,
-  ],
-});
-
 const notifyShipSoon = orderNotice('seller', payout, 'order.ship_soon', 'orders', {
   vi: (p) => [
     'Sắp đến hạn gửi hàng',
@@ -117,36 +49,6 @@ const notifyShipSoon = orderNotice('seller', payout, 'order.ship_soon', 'orders'
   en: (p) => [
     'The shipping deadline is near',
     `Ship “${p.title}” now. After the deadline the buyer may cancel.`,
-  ],
-});
-
-const notifyShipped = orderNotice('buyer', total, 'order.shipped', 'orders', {
-  vi: (p) => [
-    'Hàng đã được gửi',
-    `“${p.title}” đang trên đường tới bạn. Mã vận đơn có trong đơn hàng.`,
-  ],
-  ja: (p) => [
-    '商品が発送されました',
-    `「${p.title}」が発送されました。追跡番号は注文画面でご確認いただけます。`,
-  ],
-  en: (p) => [
-    'Your order has shipped',
-    `“${p.title}” is on its way. The order shows its tracking number.`,
-  ],
-});
-
-const notifyDelivered = orderNotice('seller', payout, 'order.delivered', 'orders', {
-  vi: (p) => [
-    'Hàng đã tới nơi',
-    `“${p.title}” đã tới nơi. Nếu không có khiếu nại, tiền sẽ là của bạn muộn nhất vào ${formatDeadline(p.deadline, 'vi')}.`,
-  ],
-  ja: (p) => [
-    '商品が届きました',
-    `「${p.title}」が届きました。問題の申し立てがなければ、${formatDeadline(p.deadline, 'ja')}までに売上金が確定します。`,
-  ],
-  en: (p) => [
-    'Your parcel has arrived',
-    `“${p.title}” has arrived. Unless there is a dispute, the money is yours by ${formatDeadline(p.deadline, 'en')}.`,
   ],
 });
 
@@ -165,108 +67,25 @@ const notifyReleaseSoon = orderNotice('buyer', total, 'order.release_soon', 'mon
   ],
 });
 
-const notifyEarned = orderNotice('seller', payout, 'order.earned', 'money', {
-  vi: (p) => [
-    'Đơn hàng đã hoàn tất',
-    `${formatYen(p.amountJpy, 'vi')} từ “${p.title}” đã được cộng vào tiền bán hàng của bạn.`,
-  ],
-  ja: (p) => [
-    '取引が完了しました',
-    `「${p.title}」の売上金${formatYen(p.amountJpy, 'ja')}が確定しました。`,
-  ],
-  en: (p) => [
-    'Order completed',
-    `${formatYen(p.amountJpy, 'en')} from “${p.title}” has been added to your earnings.`,
-  ],
-});
-
-const notifyReleased = orderNotice('buyer', total, 'order.released', 'money', {
-  vi: (p) => ['Đơn hàng đã hoàn tất', `Tiền của đơn “${p.title}” đã được chuyển cho người bán.`],
-  ja: (p) => ['取引が完了しました', `「${p.title}」の代金が出品者に支払われました。`],
-  en: (p) => ['Order completed', `The money for “${p.title}” has been released to the seller.`],
-});
-
-const notifyDisputed = orderNotice('seller', payout, 'order.disputed', 'money', {
-  vi: (p) => [
-    'Người mua đã khiếu nại',
-    `Tiền của đơn “${p.title}” được giữ lại đến khi quản trị viên quyết định. Hãy phản hồi trong mục khiếu nại.`,
-  ],
-  ja: (p) => [
-    '購入者から問題の申し立てがありました',
-    `「${p.title}」の代金は、運営が判断するまでお預かりします。申し立ての画面からご返信ください。`,
-  ],
-  en: (p) => [
-    'The buyer has opened a dispute',
-    `The money for “${p.title}” stays held until an operator decides. Please reply in the dispute.`,
-  ],
-});
-
-const notifyRefunding = orderNotice('buyer', total, 'order.refunding', 'money', {
-  vi: (p) => [
-    'Bạn sẽ được hoàn tiền',
-    `Chúng tôi sẽ hoàn lại ${formatYen(p.amountJpy, 'vi')} cho đơn “${p.title}”.`,
-  ],
-  ja: (p) => [
-    '返金が決まりました',
-    `「${p.title}」の代金${formatYen(p.amountJpy, 'ja')}を返金します。`,
-  ],
-  en: (p) => [
-    'You will be refunded',
-    `We are returning ${formatYen(p.amountJpy, 'en')} for “${p.title}”.`,
-  ],
-});
-
-const notifySaleRefunded = orderNotice('seller', payout, 'order.sale_refunded', 'money', {
-  vi: (p) => [
-    'Đơn hàng đã được hoàn tiền',
-    `Đơn “${p.title}” đã kết thúc và người mua được hoàn tiền. Nếu chưa gửi hàng, bạn đừng gửi nữa.`,
-  ],
-  ja: (p) => [
-    '注文が返金されました',
-    `「${p.title}」の取引は終了し、購入者に返金されます。未発送の場合は発送しないでください。`,
-  ],
-  en: (p) => [
-    'An order was refunded',
-    `The buyer of “${p.title}” is being refunded. If you have not shipped it, do not.`,
-  ],
-});
-
-const notifyExpired = orderNotice('buyer', total, 'order.expired', 'money', {
-  vi: (p) => [
-    'Đơn hàng đã bị hủy',
-    `Đơn “${p.title}” đã bị hủy vì quá hạn thanh toán. Bạn đừng thanh toán cho đơn này nữa.`,
-  ],
-  ja: (p) => [
-    '注文がキャンセルされました',
-    `お支払い期限を過ぎたため、「${p.title}」の注文をキャンセルしました。この注文へのお支払いは不要です。`,
-  ],
-  en: (p) => [
-    'Your order was cancelled',
-    `“${p.title}” was not paid for in time. Please do not pay for this order now.`,
-  ],
-});
-
 export const notifyReminder = { ship_soon: notifyShipSoon, release_soon: notifyReleaseSoon };
 
-const toldOnArrival: Partial<
-  Record<OrderStatus, Partial<Record<'buyer' | 'seller', typeof notifySold>>>
-> = {
-  paid: { buyer: notifyPaymentHeld, seller: notifySold },
-  shipped: { buyer: notifyShipped },
-  delivered: { seller: notifyDelivered },
-  completed: { buyer: notifyReleased, seller: notifyEarned },
-  disputed: { seller: notifyDisputed },
-  refunded: { buyer: notifyRefunding, seller: notifySaleRefunded },
-  cancelled: { buyer: notifyExpired },
-};
-
-/** Tells each side of a move, unless they made it themselves. */
-export async function notifyOfMove(
-  tx: Transaction,
-  order: OrderRow,
-  actor: OrderActor,
-): Promise<void> {
-  for (const [side, notify] of Object.entries(toldOnArrival[order.status] ?? {})) {
-    if (side !== actor) await notify(tx, order);
-  }
-}
+export const notifyTrackingCorrected = orderNotice(
+  'buyer',
+  total,
+  'order.tracking_corrected',
+  'orders',
+  {
+    vi: (p) => [
+      'Mã vận đơn đã được sửa',
+      `Người bán đã sửa mã vận đơn của “${p.title}”. Mã mới có trong đơn hàng.`,
+    ],
+    ja: (p) => [
+      '追跡番号が修正されました',
+      `出品者が「${p.title}」の追跡番号を修正しました。新しい番号は注文画面でご確認いただけます。`,
+    ],
+    en: (p) => [
+      'The tracking number was corrected',
+      `The seller has corrected the tracking number of “${p.title}”. The order shows the new one.`,
+    ],
+  },
+);

@@ -46,11 +46,17 @@ export const orderClockWorker = worker(orderClockJob, (context, { key }) =>
 
 /** A payment made in time counts even if its event is late, so the provider is asked first. */
 export const expiryWorker = worker(expiryJob, async (context, { key, payload: giveUpAt }) => {
-  try {
-    for (const attempt of await unsettledAttempts(context, await loadOrder(context, key)))
-      await askProvider(context, attempt);
-  } catch (err) {
-    context.log.warn({ err }, 'A provider did not say whether an expiring order was paid');
+  const attempts = await unsettledAttempts(context, await loadOrder(context, key));
+  // Each is asked whatever becomes of the others, since they may be at different providers.
+  const answers = await Promise.allSettled(
+    attempts.map((attempt) => askProvider(context, attempt)),
+  );
+  const silence = answers.find((answer) => answer.status === 'rejected');
+  if (silence) {
+    context.log.warn(
+      { err: silence.reason },
+      'A provider did not say whether an expiring order was paid',
+    );
     const now = context.clock.now();
     if (giveUpAt && now < new Date(giveUpAt)) return later(now, MINUTE);
   }

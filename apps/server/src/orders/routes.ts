@@ -1,15 +1,24 @@
-import { listingCalls, orderCalls, type OrderMove, type OrderRole } from '@marketplace/contract';
+import {
+  japanDay,
+  listingCalls,
+  orderCalls,
+  type OrderMove,
+  type OrderRole,
+  type Shipment,
+} from '@marketplace/contract';
 import { and, eq } from 'drizzle-orm';
 import { logDecision } from '../decisions/decisions';
 import { lockOwnListing } from '../listings/listings';
 import { deleteListing } from '../listings/publishing';
 import { type Context, transact, type Transaction, type Viewer } from '../platform/context';
-import { refuse, refuseField } from '../platform/errors';
+import { refuse } from '../platform/errors';
 import { type Module, route } from '../platform/route';
 import { moveOrder } from './moveOrder';
+import { notifyTrackingCorrected } from './notices';
 import { expiryWorker, orderClockWorker } from './orderClock';
 import { listOrders } from './orderList';
 import { loadOrder, lockOrder, roleIn, updateOrder } from './orders';
+import { packingSlip, receipt } from './printing';
 import { isOpen, type OrderRow, orders } from './tables';
 import { actionsOf } from './timing';
 import { asOrder } from './views';
@@ -34,17 +43,27 @@ const plainMove =
     changeOrder(context, request, async (tx, order, role) => {
       const moved = await moveOrder(tx, order, move, role);
       if (role === 'operator') {
-        const reason = request.body?.reason ?? refuseField('reason', 'required');
         await logDecision(tx, {
           operatorId: request.viewer.id,
           action: `${move}_order`,
           subjectType: 'order',
           subjectId: order.id,
-          reason,
+          reason: request.body?.reason,
         });
       }
       return moved;
     });
+
+/** Shipping again corrects the number, and leaves the clock as it is. */
+async function ship(tx: Transaction, order: OrderRow, role: OrderRole, shipment: Shipment) {
+  if (!actionsOf(order, role, tx.now).includes('correct_tracking'))
+    return moveOrder(tx, order, 'ship', role, shipment);
+  const { carrier, trackingNo } = shipment;
+  if (carrier === order.carrier && trackingNo === order.trackingNo) return order;
+  // One notice a day at most, however often the number is retyped.
+  await notifyTrackingCorrected(tx, order, japanDay(tx.now));
+  return updateOrder(tx, order.id, shipment);
+}
 
 export const ordersModule: Module = {
   routes: [
@@ -56,15 +75,13 @@ export const ordersModule: Module = {
       return asOrder(context, order, roleIn(order, viewer));
     }),
     route(orderCalls.ship, (context, request) =>
-      changeOrder(context, request, (tx, order, role) =>
-        actionsOf(order, role, tx.now).includes('correct_tracking')
-          ? updateOrder(tx, order.id, request.body)
-          : moveOrder(tx, order, 'ship', role, request.body),
-      ),
+      changeOrder(context, request, (tx, order, role) => ship(tx, order, role, request.body)),
     ),
     route(orderCalls.deliver, plainMove('deliver')),
     route(orderCalls.confirm, plainMove('confirm')),
     route(orderCalls.cancel, plainMove('cancel')),
+    route(orderCalls.packingSlip, packingSlip),
+    route(orderCalls.receipt, receipt),
 
     // Here and not with listings, which know nothing of orders.
     route(listingCalls.remove, (context, { viewer, params }) =>

@@ -66,6 +66,8 @@ export const orders = pgTable(
     /** Where that money came from, and so where a refund goes. */
     paidAttemptId: uuid(),
     payerName: text(),
+    /** It expired only because its transfer, made in time, was imported late. */
+    paidInTime: boolean().notNull().default(false),
 
     status: text({ enum: orderStatuses }).notNull(),
     statusAt: moment().notNull(),
@@ -75,7 +77,7 @@ export const orders = pgTable(
       .generatedAlwaysAs(sql`status in ('pending_payment', 'shipped', 'delivered')`),
     sellersTurn: boolean()
       .notNull()
-      .generatedAlwaysAs(sql`status = 'paid'`),
+      .generatedAlwaysAs(sql`status in ('paid', 'disputed')`),
     carrier: text({ enum: carriers }),
     trackingNo: text(),
 

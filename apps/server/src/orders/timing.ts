@@ -74,6 +74,7 @@ export function nextDeadline(order: Timed, now: Date): { kind: DeadlineKind; at:
 export function actionsOf(order: OrderRow, role: OrderRole, now: Date): OrderAction[] {
   const { status } = order;
   const buyer = role === 'buyer';
+  const paidFor = order.paidAt !== null && status !== 'refunded';
   const besideTheTable: [OrderAction, boolean][] = [
     [
       'pay',
@@ -88,9 +89,11 @@ export function actionsOf(order: OrderRow, role: OrderRole, now: Date): OrderAct
     ],
     ['review', buyer && status === 'completed' && !order.reviewed],
     ['resell', buyer && status === 'completed'],
+    ['print_slip', role === 'seller' && paidFor],
+    ['print_receipt', buyer && paidFor],
   ];
   return [
     ...besideTheTable.filter(([, allowed]) => allowed).map(([action]) => action),
-    ...allowedRows(order, role, now).map(({ move }) => move),
+    ...allowedRows(order, role, now).flatMap(({ move }) => (move === 'unpay' ? [] : [move])),
   ];
 }

@@ -1,4 +1,4 @@
-import type { OrderRole } from '@marketplace/contract';
+import { type OrderRole, waitsForAccount } from '@marketplace/contract';
 import { asPerson, loadUser } from '../accounts/users';
 import { attemptsOf, pagePath } from '../payments/attempts';
 import { refundsOf } from '../payments/refunds';
@@ -7,11 +7,16 @@ import type { Context } from '../platform/context';
 import type { OrderRow } from './tables';
 import { actionsOf, nextDeadline } from './timing';
 
-export const asOrderSummary = (order: OrderRow, role: OrderRole, now: Date) => ({
+export const asOrderSummary = (
+  order: OrderRow,
+  role: OrderRole,
+  now: Date,
+  needsAccount = false,
+) => ({
   ...order,
   coverUrl: order.listingSnapshot.photoUrls[0] ?? null,
   role,
-  actions: actionsOf(order, role, now),
+  actions: actionsOf(order, role, now).concat(needsAccount ? ['give_refund_account'] : []),
   nextDeadline: nextDeadline(order, now),
 });
 
@@ -32,14 +37,18 @@ export async function asOrder(context: Context, order: OrderRow, role: OrderRole
   const now = context.clock.now();
   const forSeller = role === 'seller';
   const [attempt] = await attemptsOf(context, order.id);
+  const refunds = forSeller ? [] : await refundsOf(context, order.id);
+  const needsAccount = role === 'buyer' && refunds.some(waitsForAccount);
   return {
-    ...asOrderSummary(order, role, now),
+    ...asOrderSummary(order, role, now, needsAccount),
     buyer: asPerson(await loadUser(context, order.buyerId)),
     seller: asPerson(await loadUser(context, order.sellerId)),
     addressSnapshot: forSeller && !order.paidAt ? null : order.addressSnapshot,
-    paymentRef: order.referenceCode ?? order.paidAttemptId ?? attempt?.id ?? order.id,
+    // With the reference code, a seller could put their own name on the buyer's payment.
+    paymentRef:
+      (forSeller ? null : order.referenceCode) ?? order.paidAttemptId ?? attempt?.id ?? order.id,
     payment: forSeller ? null : paymentOf(context, order, attempt),
-    refunds: forSeller ? [] : await refundsOf(context, order.id),
+    refunds,
     timeline: order.timeline.map((entry) => ({ ...entry, at: new Date(entry.at) })),
     now,
   };

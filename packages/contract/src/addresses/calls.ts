@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { defineCall, id, line, pageOf, phone, postalCode, prefectureCode } from '../common';
+import {
+  defineCall,
+  id,
+  idParams,
+  line,
+  pageOf,
+  phone,
+  postalCode,
+  prefectureCode,
+} from '../common';
 
 export const addressInput = z.object({
   name: line(1, 60),
@@ -42,5 +51,31 @@ export const addressCalls = {
     body: addressInput,
     answer: address,
     status: 201,
+  }),
+  edit: defineCall({
+    method: 'PUT',
+    path: '/addresses/:id',
+    summary: 'Change an address, or make it the default. Orders keep the address they had',
+    access: 'owner',
+    params: idParams,
+    body: addressInput,
+    answer: address,
+  }),
+  remove: defineCall({
+    method: 'DELETE',
+    path: '/addresses/:id',
+    summary: 'Delete an address. If it was the default, the newest of the rest takes over',
+    access: 'owner',
+    params: idParams,
+  }),
+  lookUp: defineCall({
+    method: 'GET',
+    path: '/postal-codes/:postalCode',
+    summary: "A postal code's place, as a suggestion. Offices' own codes have none",
+    access: 'anyone',
+    params: z.object({ postalCode }),
+    answer: z.object({
+      place: z.object({ prefecture: z.string(), city: z.string(), area: z.string() }).nullable(),
+    }),
   }),
 };

@@ -1,5 +1,15 @@
 import { z } from 'zod';
-import { defineCall, id, idParams, pageOf, pageQuery, paragraphs, wholeNumber } from '../common';
+import {
+  defineCall,
+  id,
+  idParams,
+  language,
+  line,
+  pageOf,
+  pageQuery,
+  paragraphs,
+  wholeNumber,
+} from '../common';
 import { listingLimits } from '../listings';
 import { konbiniChains, onlineMethods, paymentMethod } from '../payments';
 import { order, orderSummary } from './order';
@@ -17,8 +27,16 @@ export type NewOrder = z.output<typeof newOrder>;
 
 const onOrder = { method: 'POST', access: 'party', params: idParams, answer: order } as const;
 
-/** An operator must give a reason; the buyer and seller need none. */
+/** An operator's reason goes into the log of decisions. */
 const withReason = z.object({ reason: paragraphs(1, 500).optional() }).nullish();
+
+const printable = {
+  method: 'GET',
+  access: 'party',
+  params: idParams,
+  query: z.object({ language: language.optional().describe("The reader's own unless given") }),
+  download: true,
+} as const;
 
 export const orderCalls = {
   place: defineCall({
@@ -30,6 +48,14 @@ export const orderCalls = {
     body: newOrder,
     answer: order,
     status: 201,
+  }),
+  placed: defineCall({
+    method: 'GET',
+    path: '/checkouts/:key',
+    summary: 'The order that an idempotency key made, for a buyer whose answer was lost',
+    access: 'user',
+    params: z.object({ key: line(1, 200) }),
+    answer: z.object({ orderId: id.nullable() }),
   }),
   list: defineCall({
     method: 'GET',
@@ -68,5 +94,15 @@ export const orderCalls = {
     path: '/orders/:id/cancel',
     summary: 'Cancel an order that has not shipped, refunding what was paid',
     body: withReason,
+  }),
+  packingSlip: defineCall({
+    ...printable,
+    path: '/orders/:id/packing-slip',
+    summary: "The seller's packing slip, as a page to print",
+  }),
+  receipt: defineCall({
+    ...printable,
+    path: '/orders/:id/receipt',
+    summary: "The buyer's receipt, as a page to print",
   }),
 };

@@ -20,6 +20,9 @@ export const orderActions = [
   'release',
   'review',
   'resell',
+  'give_refund_account',
+  'print_slip',
+  'print_receipt',
 ] as const;
 export type OrderAction = (typeof orderActions)[number];
 

@@ -25,12 +25,15 @@ export const orderActors = [...orderRoles, 'payment', 'clock'] as const;
 export type OrderActor = (typeof orderActors)[number];
 
 export type OrderMove =
-  'pay' | 'cancel' | 'ship' | 'deliver' | 'confirm' | 'dispute' | 'refund' | 'release';
+  'pay' | 'unpay' | 'cancel' | 'ship' | 'deliver' | 'confirm' | 'dispute' | 'refund' | 'release';
 
 export type OrderEffect = 'restock' | 'close_payment' | 'refund_buyer' | 'credit_seller';
 
 /** The seller has this long after payment to ship before the buyer may cancel. */
 export const SHIPPING_WINDOW = 5 * DAY;
+
+/** The buyer has this long after delivery to check the goods before the money is released. */
+export const INSPECTION_WINDOW = 7 * DAY;
 
 const AT_ONCE = 0;
 
@@ -43,16 +46,20 @@ export interface OrderTableRow {
   effects: OrderEffect[];
 }
 
-/** The whole life of an order. No status changes except by one of these rows. */
+/**
+ * The whole life of an order. No status changes except by one of these rows. `unpay` is for a bank
+ * credit that is taken back, by the bank's correction or by undoing its import.
+ */
 // prettier-ignore
 export const orderTable: OrderTableRow[] = [
   { from: 'pending_payment', move: 'pay',     to: 'paid',      by: { payment: AT_ONCE },                           effects: ['close_payment'] },
   { from: 'pending_payment', move: 'cancel',  to: 'cancelled', by: { buyer: AT_ONCE, clock: 'payment_deadline' },  effects: ['restock', 'close_payment', 'refund_buyer'] },
+  { from: 'paid',            move: 'unpay',   to: 'pending_payment', by: { payment: AT_ONCE },                     effects: [] },
   { from: 'paid',            move: 'ship',    to: 'shipped',   by: { seller: AT_ONCE },                            effects: [] },
   { from: 'paid',            move: 'cancel',  to: 'refunded',  by: { seller: AT_ONCE, operator: AT_ONCE, buyer: SHIPPING_WINDOW, clock: 14 * DAY }, effects: ['restock', 'refund_buyer'] },
   { from: 'shipped',         move: 'deliver', to: 'delivered', by: { buyer: AT_ONCE, operator: AT_ONCE },          effects: [] },
   { from: 'shipped',         move: 'confirm', to: 'completed', by: { buyer: AT_ONCE, clock: 14 * DAY },            effects: ['credit_seller'] },
-  { from: 'delivered',       move: 'confirm', to: 'completed', by: { buyer: AT_ONCE, clock: 7 * DAY },             effects: ['credit_seller'] },
+  { from: 'delivered',       move: 'confirm', to: 'completed', by: { buyer: AT_ONCE, clock: INSPECTION_WINDOW },   effects: ['credit_seller'] },
   { from: 'shipped',         move: 'dispute', to: 'disputed',  by: { buyer: AT_ONCE },                             effects: [] },
   { from: 'delivered',       move: 'dispute', to: 'disputed',  by: { buyer: AT_ONCE },                             effects: [] },
   { from: 'disputed',        move: 'refund',  to: 'refunded',  by: { operator: AT_ONCE },                          effects: ['refund_buyer'] },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { defineCall, id, instant, wholeNumber } from '../common';
-import { paymentMethod } from './methods';
+import { defineCall, id, wholeNumber } from '../common';
+import { konbiniChains, paymentMethod } from './methods';
 
 export const methodBars = [
   'method_over_limit',
@@ -23,7 +23,7 @@ export const paymentCalls = {
     answer: z.object({
       items: z.array(z.object({ method: paymentMethod, bar: z.enum(methodBars).nullable() })),
       lastUsed: paymentMethod.nullable(),
-      now: instant,
+      lastChain: z.enum(konbiniChains).nullable(),
     }),
   }),
 };

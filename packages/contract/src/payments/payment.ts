@@ -51,6 +51,11 @@ export type Payment = z.output<typeof payment>;
 export const refundStatuses = ['needs_details', 'needs_approval', 'due', 'sent', 'failed'] as const;
 export type RefundStatus = (typeof refundStatuses)[number];
 
+/** The buyer has an account to give, or to correct, before this refund can be sent. */
+export const awaitingAccount: RefundStatus[] = ['needs_details', 'failed'];
+export const waitsForAccount = ({ status }: { status: RefundStatus }): boolean =>
+  awaitingAccount.includes(status);
+
 export const refundReasons = ['order_refunded', 'part_payment', 'excess', 'not_payable'] as const;
 export type RefundReason = (typeof refundReasons)[number];
 

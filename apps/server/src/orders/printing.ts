@@ -1,0 +1,135 @@
+import {
+  addressLines,
+  formatCount,
+  formatDay,
+  formatYen,
+  type Language,
+  type OrderAction,
+  type orderCalls,
+} from '@marketplace/contract';
+import { asPerson, loadUser } from '../accounts/users';
+import type { Context } from '../platform/context';
+import { refuse } from '../platform/errors';
+import { Html, html } from '../platform/html';
+import type { Download, Request } from '../platform/route';
+import { loadOrder, roleIn } from './orders';
+import { printWording } from './printWording';
+import type { OrderRow } from './tables';
+import { actionsOf } from './timing';
+
+const STYLE = `
+body{max-width:170mm;margin:12mm auto;color:#000;font:11pt/1.6 system-ui,sans-serif;overflow-wrap:anywhere}
+h1{border-bottom:2px solid;font-size:18pt}
+dl{display:grid;grid-template-columns:max-content 1fr;gap:2mm 8mm}dd{margin:0}
+table{width:100%;margin:8mm 0;border-collapse:collapse}
+th,td{padding:2mm;border-bottom:1px solid #999;text-align:left;vertical-align:top}
+th+*,td+*{text-align:right;white-space:nowrap}tfoot{font-size:13pt;font-weight:700}`;
+
+type Fact = [name: string, ...lines: string[]];
+
+function goodsTable(order: OrderRow, language: Language) {
+  const words = printWording[language];
+  const yen = (amountJpy: number) => formatYen(amountJpy, language);
+  return html`<table>
+    <thead>
+      <tr>
+        <th>${words.item}</th>
+        <th>${words.unitPrice}</th>
+        <th>${words.quantity}</th>
+        <th>${words.amount}</th>
+      </tr>
+    </thead>
+    <tbody>
+      <tr>
+        <td>${order.titleSnapshot}</td>
+        <td>${yen(order.unitPriceJpy)}</td>
+        <td>${formatCount(order.quantity, language)}</td>
+        <td>${yen(order.unitPriceJpy * order.quantity)}</td>
+      </tr>
+      <tr>
+        <td colspan="3">${words.shipping}</td>
+        <td>${yen(order.shippingFeeJpy)}</td>
+      </tr>
+    </tbody>
+    <tfoot>
+      <tr>
+        <td colspan="3">${words.total}</td>
+        <td>${yen(order.totalJpy)}</td>
+      </tr>
+    </tfoot>
+  </table>`;
+}
+
+/** A business is named as in its legal disclosure; an individual only by their display name. */
+async function sellerLines(context: Context, { sellerId, listingSnapshot }: OrderRow) {
+  const business = listingSnapshot.sellerDisclosure;
+  if (business) return [business.name, business.address, business.phone];
+  return [asPerson(await loadUser(context, sellerId)).displayName];
+}
+
+type Paper = { title: string; facts: Fact[]; note: string };
+
+const printable =
+  (action: OrderAction, paperOf: (order: OrderRow, language: Language) => Paper) =>
+  async (
+    context: Context,
+    { viewer, params, query }: Request<(typeof orderCalls)['packingSlip' | 'receipt']>,
+  ): Promise<Download> => {
+    const order = await loadOrder(context, params.id);
+    if (!actionsOf(order, roleIn(order, viewer), context.clock.now()).includes(action))
+      refuse('action_not_allowed', { details: { status: order.status } });
+    const language = query.language ?? viewer.language;
+    const words = printWording[language];
+    const { title, facts, note } = paperOf(order, language);
+    const allFacts: Fact[] = [
+      [words.number, String(order.number)],
+      [words.orderedOn, formatDay(order.createdAt, language)],
+      ...facts,
+      [words.seller, ...(await sellerLines(context, order))],
+    ];
+    const page = html`<!doctype html>
+      <html lang="${language}">
+        <head>
+          <meta charset="utf-8" />
+          <title>${title} ${order.number}</title>
+          <style>
+            ${new Html(STYLE)}
+          </style>
+        </head>
+        <body>
+          <h1>${title}</h1>
+          <dl>
+            ${allFacts.map(
+              ([name, ...lines]) =>
+                html`<dt>${name}</dt>
+                  <dd>${lines.map((line) => html`<div>${line}</div>`)}</dd>`,
+            )}
+          </dl>
+          ${goodsTable(order, language)}
+          <p>${note}</p>
+        </body>
+      </html>`;
+    return { data: page.markup, contentType: 'text/html; charset=utf-8' };
+  };
+
+export const packingSlip = printable('print_slip', ({ addressSnapshot: to }, language) => {
+  const words = printWording[language];
+  return {
+    title: words.packingSlip,
+    facts: to ? [[words.shipTo, to.name, ...addressLines(to), to.phone]] : [],
+    note: words.slipNote,
+  };
+});
+
+export const receipt = printable('print_receipt', (order, language) => {
+  const words = printWording[language];
+  return {
+    title: words.receipt,
+    facts: [
+      [words.paidOn, formatDay(order.paidAt ?? order.createdAt, language)],
+      [words.method, words.methods[order.paymentMethod]],
+      [words.buyer, order.addressSnapshot?.name ?? ''],
+    ],
+    note: words.receiptNote,
+  };
+});
