@@ -12,4 +12,7 @@ export const orderScreens = {
   Addresses: route('addresses', () => import('@/screens/account/AddressesScreen'), {
     access: 'user',
   }),
+  AddressForm: route('addresses/edit', () => import('@/screens/account/AddressFormScreen'), {
+    access: 'user',
+  }),
 };

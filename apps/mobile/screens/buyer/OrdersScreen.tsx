@@ -1,5 +1,55 @@
-import { Screen } from '@/components/ui';
+import { MINUTE, orderCalls } from '@marketplace/contract';
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { OrderCard } from '@/components/orders/OrderCard';
+import { EmptyState, PagedList, Screen, SegmentedTabs } from '@/components/ui';
+import { usePagedCall } from '@/hooks/useCall';
 
-export default function OrdersScreen() {
-  return <Screen title="Orders" />;
+const roles = ['buyer', 'seller'] as const;
+
+export default function OrdersScreen({
+  route,
+}: StaticScreenProps<{ role?: (typeof roles)[number] } | undefined>) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'orders' });
+  const navigation = useNavigation();
+  const role = route.params?.role === 'seller' ? 'seller' : 'buyer';
+  const query = usePagedCall(
+    orderCalls.list,
+    { query: { role } },
+    { keepOffline: true, refetchInterval: MINUTE },
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      scroll={false}
+      top={
+        <SegmentedTabs
+          className="mx-4 mt-4"
+          value={role}
+          onChange={(role) => navigation.dispatch(CommonActions.setParams({ role }))}
+          options={roles.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+        />
+      }
+    >
+      <PagedList
+        key={role}
+        query={query}
+        keyExtractor={({ id }) => id}
+        renderItem={(order) => <OrderCard order={order} />}
+        empty={
+          <EmptyState
+            icon="receipt-outline"
+            title={t(`empty.${role}`)}
+            message={t(`empty.${role}Hint`)}
+            action={{
+              label: t(`empty.${role}Action`),
+              onPress: () =>
+                navigation.navigate('Tabs', { screen: role === 'buyer' ? 'Home' : 'Sell' }),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

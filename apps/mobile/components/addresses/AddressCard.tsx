@@ -1,0 +1,56 @@
+import { addressCalls, type Address } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, ErrorText, IconButton, Panel, StatusChip, useConfirm } from '@/components/ui';
+import { useAction } from '@/hooks/useCall';
+import { AddressText } from './AddressText';
+
+export function AddressCard({ address }: { address: Address }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const edit = useAction(addressCalls.edit, { invalidates: [addressCalls.list] });
+  const remove = useAction(addressCalls.remove, { invalidates: [addressCalls.list] });
+  const params = { id: address.id };
+
+  async function askToRemove() {
+    const sure = await confirm({
+      title: t('orders.addresses.removeTitle'),
+      message: t('orders.addresses.removeMessage'),
+      confirmLabel: t('common.delete'),
+    });
+    if (sure) remove.mutate({ params });
+  }
+
+  return (
+    <Panel>
+      <View className="flex-row items-start">
+        <AddressText address={address} />
+        <IconButton
+          icon="create-outline"
+          label={`${t('common.edit')}: ${address.name}`}
+          onPress={() => navigation.navigate('AddressForm', params)}
+        />
+        <IconButton
+          icon="trash-outline"
+          label={`${t('common.delete')}: ${address.name}`}
+          disabled={remove.isPending}
+          onPress={askToRemove}
+        />
+      </View>
+      {address.isDefault ? (
+        <StatusChip tone="success" icon="checkmark" label={t('orders.addresses.default')} />
+      ) : (
+        <Button
+          variant="neutral"
+          size="small"
+          label={t('orders.addresses.useAsDefault')}
+          loading={edit.isPending}
+          onPress={() => edit.mutate({ params, body: { ...address, isDefault: true } })}
+        />
+      )}
+      <ErrorText error={edit.error ?? remove.error} />
+    </Panel>
+  );
+}

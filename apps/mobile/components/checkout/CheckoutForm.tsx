@@ -1,0 +1,112 @@
+import { phone as phoneField, type Listing } from '@marketplace/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AmountRows } from '@/components/orders/AmountRows';
+import { Button, DetailRow, ErrorText, Field, Panel, Screen } from '@/components/ui';
+import type { CheckoutAttempt } from '@/hooks/orders/useCheckoutAttempt';
+import { useCheckoutChoices } from '@/hooks/orders/useCheckoutChoices';
+import type { PlaceOrder } from '@/hooks/orders/usePlaceOrder';
+import { useFormat } from '@/hooks/useFormat';
+import { useSignedInUser } from '@/hooks/useSession';
+import { AddressChoice } from './AddressChoice';
+import { FinalTerms } from './FinalTerms';
+import { ItemCard } from './ItemCard';
+import { MethodChoice } from './MethodChoice';
+import { PlacingNotice } from './PlacingNotice';
+
+interface CheckoutFormProps {
+  listing: Listing;
+  addressId?: string;
+  attempt: CheckoutAttempt;
+  placing: PlaceOrder;
+}
+
+export function CheckoutForm({ listing, addressId, attempt, placing }: CheckoutFormProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const needsPhone = useSignedInUser().phone === null;
+  const choices = useCheckoutChoices(listing, addressId, attempt.sent);
+  const { quantity, totalJpy, address, paymentMethod, konbiniChain } = choices;
+  const [typedPhone, setTypedPhone] = useState<string>();
+  const [tried, setTried] = useState(false);
+  const phoneText = typedPhone ?? address?.phone ?? '';
+  const phone = needsPhone ? phoneField.safeParse(phoneText) : undefined;
+  const phoneError = phone?.error?.issues[0]?.message;
+  const missing = !address
+    ? t('orders.checkout.addressNeeded')
+    : !paymentMethod
+      ? t('orders.checkout.methodNeeded')
+      : phoneError;
+
+  function place() {
+    setTried(true);
+    if (!address || !paymentMethod || phoneError) return;
+    placing.place({
+      key: attempt.key,
+      phone: phone?.data,
+      sent: {
+        listingId: listing.id,
+        addressId: address.id,
+        expectedTotalJpy: totalJpy,
+        quantity,
+        paymentMethod,
+        konbiniChain,
+      },
+    });
+  }
+
+  return (
+    <Screen
+      title={t('orders.checkout.title')}
+      footer={
+        <>
+          <PlacingNotice placing={placing} choices={choices} />
+          <ErrorText error={tried && missing} />
+          <DetailRow
+            strong
+            tone="brand"
+            label={t('orders.amounts.total')}
+            value={format.yen(totalJpy)}
+          />
+          <Button
+            needsNetwork
+            label={t('orders.checkout.place')}
+            disabled={!choices.addresses.data || !choices.methods.data}
+            loading={placing.isPending || placing.isSuccess}
+            onPress={place}
+          />
+        </>
+      }
+    >
+      <ItemCard
+        listing={listing}
+        quantity={quantity}
+        onQuantity={(quantity) => choices.pick({ quantity })}
+      />
+      <AddressChoice listingId={listing.id} choices={choices} />
+      {needsPhone && address && (
+        <Panel>
+          <Field
+            label={t('orders.checkout.phone')}
+            hint={t('orders.checkout.phoneHint')}
+            inputMode="tel"
+            autoComplete="tel"
+            value={phoneText}
+            onChangeText={setTypedPhone}
+            error={tried && phoneError}
+          />
+        </Panel>
+      )}
+      <MethodChoice choices={choices} />
+      <Panel title={t('orders.checkout.summary')}>
+        <AmountRows
+          unitPriceJpy={listing.priceJpy}
+          shippingFeeJpy={listing.shippingFeeJpy}
+          quantity={quantity}
+          totalJpy={totalJpy}
+        />
+      </Panel>
+      <FinalTerms listing={listing} paymentMethod={paymentMethod} />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Listing } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ItemSummary } from '@/components/orders/ItemSummary';
+import { Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { Stepper } from './Stepper';
+
+interface ItemCardProps {
+  listing: Listing;
+  quantity: number;
+  onQuantity: (quantity: number) => void;
+}
+
+export function ItemCard({ listing, quantity, onQuantity }: ItemCardProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View className="gap-3 rounded-panel border border-line bg-fill p-4">
+      <ItemSummary title={listing.title} coverUrl={listing.photoUrls[0]}>
+        <Text variant="small" tone="muted">
+          {t('orders.checkout.soldBy', { name: listing.seller.displayName })}
+        </Text>
+        <Text variant="label">
+          {t('orders.checkout.each', { price: format.yen(listing.priceJpy) })}
+        </Text>
+      </ItemSummary>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="label">{t('orders.checkout.quantity')}</Text>
+          <Text variant="small" tone="muted">
+            {t('orders.checkout.inStock', { stock: format.count(listing.stock) })}
+          </Text>
+        </View>
+        <Stepper value={quantity} most={listing.stock} onChange={onQuantity} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, Screen } from '@/components/ui';
+import type { CheckoutAttempts } from '@/hooks/orders/useCheckoutAttempt';
+import type { PlaceOrder } from '@/hooks/orders/usePlaceOrder';
+import { useGoBack } from '@/hooks/useGoBack';
+
+export function NotForSale({ own, soldOut }: { own: boolean; soldOut: boolean }) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  return (
+    <Screen title={t('orders.checkout.title')}>
+      <EmptyState
+        icon={own ? 'pricetag-outline' : 'bag-remove-outline'}
+        title={t(`orders.checkout.closed.${own ? 'own' : soldOut ? 'soldOut' : 'offSale'}`)}
+        message={t(`orders.checkout.closed.${own ? 'ownHint' : 'hint'}`)}
+        action={{ label: t('orders.checkout.closed.back'), onPress: goBack }}
+      />
+    </Screen>
+  );
+}
+
+interface AlreadyOrderedProps {
+  orderId: string;
+  attempts: CheckoutAttempts;
+  placing: PlaceOrder;
+}
+
+/** The answer to an earlier Place order was lost, and the server has that order. */
+export function AlreadyOrdered({ orderId, attempts, placing }: AlreadyOrderedProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  async function view() {
+    await attempts.forget();
+    navigation.dispatch(StackActions.replace('Order', { id: orderId }));
+  }
+
+  async function orderAgain() {
+    await attempts.forget();
+    placing.reset();
+    attempts.startAfresh();
+  }
+
+  return (
+    <Screen title={t('orders.checkout.title')}>
+      <EmptyState
+        icon="bag-check-outline"
+        title={t('orders.checkout.wentThrough.title')}
+        message={t('orders.checkout.wentThrough.hint')}
+        action={{ label: t('orders.checkout.wentThrough.view'), onPress: view }}
+      />
+      <Button variant="ghost" label={t('orders.checkout.wentThrough.again')} onPress={orderAgain} />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { addressLines, type AddressSnapshot, type Order } from '@marketplace/contract';
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AddressText } from '@/components/addresses/AddressText';
+import { IconButton, Text, toast } from '@/components/ui';
+import { Section } from './Section';
+import { ShipButton } from './ShipButton';
+import { Tracking } from './Tracking';
+
+export function DeliverySection({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const { addressSnapshot, carrier, trackingNo } = order;
+
+  async function copy(address: AddressSnapshot) {
+    await setStringAsync([...addressLines(address), address.name, address.phone].join('\n'));
+    toast(t('common.copied'));
+  }
+
+  return (
+    <Section title={t('orders.sections.delivery')}>
+      {addressSnapshot ? (
+        <View className="flex-row items-start gap-2">
+          <AddressText address={addressSnapshot} />
+          {order.role === 'seller' && (
+            <IconButton
+              icon="copy-outline"
+              tone="brand"
+              label={t('orders.delivery.copyAddress')}
+              onPress={() => copy(addressSnapshot)}
+            />
+          )}
+        </View>
+      ) : (
+        <Text tone="muted">
+          {t(
+            `orders.delivery.${order.status === 'pending_payment' ? 'addressLater' : 'addressGone'}`,
+          )}
+        </Text>
+      )}
+      {carrier && trackingNo && <Tracking shipment={{ carrier, trackingNo }} />}
+      {order.actions.includes('correct_tracking') && <ShipButton order={order} />}
+    </Section>
+  );
+}

@@ -1,0 +1,63 @@
+import type { OrderAction, OrderSummary } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { ItemSummary } from './ItemSummary';
+import { OrderStatusChip } from './OrderStatusChip';
+
+const prompts = ['give_refund_account', 'ship', 'confirm', 'review'] satisfies OrderAction[];
+
+export function OrderCard({ order }: { order: OrderSummary }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { nextDeadline } = order;
+  // Konbini and bank orders are paid outside the app, so they have no `pay` action.
+  const toPay = order.role === 'buyer' && order.status === 'pending_payment';
+  const prompt = toPay ? 'pay' : prompts.find((action) => order.actions.includes(action));
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Order', { id: order.id })}
+      className="gap-3 rounded-panel border border-line bg-surface p-3.5 active:bg-fill"
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <OrderStatusChip status={order.status} />
+        <Text variant="caption" tone="muted">
+          {t('orders.number', { number: order.number })} · {format.day(order.createdAt)}
+        </Text>
+      </View>
+      <ItemSummary title={order.titleSnapshot} coverUrl={order.coverUrl} titleLines={2}>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <Text variant="small" tone="muted">
+            {format.yen(order.unitPriceJpy)} × {format.count(order.quantity)}
+          </Text>
+          <Text variant="heading" tone="brand">
+            {format.yen(order.totalJpy)}
+          </Text>
+        </View>
+      </ItemSummary>
+      {nextDeadline && (
+        <View className="flex-row items-center gap-1.5">
+          <Icon name="time-outline" size={16} tone="muted" />
+          <Text variant="small" tone="muted" className="flex-1">
+            {t(`orders.shortDeadlines.${nextDeadline.kind}`, {
+              at: format.deadline(nextDeadline.at),
+            })}
+          </Text>
+        </View>
+      )}
+      {prompt && (
+        <View className="min-h-10 flex-row items-center justify-center gap-1 rounded-full bg-brand-soft px-4">
+          <Text variant="label" tone="danger" className="shrink">
+            {t(`orders.actions.${prompt}`)}
+          </Text>
+          <Icon name="chevron-forward" size={16} tone="danger" />
+        </View>
+      )}
+    </Pressable>
+  );
+}

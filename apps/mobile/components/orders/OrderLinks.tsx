@@ -1,0 +1,81 @@
+import { orderCalls, type Order, type Person } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { Avatar, ErrorText, ListRow, SectionBand } from '@/components/ui';
+import { tones } from '@/constants/theme';
+import { useAction } from '@/hooks/useCall';
+import { useLanguage } from '@/hooks/useLanguage';
+import { printPage } from '@/lib/orders/printPage';
+
+function PrintRow({ id, paper }: { id: string; paper: 'packingSlip' | 'receipt' }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const print = useAction(orderCalls[paper], {
+    invalidates: [],
+    onSuccess: ({ bytes }) => void printPage(new TextDecoder().decode(bytes)),
+  });
+  return (
+    <>
+      <ListRow
+        icon="print-outline"
+        title={t(`orders.links.${paper}`)}
+        trailing={print.isPending && <ActivityIndicator aria-hidden color={tones.brand} />}
+        onPress={() => print.isPending || print.mutate({ params: { id }, query: { language } })}
+      />
+      <ErrorText error={print.error} className="px-4" />
+    </>
+  );
+}
+
+export function OrderLinks({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, role, actions, buyer, seller } = order;
+  const nameOf = (person: Person) =>
+    person.deleted ? t('common.deletedUser') : person.displayName;
+
+  return (
+    <>
+      <SectionBand title={t('orders.sections.more')} />
+      {role !== 'buyer' && (
+        <ListRow
+          leading={<Avatar person={buyer} size={36} />}
+          title={nameOf(buyer)}
+          subtitle={t('common.role.buyer')}
+        />
+      )}
+      {role !== 'seller' && (
+        <ListRow
+          leading={<Avatar person={seller} size={36} />}
+          title={nameOf(seller)}
+          subtitle={t('common.role.seller')}
+          onPress={
+            seller.deleted ? undefined : () => navigation.navigate('Seller', { id: seller.id })
+          }
+        />
+      )}
+      {role !== 'operator' && (
+        <ListRow
+          icon="chatbubble-outline"
+          title={t(role === 'buyer' ? 'orders.links.messageSeller' : 'orders.links.messageBuyer')}
+          onPress={() => navigation.navigate('OrderMessages', { orderId: id })}
+        />
+      )}
+      {actions.includes('print_slip') && <PrintRow id={id} paper="packingSlip" />}
+      {actions.includes('print_receipt') && <PrintRow id={id} paper="receipt" />}
+      {role === 'seller' && order.status === 'completed' && (
+        <ListRow
+          icon="wallet-outline"
+          title={t('orders.links.earnings')}
+          onPress={() => navigation.navigate('Earnings')}
+        />
+      )}
+      <ListRow
+        icon="pricetag-outline"
+        title={t('orders.links.listing')}
+        onPress={() => navigation.navigate('Listing', { id: order.listingId })}
+      />
+    </>
+  );
+}

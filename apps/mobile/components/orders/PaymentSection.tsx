@@ -1,0 +1,35 @@
+import { FEE_PERCENT, type Order } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { DetailRow } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { AmountRows } from './AmountRows';
+import { Section } from './Section';
+
+export function PaymentSection({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const earns = order.status !== 'refunded' && order.status !== 'cancelled';
+  return (
+    <Section title={t('orders.sections.payment')}>
+      <DetailRow
+        label={t('orders.amounts.method')}
+        value={t(`common.paymentMethod.${order.paymentMethod}`)}
+      />
+      <AmountRows {...order} />
+      {order.role !== 'buyer' && earns && (
+        <>
+          <DetailRow
+            label={t('orders.amounts.fee', { percent: FEE_PERCENT })}
+            value={format.yen(-order.feeJpy)}
+          />
+          <DetailRow
+            strong
+            tone="success"
+            label={t('orders.amounts.payout')}
+            value={format.yen(order.payoutJpy)}
+          />
+        </>
+      )}
+    </Section>
+  );
+}

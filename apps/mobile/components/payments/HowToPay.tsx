@@ -1,0 +1,43 @@
+import { isOnline, type Order } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui';
+import { useTimeLeft } from '@/hooks/orders/useTimeLeft';
+import { BankInstructions } from './BankInstructions';
+import { KonbiniInstructions } from './KonbiniInstructions';
+import { OnlinePayment } from './OnlinePayment';
+
+interface HowToPayProps {
+  order: Order;
+  /** When the phone got this answer, by its own clock. */
+  receivedAt: number;
+  onPaying: () => void;
+}
+
+/** For the buyer of an unpaid order. Past the deadline it stops inviting payment, offline too. */
+export function HowToPay({ order, receivedAt, onPaying }: HowToPayProps) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'orders.payments' });
+  const timeLeft = useTimeLeft(order.paymentDeadline ?? order.now, order.now, receivedAt);
+  const { payment } = order;
+  if (!payment) return null;
+  if (timeLeft === 0) return <Notice tone="warning" message={t('online.timeUp')} />;
+  if (isOnline(order.paymentMethod)) {
+    return (
+      order.actions.includes('pay') && (
+        <OnlinePayment {...{ order, payment, timeLeft, onPaying }} method={order.paymentMethod} />
+      )
+    );
+  }
+  if (payment.konbini) {
+    return <KonbiniInstructions slip={payment.konbini} amountJpy={order.totalJpy} />;
+  }
+  if (payment.bankAccount && payment.referenceCode) {
+    return (
+      <BankInstructions
+        account={payment.bankAccount}
+        referenceCode={payment.referenceCode}
+        payment={payment}
+      />
+    );
+  }
+  return <Notice message={t('preparing')} />;
+}

@@ -1,0 +1,32 @@
+import { orderCalls } from '@marketplace/contract';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useCall } from '@/hooks/useCall';
+import { closePaymentPage } from '@/lib/orders/paymentPage';
+import { pollDelay } from '@/lib/orders/polling';
+
+/** An order that keeps itself fresh. `watchClosely` starts the polling over at its fastest. */
+export function useOrder(id: string) {
+  const [watchedSince, setWatchedSince] = useState(Date.now);
+  const query = useCall(
+    orderCalls.get,
+    { params: { id } },
+    {
+      keepOffline: true,
+      staleTime: 0,
+      refetchInterval: ({ state }) => pollDelay(state.data, state.dataUpdatedAt - watchedSince),
+    },
+  );
+
+  useEffect(() => focusManager.subscribe(() => setWatchedSince(Date.now())), []);
+
+  const paying = query.data?.status === 'pending_payment';
+  useEffect(() => (paying ? closePaymentPage : undefined), [paying]);
+
+  function watchClosely() {
+    setWatchedSince(Date.now());
+    void query.refetch();
+  }
+
+  return { query, watchClosely };
+}

@@ -1,0 +1,66 @@
+import type { checkout as en } from '../en/checkout';
+import type { Translation } from '../translation';
+
+export const checkout: Translation<typeof en> = {
+  title: 'Xác nhận đơn hàng',
+  soldBy: 'Người bán: {{name}}',
+  each: '{{price}}/sản phẩm, đã gồm thuế',
+  quantity: 'Số lượng',
+  fewer: 'Bớt một',
+  more: 'Thêm một',
+  inStock: 'Còn {{stock}}',
+  deliverTo: 'Giao đến',
+  changeAddress: 'Thay đổi',
+  addressNeeded: 'Hãy thêm địa chỉ nhận hàng.',
+  phone: 'Số điện thoại của bạn',
+  phoneHint: 'Chỉ hỏi một lần, để liên hệ khi đơn hàng có vấn đề. Số này không công khai.',
+  payWith: 'Cách thanh toán',
+  methodNeeded: 'Hãy chọn cách thanh toán.',
+  noMethods: 'Không có cách thanh toán nào dùng được cho đơn hàng này.',
+  chain: 'Bạn sẽ trả tiền ở đâu?',
+  overLimit: 'Chỉ nhận tối đa {{limit}}',
+  summary: 'Số tiền',
+  place: 'Đặt hàng',
+  unanswered: 'Chưa rõ đơn hàng của bạn đã được đặt hay chưa',
+  unansweredHint:
+    'Hãy nhấn Đặt hàng lần nữa. Nếu đã đặt rồi, bạn sẽ thấy đúng đơn đó và không bị đặt trùng.',
+  totalChanged: 'Tổng tiền đã đổi từ {{before}} thành {{now}}',
+  totalChangedHint: 'Đơn hàng chưa được đặt. Hãy xem lại tổng tiền mới rồi nhấn Đặt hàng.',
+  stockShort: 'Chỉ còn {{stock}} sản phẩm',
+  stockShortHint: 'Đơn hàng chưa được đặt. Số lượng đã được giảm, bạn hãy xem lại tổng tiền.',
+  wentThrough: {
+    title: 'Đơn hàng đã được đặt',
+    hint: 'Kết nối bị gián đoạn, nhưng bạn đã đặt sản phẩm này rồi.',
+    view: 'Xem đơn hàng',
+    again: 'Đặt thêm đơn nữa',
+  },
+  closed: {
+    own: 'Đây là tin đăng của bạn',
+    ownHint: 'Bạn không thể mua hàng do chính mình bán.',
+    soldOut: 'Sản phẩm đã hết hàng',
+    offSale: 'Sản phẩm hiện không còn bán',
+    hint: 'Nếu bạn đã đặt sản phẩm này, đơn hàng nằm trong mục Đơn mua.',
+    back: 'Quay lại tin đăng',
+  },
+  terms: {
+    title: 'Trước khi đặt hàng',
+    protection: 'Chợ Việt giữ tiền cho đến khi bạn xác nhận đã nhận hàng hoặc hết thời hạn bảo vệ.',
+    payment: 'Khi nào trả tiền',
+    payOnline: 'Ngay sau khi đặt hàng, trên trang thanh toán, trong vòng {{minutes}} phút.',
+    payKonbini: 'Tại cửa hàng, trong vòng {{days}} ngày. Quá hạn, đơn hàng sẽ bị hủy.',
+    payBank:
+      'Chuyển khoản trong vòng {{days}} ngày, bạn chịu phí ngân hàng. Quá hạn, đơn hàng sẽ bị hủy.',
+    delivery: 'Khi nào gửi hàng',
+    deliveryText:
+      'Gửi từ {{prefecture}} trong vòng {{days}} ngày sau khi thanh toán, có mã vận đơn.',
+    cancellation: 'Hủy đơn',
+    cancellationText:
+      'Hủy miễn phí khi chưa thanh toán. Sau đó, nếu quá {{days}} ngày hàng chưa được gửi, bạn có thể hủy và được hoàn đủ tiền.',
+    returns: 'Trả hàng',
+    returnsText:
+      'Nếu hàng không đến, bị hỏng hoặc khác mô tả, hãy khiếu nại trước khi xác nhận đã nhận hàng.',
+    returnsIndividual: 'Người bán cá nhân không nhận trả hàng vì đổi ý.',
+    returnsBusiness: 'Điều kiện của người bán: {{terms}}',
+    sellerDetails: 'Thông tin pháp lý của người bán',
+  },
+};

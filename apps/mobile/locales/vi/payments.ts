@@ -1,0 +1,88 @@
+import type { payments as en } from '../en/payments';
+import type { Translation } from '../translation';
+
+export const payments: Translation<typeof en> = {
+  payInCash: 'Trả tiền mặt trong {{days}} ngày',
+  payByTransfer: 'Trả qua ATM hoặc ứng dụng ngân hàng trong {{days}} ngày',
+  chains: {
+    seven_eleven: '7-Eleven',
+    lawson: 'Lawson',
+    family_mart: 'FamilyMart',
+    ministop: 'Ministop',
+    seicomart: 'Seicomart',
+    daily_yamazaki: 'Daily Yamazaki',
+  },
+  amount: 'Số tiền',
+  preparing: 'Đang lấy thông tin thanh toán. Thông tin sẽ hiện ở đây trong giây lát.',
+  online: {
+    timeLeft: 'Thời gian còn lại',
+    timeUp: 'Đã hết giờ. Đang kiểm tra xem tiền đã đến chưa.',
+    pay: 'Thanh toán {{amount}}',
+    failed: 'Thanh toán không thành công. Hãy thử lại hoặc dùng cách khác.',
+    cancelled: 'Thanh toán đã bị hủy. Hàng vẫn đang được giữ cho bạn.',
+    updates: 'Khi bạn trả xong, trang này sẽ tự cập nhật.',
+  },
+  konbini: {
+    title: 'Trả tiền tại {{chain}}',
+    numbers: {
+      slip_number: 'Số phiếu thanh toán',
+      reception_number: 'Số tiếp nhận',
+      customer_number: 'Mã khách hàng',
+      confirmation_number: 'Mã xác nhận',
+      company_code: 'Mã doanh nghiệp',
+      order_number: 'Số đơn hàng',
+      online_payment_number: 'Mã thanh toán trực tuyến',
+      phone: 'Số điện thoại',
+    },
+    atTill: 'Đến quầy thu ngân, đưa thẻ tiếng Nhật bên dưới hoặc đọc dãy số cho nhân viên.',
+    atKiosk: 'Tại máy {{kiosk}}, nhập các dãy số ở trên rồi lấy phiếu máy in ra.',
+    slipToTill: 'Mang phiếu đến quầy thu ngân trong vòng 30 phút.',
+    payCash: 'Trả {{amount}} bằng tiền mặt và giữ lại biên lai.',
+    kiosks: { loppi: 'Loppi', copier: 'photocopy đa năng' },
+    showClerk: 'Đưa nhân viên xem (tiếng Nhật)',
+    clerkMeaning: 'Nghĩa là: “Tôi muốn trả tiền đơn hàng mua trên mạng. Đây là mã số của tôi.”',
+  },
+  bank: {
+    title: 'Chuyển vào tài khoản này',
+    bank: 'Ngân hàng',
+    branch: 'Chi nhánh',
+    types: {
+      ordinary: 'Thông thường (普通)',
+      current: 'Vãng lai (当座)',
+      savings: 'Tiết kiệm (貯蓄)',
+    },
+    number: 'Số tài khoản',
+    holder: 'Chủ tài khoản',
+    reference: 'Mã tham chiếu',
+    whereTitle: 'Nhập mã tham chiếu trước tên của bạn',
+    where:
+      'Tại ATM hoặc trong ứng dụng ngân hàng, hãy sửa tên người chuyển để bắt đầu bằng mã tham chiếu. Nhờ mã này, Chợ Việt tìm được đơn hàng của bạn.',
+    picture: 'Ô tên người chuyển, gồm {{reference}} rồi đến tên của bạn',
+    yourName: 'Tên của bạn',
+    partPaid: 'Đã nhận {{received}}, còn thiếu {{missing}}. Hãy chuyển nốt với cùng mã tham chiếu.',
+    delay: 'Bạn chịu phí chuyển khoản. Khoản tiền sẽ hiện ở đây sau khi Chợ Việt đối chiếu sao kê.',
+  },
+  refunds: {
+    title: 'Hoàn tiền',
+    reasons: {
+      order_refunded: 'Hoàn tiền đơn hàng',
+      part_payment: 'Hoàn phần tiền đã trả',
+      excess: 'Hoàn tiền trả thừa',
+      not_payable: 'Hoàn tiền trả muộn hoặc trả trùng',
+    },
+    statuses: {
+      needs_details: 'Cần tài khoản ngân hàng',
+      needs_approval: 'Đang kiểm tra',
+      due: 'Đang hoàn',
+      sent: 'Đã hoàn',
+      failed: 'Chuyển không thành công',
+    },
+    routes: {
+      provider: 'Tiền được hoàn theo cách đã thanh toán.',
+      transfer: 'Tiền được hoàn qua chuyển khoản.',
+    },
+    sentOn: 'Đã hoàn ngày {{day}}.',
+    giveAccount: 'Nhập tài khoản nhận tiền',
+    fixAccount: 'Sửa tài khoản nhận tiền',
+  },
+};

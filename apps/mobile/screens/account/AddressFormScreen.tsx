@@ -1,0 +1,41 @@
+import { addressCalls, type Address } from '@marketplace/contract';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AddressForm } from '@/components/addresses/AddressForm';
+import { QueryState, Screen } from '@/components/ui';
+import { useCall } from '@/hooks/useCall';
+
+/** With `listingId`, the saved address goes to that listing's checkout. */
+export default function AddressFormScreen({
+  route,
+}: StaticScreenProps<{ id?: string; listingId?: string } | undefined>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, listingId } = route.params ?? {};
+  const query = useCall(addressCalls.list, {}, { keepOffline: true });
+  const address = query.data?.items.find((item) => item.id === id);
+  const title = t(id ? 'orders.addresses.editTitle' : 'orders.addresses.add');
+
+  const leave = (saved: Address) =>
+    navigation.dispatch(
+      listingId
+        ? StackActions.popTo('Checkout', { listingId, addressId: saved.id })
+        : StackActions.popTo('Addresses'),
+    );
+
+  if (!query.data) {
+    return (
+      <Screen title={title}>
+        <QueryState query={query}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+  return (
+    <AddressForm
+      title={title}
+      address={address}
+      offerDefault={query.data.items.length > 0 && !address?.isDefault}
+      onSaved={leave}
+    />
+  );
+}
