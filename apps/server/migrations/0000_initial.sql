@@ -80,6 +80,24 @@ CREATE TABLE "favourites" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "import_papers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"importer_name" text NOT NULL,
+	"permit_no" text NOT NULL,
+	"permit_date" date NOT NULL,
+	"food_notification_no" text,
+	"photo_urls" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "import_rejections" (
+	"listing_id" uuid PRIMARY KEY NOT NULL,
+	"papers_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"note" text
+);
+--> statement-breakpoint
 CREATE TABLE "postings" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "postings_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"cause" text NOT NULL,
@@ -299,6 +317,24 @@ CREATE TABLE "rate_counts" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "report_cases" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"opened_at" timestamp (3) with time zone NOT NULL,
+	"outcome" text,
+	"kept_version" integer
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"case_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"note" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reports_caseId_reporterId_unique" UNIQUE("case_id","reporter_id")
+);
+--> statement-breakpoint
 CREATE TABLE "reviews" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"order_id" uuid NOT NULL,
@@ -355,6 +391,34 @@ CREATE TABLE "search_index" (
 	"tokens" "tsvector" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "verifications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"identity" text NOT NULL,
+	"company_name" text,
+	"registration_no" text,
+	"disclosure" jsonb,
+	"id_document" text,
+	"id_front_url" text,
+	"id_back_url" text,
+	"selfie_url" text,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"reject_reason" text,
+	"reject_note" text,
+	"reviewed_by" uuid,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"reviewed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "verified_identities" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"identity" text NOT NULL,
+	"digest" text NOT NULL,
+	"company_name" text,
+	"verification_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "named_photos" (
 	"listing_id" uuid NOT NULL,
 	"position" smallint NOT NULL,
@@ -371,6 +435,9 @@ ALTER TABLE "disputes" ADD CONSTRAINT "disputes_order_id_orders_id_fk" FOREIGN K
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_papers" ADD CONSTRAINT "import_papers_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_rejections" ADD CONSTRAINT "import_rejections_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_rejections" ADD CONSTRAINT "import_rejections_papers_id_import_papers_id_fk" FOREIGN KEY ("papers_id") REFERENCES "public"."import_papers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -384,10 +451,16 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "orders" ADD CONSTRAINT "orders_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_attempt_id_payment_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."payment_attempts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_cases" ADD CONSTRAINT "report_cases_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_report_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."report_cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verifications" ADD CONSTRAINT "verifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verified_identities" ADD CONSTRAINT "verified_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verified_identities" ADD CONSTRAINT "verified_identities_verification_id_verifications_id_fk" FOREIGN KEY ("verification_id") REFERENCES "public"."verifications"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "named_photos" ADD CONSTRAINT "named_photos_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
@@ -397,6 +470,7 @@ CREATE INDEX "disputes_open_index" ON "disputes" USING btree ("id") WHERE status
 CREATE INDEX "disputes_opened_by_id_index" ON "disputes" USING btree ("opened_by","id");--> statement-breakpoint
 CREATE INDEX "disputes_seller_id_id_index" ON "disputes" USING btree ("seller_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "favourites_user_id_listing_id_index" ON "favourites" USING btree ("user_id","listing_id");--> statement-breakpoint
+CREATE INDEX "import_papers_seller_id_id_index" ON "import_papers" USING btree ("seller_id","id");--> statement-breakpoint
 CREATE INDEX "postings_order_id_index" ON "postings" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "postings_seller_id_id_index" ON "postings" USING btree ("seller_id","id") WHERE seller_id is not null;--> statement-breakpoint
 CREATE INDEX "listings_seller_id_status_serial_index" ON "listings" USING btree ("seller_id","status","serial");--> statement-breakpoint
@@ -423,6 +497,9 @@ CREATE INDEX "refunds_buyer_id_index" ON "refunds" USING btree ("buyer_id");--> 
 CREATE INDEX "refunds_status_id_index" ON "refunds" USING btree ("status","id") WHERE status <> 'sent';--> statement-breakpoint
 CREATE INDEX "due_work_lane_due_at_index" ON "due_work" USING btree ("lane","due_at");--> statement-breakpoint
 CREATE INDEX "rate_counts_resets_at_index" ON "rate_counts" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "report_cases_listing_id_index" ON "report_cases" USING btree ("listing_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_report_case" ON "report_cases" USING btree ("listing_id") WHERE outcome is null;--> statement-breakpoint
+CREATE INDEX "report_cases_id_index" ON "report_cases" USING btree ("id") WHERE outcome is null;--> statement-breakpoint
 CREATE INDEX "reviews_seller_id_id_index" ON "reviews" USING btree ("seller_id","id");--> statement-breakpoint
 CREATE INDEX "reviews_reviewer_id_index" ON "reviews" USING btree ("reviewer_id");--> statement-breakpoint
 CREATE INDEX "sandbox_mail_to_id_index" ON "sandbox_mail" USING btree ("to","id");--> statement-breakpoint
@@ -432,4 +509,7 @@ CREATE INDEX "search_index_category_serial_index" ON "search_index" USING btree 
 CREATE INDEX "search_index_category_price_jpy_serial_index" ON "search_index" USING btree ("category","price_jpy","serial");--> statement-breakpoint
 CREATE INDEX "search_index_recipe_index" ON "search_index" USING btree ("recipe");--> statement-breakpoint
 CREATE INDEX "search_index_tokens_index" ON "search_index" USING gin ("tokens") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "verifications_user_id_id_index" ON "verifications" USING btree ("user_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_pending_verification" ON "verifications" USING btree ("user_id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "verified_identities_digest_index" ON "verified_identities" USING btree ("digest");--> statement-breakpoint
 CREATE INDEX "named_photos_seller_id_key_index" ON "named_photos" USING btree ("seller_id","key");

@@ -1,3 +1,20 @@
-import type { Module } from '../platform/route';
+import { operatorCalls, sellerCalls } from '@marketplace/contract';
+import { countOpenDisputes } from '../disputes/views';
+import { type Module, route } from '../platform/route';
+import { reportQueueSize } from '../reports/queue';
+import { readLog } from './log';
+import { lookUp } from './lookup';
+import { verificationQueue, verificationQueueSize } from './verificationQueue';
 
-export const operatorModule: Module = { routes: [] };
+export const operatorModule: Module = {
+  routes: [
+    route(operatorCalls.queues, async (context) => ({
+      verifications: await verificationQueueSize(context),
+      reports: await reportQueueSize(context),
+      disputes: await countOpenDisputes(context),
+    })),
+    route(sellerCalls.queue, (context, { query }) => verificationQueue(context, query)),
+    route(operatorCalls.lookUp, (context, { viewer, query }) => lookUp(context, viewer, query.q)),
+    route(operatorCalls.log, (context, { query }) => readLog(context, query)),
+  ],
+};

@@ -45,9 +45,10 @@ export const lookupResult = z.object({
 export type LookupResult = z.output<typeof lookupResult>;
 
 export const logEntry = z.object({
-  id: z.string(),
-  operator: person,
+  id,
+  operator: person.nullable().describe('Null for the command line'),
   action: z.string(),
+  subjectType: z.string(),
   subjectId: z.string(),
   reason: z.string().nullable(),
   at: instant,
@@ -73,7 +74,7 @@ export const operatorCalls = {
   log: defineCall({
     method: 'GET',
     path: '/operator/log',
-    summary: 'Every decision and every view of a private image, newest first',
+    summary: 'Every decision and every view of an identity, newest first',
     access: 'operator',
     query: pageQuery.extend({ only: z.enum(['decisions', 'views']).optional() }),
     answer: pageOf(logEntry),

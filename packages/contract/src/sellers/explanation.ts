@@ -14,3 +14,12 @@ export const isPreset = <Code extends string>(
   presets: readonly Code[],
   reason: string,
 ): reason is Code => presets.some((preset) => preset === reason);
+
+export const approvalReasons = ['identity_matches', 'papers_match', 'no_violation'] as const;
+
+/** As one text, such as the log keeps: a preset stays readable as the first line. */
+export const explanationText = ({
+  reason,
+  note,
+}: { [Part in keyof Explanation]?: string | null }): string | null =>
+  [reason, note].filter(Boolean).join('\n') || null;

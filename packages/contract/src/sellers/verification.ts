@@ -33,7 +33,7 @@ export type VerificationRejection = (typeof verificationRejections)[number];
 export const photosToRetake: Partial<Record<VerificationRejection, IdentityPhoto[]>> = {
   id_unreadable: ['idFrontUrl', 'idBackUrl'],
   id_not_accepted: ['idFrontUrl', 'idBackUrl'],
-  my_number_shown: ['idFrontUrl', 'idBackUrl'],
+
   selfie_unclear: ['selfieUrl'],
 };
 
@@ -102,3 +102,6 @@ export const verificationCase = verification.extend({
     .describe('Suspended sellers, present or departed, with this name and birth date'),
 });
 export type VerificationCase = z.output<typeof verificationCase>;
+
+/** How long the verified name and birth date of a departed seller stay sealed. */
+export const SEALED_IDENTITY_YEARS = 7;
