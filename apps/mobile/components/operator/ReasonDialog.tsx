@@ -18,7 +18,7 @@ export interface ReasonDialogProps {
 /** Asks an operator why. It is open while it is mounted. */
 export function ReasonDialog({ confirmLabel, presets, onSubmit, ...dialog }: ReasonDialogProps) {
   const { t } = useTranslation();
-  const { control, submit } = useExplanationForm({ hasPresets: presets !== undefined });
+  const { control, submit } = useExplanationForm(presets);
   return (
     <Dialog open {...dialog}>
       <ReasonFields control={control} presets={presets} />

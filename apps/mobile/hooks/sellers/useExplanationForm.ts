@@ -15,5 +15,7 @@ const schema = z
   );
 
 /** A preset with an optional note, or a reason in the writer's own words. */
-export const useExplanationForm = ({ hasPresets }: { hasPresets: boolean }) =>
-  useSchemaForm(schema, { preset: hasPresets ? '' : OWN_WORDS, words: '' });
+export function useExplanationForm(presets: readonly string[] = [OWN_WORDS]) {
+  const [first = '', ...others] = presets;
+  return useSchemaForm(schema, { preset: others.length === 0 ? first : '', words: '' });
+}

@@ -1,4 +1,5 @@
 import {
+  approvalReasons,
   importRejections,
   isPreset,
   reportReasons,
@@ -6,13 +7,18 @@ import {
 } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 
-const rejections = [...verificationRejections, ...importRejections];
+const presets = [
+  ...verificationRejections,
+  ...importRejections,
+  ...approvalReasons,
+  ...reportReasons,
+];
 
-/** Words a preset reason for the reader. Any other reason is its writer's own words. */
+/** Words a reason whose first line is a preset. The rest is its writer's own words. */
 export function useReasonText(): (reason: string) => string {
   const { t } = useTranslation();
-  return (reason) => {
-    if (isPreset(rejections, reason)) return t(`sellers.reasons.${reason}`);
-    return isPreset(reportReasons, reason) ? t(`sellers.reports.reasons.${reason}`) : reason;
-  };
+  return (reason) =>
+    reason.replace(/^\w+$/m, (code) =>
+      isPreset(presets, code) ? t(`sellers.reasons.${code}`) : code,
+    );
 }

@@ -1,6 +1,47 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import { Screen } from '@/components/ui';
+import { reportCalls, reportReasons } from '@marketplace/contract';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ReasonFields } from '@/components/operator/ReasonFields';
+import { StepHeading } from '@/components/sellers/StepScreen';
+import { EmptyState, Screen, SubmitButton } from '@/components/ui';
+import { useExplanationForm } from '@/hooks/sellers/useExplanationForm';
+import { useAction } from '@/hooks/useCall';
 
-export default function ReportListingScreen(_props: StaticScreenProps<{ listingId: string }>) {
-  return <Screen title="ReportListing" />;
+export default function ReportListingScreen({ route }: StaticScreenProps<{ listingId: string }>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { control, submit } = useExplanationForm(reportReasons);
+  const report = useAction(reportCalls.report);
+  const send = submit((body) =>
+    report.mutateAsync({ params: { id: route.params.listingId }, body }),
+  );
+  const title = t('sellers.reports.title');
+
+  if (report.isSuccess) {
+    return (
+      <Screen title={title} background="surface">
+        <EmptyState
+          icon="checkmark-circle-outline"
+          title={t('sellers.reports.sent')}
+          message={t('sellers.reports.sentHint')}
+          action={{
+            label: t('sellers.reports.keepBrowsing'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={title}
+      background="surface"
+      footer={<SubmitButton control={control} label={t('sellers.reports.submit')} onPress={send} />}
+    >
+      <StepHeading title={t('sellers.reports.question')}>
+        {t('sellers.reports.anonymous')}
+      </StepHeading>
+      <ReasonFields control={control} presets={reportReasons} />
+    </Screen>
+  );
 }

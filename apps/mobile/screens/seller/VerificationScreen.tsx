@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui';
-
-export default function VerificationScreen() {
-  return <Screen title="Verification" />;
-}
+export { VerificationBody as default } from '@/components/verification/VerificationBody';

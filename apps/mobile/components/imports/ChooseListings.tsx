@@ -1,0 +1,66 @@
+import { importLimits, sellerCalls, type ImportListing } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StepHeading } from '@/components/sellers/StepScreen';
+import { Button, EmptyState, PagedList, Text } from '@/components/ui';
+import { usePagedCall } from '@/hooks/useCall';
+import { ListingChoice } from './ListingChoice';
+
+interface ChooseListingsProps {
+  chosen: ImportListing[];
+  onChange: (chosen: ImportListing[]) => void;
+}
+
+export function ChooseListings({ chosen, onChange }: ChooseListingsProps) {
+  const { t } = useTranslation();
+  const query = usePagedCall(sellerCalls.importListings, {
+    query: { limit: importLimits.listingsAtOnce },
+  });
+  const isChosen = ({ id }: ImportListing) => chosen.some((other) => other.id === id);
+  const unasked = query.items.filter(
+    ({ importStatus }) => importStatus !== 'approved' && importStatus !== 'pending',
+  );
+
+  const header = (
+    <View className="gap-1 px-4 pt-4">
+      <StepHeading title={t('sellers.imports.chooseHeading')}>
+        {t('sellers.imports.intro')}
+      </StepHeading>
+      <View className="min-h-11 flex-row items-center justify-between">
+        <Text variant="label">{t('sellers.imports.chosen', { number: chosen.length })}</Text>
+        {unasked.length > 1 && (
+          <Button
+            variant="ghost"
+            size="small"
+            label={t('sellers.imports.chooseAll')}
+            onPress={() => onChange(unasked.slice(0, importLimits.listingsAtOnce))}
+          />
+        )}
+      </View>
+    </View>
+  );
+
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      gap={8}
+      extraData={chosen}
+      keyExtractor={({ id }) => id}
+      empty={<EmptyState icon="pricetags-outline" title={t('sellers.imports.noListings')} />}
+      renderItem={(listing) => (
+        <ListingChoice
+          listing={listing}
+          chosen={isChosen(listing)}
+          onToggle={() =>
+            onChange(
+              isChosen(listing)
+                ? chosen.filter(({ id }) => id !== listing.id)
+                : [...chosen, listing],
+            )
+          }
+        />
+      )}
+    />
+  );
+}

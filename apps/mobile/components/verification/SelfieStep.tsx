@@ -1,0 +1,80 @@
+import { sellerCalls, type Verification } from '@marketplace/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PhotosField } from '@/components/photos/PhotosField';
+import { Button, ErrorText, Panel } from '@/components/ui';
+import { useAction } from '@/hooks/useCall';
+import { invalidate, isRefusal } from '@/lib/api';
+import { ApplicationDetails } from './ApplicationDetails';
+import { FramingGuide } from './FramingGuide';
+import { StepFrame, type StepProps } from './StepFrame';
+
+export function SelfieStep({
+  flow,
+  onSent,
+}: StepProps & { onSent: (sent: Verification) => unknown }) {
+  const { t } = useTranslation();
+  const [tried, setTried] = useState(false);
+  const apply = useAction(sellerCalls.apply, {
+    onSuccess: onSent,
+    // An earlier try arrived, though its answer did not.
+    onError: (error) =>
+      isRefusal(error, 'verification_pending', 'already_verified') && invalidate(),
+  });
+  const { idFrontUrl, idBackUrl, selfieUrl, idDocument, ...typed } = flow.draft;
+  const uploads = Object.values(flow.photos).flatMap(({ items }) => items);
+  const idFailed = [flow.photos.idFrontUrl, flow.photos.idBackUrl].some(
+    ({ items }) => items[0]?.status === 'failed',
+  );
+
+  function send() {
+    setTried(true);
+    // The ID step shows the failed upload with its retry.
+    if (idFailed) return flow.back?.();
+    if (!idFrontUrl || !idBackUrl || !selfieUrl) return;
+    const { companyName, registrationNo, disclosure, type, ...personal } = typed;
+    const common = {
+      ...personal,
+      idFrontUrl,
+      idBackUrl,
+      selfieUrl,
+      idDocument: idDocument ?? undefined,
+    };
+    apply.mutate({
+      body:
+        type === 'business'
+          ? { ...common, type, companyName, registrationNo, disclosure }
+          : { ...common, type },
+    });
+  }
+
+  return (
+    <StepFrame
+      flow={flow}
+      heading={t('sellers.verification.selfieHeading')}
+      intro={t('sellers.verification.selfieIntro')}
+      footer={
+        <>
+          <ErrorText error={apply.error} />
+          <Button
+            needsNetwork
+            label={t('sellers.verification.submit')}
+            loading={apply.isPending || uploads.some(({ status }) => status === 'uploading')}
+            onPress={send}
+          />
+        </>
+      }
+    >
+      <PhotosField
+        label={t('sellers.verification.sides.selfie')}
+        photos={flow.photos.selfieUrl}
+        facing="front"
+        guide={<FramingGuide shape="face" />}
+        error={tried && flow.photos.selfieUrl.items.length === 0 && 'required'}
+      />
+      <Panel title={t('sellers.verification.summary')}>
+        <ApplicationDetails details={flow.draft} />
+      </Panel>
+    </StepFrame>
+  );
+}
