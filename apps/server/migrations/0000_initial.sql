@@ -98,6 +98,12 @@ CREATE TABLE "import_rejections" (
 	"note" text
 );
 --> statement-breakpoint
+CREATE TABLE "ledger_checkpoints" (
+	"account" text PRIMARY KEY NOT NULL,
+	"net_credit_jpy" bigint NOT NULL,
+	"last_posting_id" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "postings" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "postings_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"cause" text NOT NULL,
@@ -109,6 +115,12 @@ CREATE TABLE "postings" (
 	"at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "postings_cause_unique" UNIQUE("cause"),
 	CONSTRAINT "moves_money" CHECK (amount_jpy > 0 and debit <> credit)
+);
+--> statement-breakpoint
+CREATE TABLE "seller_balances" (
+	"seller_id" uuid PRIMARY KEY NOT NULL,
+	"balance_jpy" bigint NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "listings" (
@@ -261,6 +273,12 @@ CREATE TABLE "orders" (
 	CONSTRAINT "amounts_add_up" CHECK (total_jpy = unit_price_jpy * quantity + shipping_fee_jpy and total_jpy = fee_jpy + payout_jpy and received_jpy between 0 and total_jpy)
 );
 --> statement-breakpoint
+CREATE TABLE "outgoing_pause" (
+	"paused" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"reason" text NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "payment_attempts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"order_id" uuid NOT NULL,
@@ -292,6 +310,68 @@ CREATE TABLE "refunds" (
 	"payer_name" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"sent_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "batches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"number" integer NOT NULL,
+	"transfer_day" date NOT NULL,
+	"remitter" jsonb NOT NULL,
+	"line_count" integer NOT NULL,
+	"total_jpy" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "batches_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "payout_accounts" (
+	"seller_id" uuid PRIMARY KEY NOT NULL,
+	"account" text NOT NULL,
+	"problem" text,
+	"contact" text
+);
+--> statement-breakpoint
+CREATE TABLE "payout_orders" (
+	"payout_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	CONSTRAINT "payout_orders_payout_id_order_id_pk" PRIMARY KEY("payout_id","order_id")
+);
+--> statement-breakpoint
+CREATE TABLE "payout_runs" (
+	"cut_off" timestamp (3) with time zone PRIMARY KEY NOT NULL,
+	"last_seller_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"cut_off" timestamp (3) with time zone NOT NULL,
+	"adjustment_jpy" bigint NOT NULL,
+	"order_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "refund_accounts" (
+	"refund_id" uuid PRIMARY KEY NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"account" text,
+	"version" integer DEFAULT 1 NOT NULL,
+	"problem" text,
+	"reject_reason" text
+);
+--> statement-breakpoint
+CREATE TABLE "transfers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"payee_id" uuid,
+	"order_id" uuid,
+	"amount_jpy" bigint NOT NULL,
+	"status" text DEFAULT 'waiting' NOT NULL,
+	"failure" text,
+	"account" text,
+	"batch_id" uuid,
+	"line" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	CONSTRAINT "transfers_batchId_line_unique" UNIQUE("batch_id","line")
 );
 --> statement-breakpoint
 CREATE TABLE "due_work" (
@@ -451,6 +531,10 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "orders" ADD CONSTRAINT "orders_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_attempt_id_payment_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."payment_attempts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_id_transfers_id_fk" FOREIGN KEY ("id") REFERENCES "public"."transfers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_payee_id_users_id_fk" FOREIGN KEY ("payee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_batch_id_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_cases" ADD CONSTRAINT "report_cases_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_report_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."report_cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -472,7 +556,8 @@ CREATE INDEX "disputes_seller_id_id_index" ON "disputes" USING btree ("seller_id
 CREATE UNIQUE INDEX "favourites_user_id_listing_id_index" ON "favourites" USING btree ("user_id","listing_id");--> statement-breakpoint
 CREATE INDEX "import_papers_seller_id_id_index" ON "import_papers" USING btree ("seller_id","id");--> statement-breakpoint
 CREATE INDEX "postings_order_id_index" ON "postings" USING btree ("order_id");--> statement-breakpoint
-CREATE INDEX "postings_seller_id_id_index" ON "postings" USING btree ("seller_id","id") WHERE seller_id is not null;--> statement-breakpoint
+CREATE INDEX "postings_seller_id_index" ON "postings" USING btree ("seller_id") WHERE seller_id is not null and debit not in ('held', 'payouts_due') and credit not in ('held', 'payouts_due');--> statement-breakpoint
+CREATE INDEX "seller_balances_since_seller_id_index" ON "seller_balances" USING btree ("since","seller_id") WHERE balance_jpy <> 0;--> statement-breakpoint
 CREATE INDEX "listings_seller_id_status_serial_index" ON "listings" USING btree ("seller_id","status","serial");--> statement-breakpoint
 CREATE UNIQUE INDEX "listings_seller_id_idempotency_key_index" ON "listings" USING btree ("seller_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "listings_seller_id_product_code_index" ON "listings" USING btree ("seller_id","product_code") WHERE product_code is not null and deleted_at is null;--> statement-breakpoint
@@ -495,6 +580,11 @@ CREATE INDEX "payment_attempts_order_id_index" ON "payment_attempts" USING btree
 CREATE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "refunds_buyer_id_index" ON "refunds" USING btree ("buyer_id");--> statement-breakpoint
 CREATE INDEX "refunds_status_id_index" ON "refunds" USING btree ("status","id") WHERE status <> 'sent';--> statement-breakpoint
+CREATE INDEX "refund_accounts_buyer_id_index" ON "refund_accounts" USING btree ("buyer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_live_transfer" ON "transfers" USING btree ("subject_id") WHERE status <> 'failed';--> statement-breakpoint
+CREATE INDEX "transfers_payee_id_id_index" ON "transfers" USING btree ("payee_id","id");--> statement-breakpoint
+CREATE INDEX "transfers_created_at_id_index" ON "transfers" USING btree ("created_at","id") WHERE status in ('waiting', 'exported');--> statement-breakpoint
+CREATE INDEX "transfers_batch_id_status_index" ON "transfers" USING btree ("batch_id","status") WHERE status in ('exported', 'failed');--> statement-breakpoint
 CREATE INDEX "due_work_lane_due_at_index" ON "due_work" USING btree ("lane","due_at");--> statement-breakpoint
 CREATE INDEX "rate_counts_resets_at_index" ON "rate_counts" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "report_cases_listing_id_index" ON "report_cases" USING btree ("listing_id");--> statement-breakpoint
