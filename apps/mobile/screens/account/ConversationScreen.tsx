@@ -1,6 +1,8 @@
+import { messageCalls } from '@marketplace/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { Screen } from '@/components/ui';
+import { Thread } from '@/components/messages/Thread';
+import { useCall } from '@/hooks/useCall';
 
-export default function ConversationScreen(_props: StaticScreenProps<{ id: string }>) {
-  return <Screen title="Conversation" />;
+export default function ConversationScreen({ route }: StaticScreenProps<{ id: string }>) {
+  return <Thread query={useCall(messageCalls.get, { params: { id: route.params.id } })} />;
 }

@@ -1,5 +1,23 @@
-import { Screen } from '@/components/ui';
+import { messageCalls } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ConversationRow } from '@/components/messages/ConversationRow';
+import { EmptyState, PagedList, Screen } from '@/components/ui';
+import { usePagedCall } from '@/hooks/useCall';
 
 export default function ConversationsScreen() {
-  return <Screen title="Conversations" />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = usePagedCall(messageCalls.list);
+  const browse = { label: t('messages.browse'), onPress: () => navigation.navigate('Tabs', { screen: 'Home' }) };
+  return (
+    <Screen title={t('messages.title')} scroll={false}>
+      <PagedList
+        query={query}
+        gap={8}
+        renderItem={(conversation) => <ConversationRow conversation={conversation} />}
+        empty={<EmptyState icon="chatbubbles-outline" title={t('messages.empty')} message={t('messages.emptyHint')} action={browse} />}
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,49 @@
+import { newReview, orderCalls, REVIEW_LENGTH, reviewCalls } from '@marketplace/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { Screen } from '@/components/ui';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StarsInput } from '@/components/reviews/Stars';
+import { Avatar, ErrorText, FormField, Panel, QueryState, Screen, SubmitButton, Text, toast } from '@/components/ui';
+import { useAction, useCall } from '@/hooks/useCall';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 
-export default function LeaveReviewScreen(_props: StaticScreenProps<{ orderId: string }>) {
-  return <Screen title="LeaveReview" />;
+export default function LeaveReviewScreen({ route }: StaticScreenProps<{ orderId: string }>) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const params = { id: route.params.orderId };
+  const query = useCall(orderCalls.get, { params });
+  const leave = useAction(reviewCalls.leave);
+  const { control, submit } = useSchemaForm(newReview, { stars: 0, comment: '' });
+  const { field: stars, fieldState } = useController({ control, name: 'stars' });
+
+  const send = submit(async (body) => {
+    await leave.mutateAsync({ params, body });
+    toast(t('messages.review.thanks'));
+    goBack();
+  });
+
+  return (
+    <Screen title={t('messages.review.title')} footer={<SubmitButton control={control} label={t('messages.review.send')} onPress={send} />}>
+      <QueryState query={query}>
+        {({ seller, titleSnapshot }) => {
+          const question = t('messages.review.question', { name: seller.deleted ? t('common.deletedUser') : seller.displayName });
+          return (
+            <Panel className="items-center">
+              <Avatar person={seller} size={64} />
+              <Text variant="heading" className="text-center">
+                {question}
+              </Text>
+              <Text variant="small" tone="muted" className="text-center">
+                {titleSnapshot}
+              </Text>
+              <StarsInput label={question} value={stars.value} onChange={stars.onChange} />
+              <ErrorText error={fieldState.error?.message} />
+            </Panel>
+          );
+        }}
+      </QueryState>
+      <FormField control={control} name="comment" multiline optional limit={REVIEW_LENGTH} label={t('messages.review.comment')} hint={t('messages.review.commentHint')} />
+    </Screen>
+  );
 }

@@ -1,0 +1,93 @@
+import { type ConversationKind, disputeCalls, MAX_MESSAGE_PHOTOS, messageCalls, type NewMessage, type OrderRole, phrasesOnOffer } from '@marketplace/contract';
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { PhotosField } from '@/components/photos/PhotosField';
+import { Chip, ErrorText, IconButton } from '@/components/ui';
+import { fontFor } from '@/constants/fonts';
+import { tones } from '@/constants/theme';
+import { usePhotoUploads } from '@/hooks/photos/usePhotoUploads';
+import { useAction } from '@/hooks/useCall';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useOnline } from '@/hooks/useOnline';
+import { PhraseSheet } from './PhraseSheet';
+
+interface ComposerProps {
+  id: string;
+  kind: ConversationKind;
+  role: OrderRole;
+}
+
+export function Composer({ id, kind, role }: ComposerProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const online = useOnline();
+  const [text, setText] = useState('');
+  const [panel, setPanel] = useState<'phrases' | 'photos'>();
+  const photos = usePhotoUploads({ purpose: 'dispute', limit: MAX_MESSAGE_PHOTOS });
+  const action = useAction(messageCalls.send, { invalidates: [messageCalls.read, messageCalls.list, disputeCalls.get] });
+  const unanswered = useRef<{ content: string; key: string }>(null);
+
+  /** The same content keeps its key until it is answered, so a retry never sends it twice. */
+  function send(body: Partial<NewMessage>, onSent?: () => void) {
+    const content = JSON.stringify(body);
+    if (unanswered.current?.content !== content) unanswered.current = { content, key: randomUUID() };
+    const onSuccess = () => {
+      unanswered.current = null;
+      onSent?.();
+    };
+    action.mutate({ params: { id }, body, idempotencyKey: unanswered.current.key }, { onSuccess });
+  }
+
+  const sendTyped = () =>
+    send({ text, photoUrls: photos.urls }, () => {
+      setText((now) => (now === text ? '' : now));
+      photos.clear();
+      setPanel(undefined);
+    });
+
+  const busy = action.isPending || !online;
+  const hasPhotos = photos.items.length > 0;
+  return (
+    <>
+      {(panel === 'photos' || hasPhotos) && <PhotosField label={t('messages.photos')} photos={photos} />}
+      <ErrorText error={online ? (action.error?.fields.text ?? action.error) : t('common.offline')} />
+      <View className="-my-1 flex-row flex-wrap gap-x-2">
+        <Chip icon="language-outline" label={t('messages.phrases')} disabled={busy} onPress={() => setPanel('phrases')} />
+        {kind === 'dispute' && !hasPhotos && (
+          <Chip icon="camera-outline" label={t('messages.addPhotos')} onPress={() => setPanel(panel === 'photos' ? undefined : 'photos')} />
+        )}
+      </View>
+      <View className="flex-row items-end gap-2">
+        <TextInput
+          multiline
+          aria-label={t('messages.write')}
+          placeholder={t('messages.write')}
+          placeholderTextColor={tones.muted}
+          value={text}
+          onChangeText={setText}
+          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-panel border border-line-strong px-3.5 py-2.5"
+          style={[fontFor(language, 'regular'), { fontSize: 16, color: tones.ink }]}
+        />
+        <IconButton
+          icon="arrow-up"
+          tone="inverse"
+          className="bg-brand"
+          label={t('messages.send')}
+          disabled={busy || !photos.ready || !(text.trim() || hasPhotos)}
+          onPress={sendTyped}
+        />
+      </View>
+      <PhraseSheet
+        open={panel === 'phrases'}
+        phrases={phrasesOnOffer[kind][role]}
+        onClose={() => setPanel(undefined)}
+        onChoose={(phrase) => {
+          setPanel(undefined);
+          send({ phrase });
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { type Conversation, messageCalls, SECOND } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Cover } from '@/components/sellers/Cover';
+import { Button, EmptyState, ErrorText, IconButton, ListRow, Notice, QueryState, Screen, Text, useConfirm } from '@/components/ui';
+import { useFollowEnd } from '@/hooks/messages/useFollowEnd';
+import { useAction, usePagedCall } from '@/hooks/useCall';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+
+export const MESSAGE_POLL = 5 * SECOND;
+
+function Subject({ conversation: { kind, subjectId: id, title, coverUrl, other } }: { conversation: Conversation }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const languages = other.spokenLanguages.map((language) => t(`common.language.${language}`));
+  const screen = ({ listing: 'Listing', order: 'Order', dispute: 'Dispute' } as const)[kind];
+  return (
+    <View className="border-b border-line bg-surface">
+      <ListRow
+        leading={<Cover url={coverUrl} size={44} />}
+        title={title}
+        subtitle={languages.length > 0 ? t('messages.speaks', { languages: languages.join(' · ') }) : undefined}
+        onPress={() => navigation.navigate(screen, { id })}
+      />
+    </View>
+  );
+}
+
+function OpenThread({ conversation }: { conversation: Conversation }) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { id, other, role, blockedByMe, canWrite } = conversation;
+  const query = usePagedCall(messageCalls.read, { params: { id } }, { refetchInterval: MESSAGE_POLL });
+  const scrollRef = useFollowEnd(query.items[0]?.id);
+  const block = useAction(messageCalls.block);
+  const unblock = useAction(messageCalls.unblock);
+  const name = other.deleted ? t('common.deletedUser') : other.displayName;
+  const params = { id: other.id };
+
+  async function askToBlock() {
+    const question = { title: t('messages.blockTitle', { name }), message: t('messages.blockMessage'), confirmLabel: t('messages.block') };
+    if (await confirm(question)) block.mutate({ params });
+  }
+
+  const footer = canWrite ? (
+    <Composer {...conversation} />
+  ) : (
+    <>
+      <Text tone="muted" className="text-center">
+        {t(blockedByMe ? 'messages.blocked' : 'messages.closed')}
+      </Text>
+      {blockedByMe && <Button needsNetwork variant="secondary" label={t('messages.unblock')} onPress={() => unblock.mutate({ params })} />}
+    </>
+  );
+
+  return (
+    <Screen
+      title={name}
+      actions={!blockedByMe && !other.deleted && <IconButton icon="ban-outline" tone="muted" label={t('messages.block')} onPress={askToBlock} />}
+      top={<Subject conversation={conversation} />}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
+      <Notice tone="warning" icon="shield-checkmark-outline" message={t('messages.payInApp')} />
+      {query.hasNextPage && <Button variant="ghost" size="small" label={t('messages.earlier')} loading={query.isFetchingNextPage} onPress={query.fetchNextPage} />}
+      <QueryState query={query}>
+        {() =>
+          query.items.length > 0 ? (
+            <MessageList messages={[...query.items].reverse()} role={role} />
+          ) : (
+            <EmptyState icon="chatbubbles-outline" title={t('messages.empty')} message={t('messages.start')} />
+          )
+        }
+      </QueryState>
+      <ErrorText error={block.error ?? unblock.error} />
+    </Screen>
+  );
+}
+
+/** The whole screen of a conversation, however it was found. */
+export function Thread({ query }: { query: UseQueryResult<Conversation> }) {
+  const { t } = useTranslation();
+  if (query.data) return <OpenThread conversation={query.data} />;
+  return (
+    <Screen title={t('messages.title')}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}

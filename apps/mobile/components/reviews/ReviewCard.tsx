@@ -1,0 +1,26 @@
+import type { Review } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Panel, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { Stars } from './Stars';
+
+export function ReviewCard({ review: { reviewer, stars, comment, createdAt } }: { review: Review }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Panel>
+      <View className="flex-row items-center gap-3">
+        <Avatar person={reviewer} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="label">{reviewer.deleted ? t('common.deletedUser') : reviewer.displayName}</Text>
+          <Stars stars={stars} />
+        </View>
+        <Text variant="caption" tone="muted">
+          {format.day(createdAt)}
+        </Text>
+      </View>
+      {comment ? <Text>{comment}</Text> : null}
+    </Panel>
+  );
+}
