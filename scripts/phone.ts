@@ -10,7 +10,9 @@ const host =
     .flat()
     .find((network) => network?.family === 'IPv4' && !network.internal)?.address;
 if (!host) {
-  console.error('This computer is on no network that a phone could share. Join one, or set PHONE_HOST.');
+  console.error(
+    'This computer is on no network that a phone could share. Join one, or set PHONE_HOST.',
+  );
   process.exit(1);
 }
 
@@ -26,7 +28,13 @@ console.log(`In a phone's browser: ${origin}/?sandboxKey=${key}`);
 const expo = spawn(process.execPath, ['../../node_modules/expo/bin/cli', 'start', ...expoOptions], {
   cwd: 'apps/mobile',
   stdio: 'inherit',
-  env: { ...process.env, ...expoEnv, REACT_NATIVE_PACKAGER_HOSTNAME: host, EXPO_PUBLIC_API_URL: origin, EXPO_PUBLIC_SANDBOX_KEY: key },
+  env: {
+    ...process.env,
+    ...expoEnv,
+    REACT_NATIVE_PACKAGER_HOSTNAME: host,
+    EXPO_PUBLIC_API_URL: origin,
+    EXPO_PUBLIC_SANDBOX_KEY: key,
+  },
 });
 // Each ends with the other.
 expo.once('exit', () => process.kill(process.pid, 'SIGTERM'));

@@ -21,9 +21,17 @@ interface Suite {
 const suites: Suite[] = [
   { name: 'rules', command: 'npx vitest run --project contract' },
   { name: 'pglite', command: 'npx vitest run --project pglite' },
-  { name: 'postgres', command: 'npx vitest run --project postgres', remedy: env.TEST_DATABASE_URL ? undefined : POSTGRES_REMEDY },
+  {
+    name: 'postgres',
+    command: 'npx vitest run --project postgres',
+    remedy: env.TEST_DATABASE_URL ? undefined : POSTGRES_REMEDY,
+  },
   { name: 'native', command: 'npm test -s -w apps/mobile' },
-  { name: 'browser', command: 'npx playwright test', remedy: env.CHROMIUM_PATH ? undefined : CHROMIUM_REMEDY },
+  {
+    name: 'browser',
+    command: 'npx playwright test',
+    remedy: env.CHROMIUM_PATH ? undefined : CHROMIUM_REMEDY,
+  },
 ];
 
 const asked = process.argv.slice(2);
@@ -43,7 +51,9 @@ for (const { name, command, remedy } of chosen) {
   if (name === 'browser') await ensureWebBuild();
   const started = performance.now();
   const passed = run(command, env);
-  report.push(`${name}: ${passed ? 'passed' : 'FAILED'} in ${Math.round((performance.now() - started) / 1000)} s`);
+  report.push(
+    `${name}: ${passed ? 'passed' : 'FAILED'} in ${Math.round((performance.now() - started) / 1000)} s`,
+  );
   if (!passed) process.exitCode = 1;
 }
 console.log(['', ...report].join('\n'));

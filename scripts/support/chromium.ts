@@ -13,6 +13,7 @@ const findChromium = () =>
   ].find((path) => path && existsSync(path));
 
 export function provideChromium(): string | undefined {
-  const install = () => aptInstall('chromium fonts-noto-cjk') || run('npx playwright install chromium');
+  const install = () =>
+    aptInstall('chromium fonts-noto-cjk') || run('npx playwright install chromium');
   return findChromium() ?? (install() ? findChromium() : undefined);
 }

@@ -7,8 +7,13 @@ export const expoEnv = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
 export const isRoot = process.getuid?.() === 0;
 
 /** Runs a command line of ours with its output shown, and says whether it succeeded. */
-export const run = (command: string, env: NodeJS.ProcessEnv = {}, options: SpawnSyncOptions = {}): boolean =>
-  spawnSync(command, { stdio: 'inherit', shell: true, env: { ...process.env, ...env }, ...options }).status === 0;
+export const run = (
+  command: string,
+  env: NodeJS.ProcessEnv = {},
+  options: SpawnSyncOptions = {},
+): boolean =>
+  spawnSync(command, { stdio: 'inherit', shell: true, env: { ...process.env, ...env }, ...options })
+    .status === 0;
 
 export const findProgram = (name: string): string | undefined =>
   (process.env.PATH ?? '')

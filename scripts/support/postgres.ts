@@ -8,17 +8,25 @@ import { aptInstall, findProgram, isRoot } from './commands';
 
 const DEBIAN = '/usr/lib/postgresql';
 
-export const POSTGRES_REMEDY = 'install PostgreSQL 15 or later, or set PG_BIN to the folder of its programs';
+export const POSTGRES_REMEDY =
+  'install PostgreSQL 15 or later, or set PG_BIN to the folder of its programs';
 
 function findPostgres(): string | undefined {
   const onPath = findProgram('initdb');
-  const versions = existsSync(DEBIAN) ? readdirSync(DEBIAN).sort((a, b) => Number(b) - Number(a)) : [];
-  const folders = [process.env.PG_BIN, onPath && dirname(realpathSync(onPath)), ...versions.map((version) => join(DEBIAN, version, 'bin'))];
+  const versions = existsSync(DEBIAN)
+    ? readdirSync(DEBIAN).sort((a, b) => Number(b) - Number(a))
+    : [];
+  const folders = [
+    process.env.PG_BIN,
+    onPath && dirname(realpathSync(onPath)),
+    ...versions.map((version) => join(DEBIAN, version, 'bin')),
+  ];
   return folders.find((folder) => folder && existsSync(join(folder, 'initdb')));
 }
 
 /** The folder of PostgreSQL's programs. */
-export const providePostgres = (): string | undefined => findPostgres() ?? (aptInstall('postgresql') ? findPostgres() : undefined);
+export const providePostgres = (): string | undefined =>
+  findPostgres() ?? (aptInstall('postgresql') ? findPostgres() : undefined);
 
 export async function freePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
@@ -37,11 +45,27 @@ export async function startPostgres(programs: string, settings: string[] = []) {
   const owner = isRoot ? { uid: idOfNobody('-u'), gid: idOfNobody('-g') } : undefined;
   if (owner) chownSync(folder, owner.uid, owner.gid);
   const data = join(folder, 'data');
-  const exec = (program: string, ...args: string[]) => execFileSync(join(programs, program), ['-D', data, ...args], { ...owner, cwd: folder });
+  const exec = (program: string, ...args: string[]) =>
+    execFileSync(join(programs, program), ['-D', data, ...args], { ...owner, cwd: folder });
 
   const port = await freePort();
-  const options = [`port=${port}`, 'listen_addresses=127.0.0.1', `unix_socket_directories=${folder}`, 'max_connections=300', ...settings];
-  const start = () => exec('pg_ctl', 'start', '-w', '-l', join(folder, 'log'), '-o', options.map((option) => `-c ${option}`).join(' '));
+  const options = [
+    `port=${port}`,
+    'listen_addresses=127.0.0.1',
+    `unix_socket_directories=${folder}`,
+    'max_connections=300',
+    ...settings,
+  ];
+  const start = () =>
+    exec(
+      'pg_ctl',
+      'start',
+      '-w',
+      '-l',
+      join(folder, 'log'),
+      '-o',
+      options.map((option) => `-c ${option}`).join(' '),
+    );
   /** With no checkpoint, as in a crash. */
   const stop = () => exec('pg_ctl', 'stop', '-w', '-m', 'immediate');
 

@@ -8,18 +8,25 @@ import { expoEnv, run } from './commands';
 
 const BUILD = 'apps/mobile/dist';
 const STAMP = join(BUILD, '.sources');
-const NOT_SOURCE = /^(\..*|node_modules|dist|ios|android|testing|.*\.md|.*\.test\.tsx?|.*-env\.d\.ts)$/;
+const NOT_SOURCE =
+  /^(\..*|node_modules|dist|ios|android|testing|.*\.md|.*\.test\.tsx?|.*-env\.d\.ts)$/;
 
 function filesIn(folder: string): string[] {
   return readdirSync(folder, { withFileTypes: true })
     .filter(({ name }) => !NOT_SOURCE.test(name))
-    .flatMap((entry) => (entry.isDirectory() ? filesIn(join(folder, entry.name)) : join(folder, entry.name)))
+    .flatMap((entry) =>
+      entry.isDirectory() ? filesIn(join(folder, entry.name)) : join(folder, entry.name),
+    )
     .sort();
 }
 
 function hashOfSources(): string {
   const hash = createHash('sha256');
-  for (const path of ['package-lock.json', ...filesIn('apps/mobile'), ...filesIn('packages/contract')]) {
+  for (const path of [
+    'package-lock.json',
+    ...filesIn('apps/mobile'),
+    ...filesIn('packages/contract'),
+  ]) {
     hash.update(path).update(readFileSync(path));
   }
   return hash.digest('hex');
@@ -37,8 +44,11 @@ export async function ensureWebBuild(): Promise<void> {
   const hash = hashOfSources();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === hash) return;
   console.log('Building the app for the web. This takes a minute or two, once.');
-  if (!run('npm run -s build:web -w apps/mobile', expoEnv)) throw new Error('The web build failed.');
+  if (!run('npm run -s build:web -w apps/mobile', expoEnv))
+    throw new Error('The web build failed.');
   const built = readdirSync(BUILD, { recursive: true, encoding: 'utf8' });
-  await Promise.all(built.filter((path) => /\.(js|css|ttf)$/.test(path)).map((path) => compress(join(BUILD, path))));
+  await Promise.all(
+    built.filter((path) => /\.(js|css|ttf)$/.test(path)).map((path) => compress(join(BUILD, path))),
+  );
   await writeFile(STAMP, hash);
 }

@@ -1,4 +1,12 @@
-import { type ConversationKind, disputeCalls, MAX_MESSAGE_PHOTOS, messageCalls, type NewMessage, type OrderRole, phrasesOnOffer } from '@marketplace/contract';
+import {
+  type ConversationKind,
+  disputeCalls,
+  MAX_MESSAGE_PHOTOS,
+  messageCalls,
+  type NewMessage,
+  type OrderRole,
+  phrasesOnOffer,
+} from '@marketplace/contract';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,13 +34,16 @@ export function Composer({ id, kind, role }: ComposerProps) {
   const [text, setText] = useState('');
   const [panel, setPanel] = useState<'phrases' | 'photos'>();
   const photos = usePhotoUploads({ purpose: 'dispute', limit: MAX_MESSAGE_PHOTOS });
-  const action = useAction(messageCalls.send, { invalidates: [messageCalls.read, messageCalls.list, disputeCalls.get] });
+  const action = useAction(messageCalls.send, {
+    invalidates: [messageCalls.read, messageCalls.list, disputeCalls.get],
+  });
   const unanswered = useRef<{ content: string; key: string }>(null);
 
   /** The same content keeps its key until it is answered, so a retry never sends it twice. */
   function send(body: Partial<NewMessage>, onSent?: () => void) {
     const content = JSON.stringify(body);
-    if (unanswered.current?.content !== content) unanswered.current = { content, key: randomUUID() };
+    if (unanswered.current?.content !== content)
+      unanswered.current = { content, key: randomUUID() };
     const onSuccess = () => {
       unanswered.current = null;
       onSent?.();
@@ -51,12 +62,25 @@ export function Composer({ id, kind, role }: ComposerProps) {
   const hasPhotos = photos.items.length > 0;
   return (
     <>
-      {(panel === 'photos' || hasPhotos) && <PhotosField label={t('messages.photos')} photos={photos} />}
-      <ErrorText error={online ? (action.error?.fields.text ?? action.error) : t('common.offline')} />
+      {(panel === 'photos' || hasPhotos) && (
+        <PhotosField label={t('messages.photos')} photos={photos} />
+      )}
+      <ErrorText
+        error={online ? (action.error?.fields.text ?? action.error) : t('common.offline')}
+      />
       <View className="-my-1 flex-row flex-wrap gap-x-2">
-        <Chip icon="language-outline" label={t('messages.phrases')} disabled={busy} onPress={() => setPanel('phrases')} />
+        <Chip
+          icon="language-outline"
+          label={t('messages.phrases')}
+          disabled={busy}
+          onPress={() => setPanel('phrases')}
+        />
         {kind === 'dispute' && !hasPhotos && (
-          <Chip icon="camera-outline" label={t('messages.addPhotos')} onPress={() => setPanel(panel === 'photos' ? undefined : 'photos')} />
+          <Chip
+            icon="camera-outline"
+            label={t('messages.addPhotos')}
+            onPress={() => setPanel(panel === 'photos' ? undefined : 'photos')}
+          />
         )}
       </View>
       <View className="flex-row items-end gap-2">

@@ -19,7 +19,11 @@ export function PhraseSheet({ phrases, onChoose, ...sheet }: PhraseSheetProps) {
       </Text>
       <View className="-mx-4">
         {phrases.map((phrase) => (
-          <ListRow key={phrase} title={t(`messages.phrase.${phrase}`)} onPress={() => onChoose(phrase)} />
+          <ListRow
+            key={phrase}
+            title={t(`messages.phrase.${phrase}`)}
+            onPress={() => onChoose(phrase)}
+          />
         ))}
       </View>
     </Sheet>

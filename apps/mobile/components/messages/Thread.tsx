@@ -1,18 +1,30 @@
-import { type Conversation, messageCalls, SECOND } from '@marketplace/contract';
+import { type Conversation, messageCalls } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Cover } from '@/components/sellers/Cover';
-import { Button, EmptyState, ErrorText, IconButton, ListRow, Notice, QueryState, Screen, Text, useConfirm } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  ErrorText,
+  IconButton,
+  ListRow,
+  Notice,
+  QueryState,
+  Screen,
+  Text,
+  useConfirm,
+} from '@/components/ui';
 import { useFollowEnd } from '@/hooks/messages/useFollowEnd';
 import { useAction, usePagedCall } from '@/hooks/useCall';
 import { Composer } from './Composer';
-import { MessageList } from './MessageList';
+import { MESSAGE_POLL, MessageList } from './MessageList';
 
-export const MESSAGE_POLL = 5 * SECOND;
-
-function Subject({ conversation: { kind, subjectId: id, title, coverUrl, other } }: { conversation: Conversation }) {
+function Subject({
+  conversation: { kind, subjectId: id, title, other },
+}: {
+  conversation: Conversation;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const languages = other.spokenLanguages.map((language) => t(`common.language.${language}`));
@@ -20,9 +32,13 @@ function Subject({ conversation: { kind, subjectId: id, title, coverUrl, other }
   return (
     <View className="border-b border-line bg-surface">
       <ListRow
-        leading={<Cover url={coverUrl} size={44} />}
+        icon={kind === 'listing' ? 'pricetag-outline' : 'receipt-outline'}
         title={title}
-        subtitle={languages.length > 0 ? t('messages.speaks', { languages: languages.join(' · ') }) : undefined}
+        subtitle={
+          languages.length > 0
+            ? t('messages.speaks', { languages: languages.join(' · ') })
+            : undefined
+        }
         onPress={() => navigation.navigate(screen, { id })}
       />
     </View>
@@ -33,7 +49,11 @@ function OpenThread({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { id, other, role, blockedByMe, canWrite } = conversation;
-  const query = usePagedCall(messageCalls.read, { params: { id } }, { refetchInterval: MESSAGE_POLL });
+  const query = usePagedCall(
+    messageCalls.read,
+    { params: { id } },
+    { refetchInterval: MESSAGE_POLL },
+  );
   const scrollRef = useFollowEnd(query.items[0]?.id);
   const block = useAction(messageCalls.block);
   const unblock = useAction(messageCalls.unblock);
@@ -41,7 +61,11 @@ function OpenThread({ conversation }: { conversation: Conversation }) {
   const params = { id: other.id };
 
   async function askToBlock() {
-    const question = { title: t('messages.blockTitle', { name }), message: t('messages.blockMessage'), confirmLabel: t('messages.block') };
+    const question = {
+      title: t('messages.blockTitle', { name }),
+      message: t('messages.blockMessage'),
+      confirmLabel: t('messages.block'),
+    };
     if (await confirm(question)) block.mutate({ params });
   }
 
@@ -52,26 +76,55 @@ function OpenThread({ conversation }: { conversation: Conversation }) {
       <Text tone="muted" className="text-center">
         {t(blockedByMe ? 'messages.blocked' : 'messages.closed')}
       </Text>
-      {blockedByMe && <Button needsNetwork variant="secondary" label={t('messages.unblock')} onPress={() => unblock.mutate({ params })} />}
+      {blockedByMe && (
+        <Button
+          needsNetwork
+          variant="secondary"
+          label={t('messages.unblock')}
+          onPress={() => unblock.mutate({ params })}
+        />
+      )}
     </>
   );
 
   return (
     <Screen
       title={name}
-      actions={!blockedByMe && !other.deleted && <IconButton icon="ban-outline" tone="muted" label={t('messages.block')} onPress={askToBlock} />}
+      actions={
+        !blockedByMe &&
+        !other.deleted && (
+          <IconButton
+            icon="ban-outline"
+            tone="muted"
+            label={t('messages.block')}
+            onPress={askToBlock}
+          />
+        )
+      }
       top={<Subject conversation={conversation} />}
       footer={footer}
       scrollRef={scrollRef}
     >
       <Notice tone="warning" icon="shield-checkmark-outline" message={t('messages.payInApp')} />
-      {query.hasNextPage && <Button variant="ghost" size="small" label={t('messages.earlier')} loading={query.isFetchingNextPage} onPress={query.fetchNextPage} />}
+      {query.hasNextPage && (
+        <Button
+          variant="ghost"
+          size="small"
+          label={t('messages.earlier')}
+          loading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
       <QueryState query={query}>
         {() =>
           query.items.length > 0 ? (
             <MessageList messages={[...query.items].reverse()} role={role} />
           ) : (
-            <EmptyState icon="chatbubbles-outline" title={t('messages.empty')} message={t('messages.start')} />
+            <EmptyState
+              icon="chatbubbles-outline"
+              title={t('messages.empty')}
+              message={t('messages.start')}
+            />
           )
         }
       </QueryState>

@@ -5,7 +5,11 @@ import { Avatar, Panel, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { Stars } from './Stars';
 
-export function ReviewCard({ review: { reviewer, stars, comment, createdAt } }: { review: Review }) {
+export function ReviewCard({
+  review: { reviewer, stars, comment, createdAt },
+}: {
+  review: Review;
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -13,7 +17,9 @@ export function ReviewCard({ review: { reviewer, stars, comment, createdAt } }: 
       <View className="flex-row items-center gap-3">
         <Avatar person={reviewer} />
         <View className="flex-1 gap-0.5">
-          <Text variant="label">{reviewer.deleted ? t('common.deletedUser') : reviewer.displayName}</Text>
+          <Text variant="label">
+            {reviewer.deleted ? t('common.deletedUser') : reviewer.displayName}
+          </Text>
           <Stars stars={stars} />
         </View>
         <Text variant="caption" tone="muted">

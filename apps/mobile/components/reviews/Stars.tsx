@@ -12,7 +12,12 @@ const Star = ({ lit, size }: { lit: boolean; size: number }) => (
 export function Stars({ stars }: { stars: number }) {
   const { t } = useTranslation();
   return (
-    <View accessible role="img" aria-label={t('messages.review.stars', { number: stars })} className="flex-row gap-0.5">
+    <View
+      accessible
+      role="img"
+      aria-label={t('messages.review.stars', { number: stars })}
+      className="flex-row gap-0.5"
+    >
       {scale.map((number) => (
         <Star key={number} lit={number <= stars} size={15} />
       ))}
@@ -20,7 +25,15 @@ export function Stars({ stars }: { stars: number }) {
   );
 }
 
-export function StarsInput({ label, value, onChange }: { label: string; value: number; onChange: (stars: number) => void }) {
+export function StarsInput({
+  label,
+  value,
+  onChange,
+}: {
+  label: string;
+  value: number;
+  onChange: (stars: number) => void;
+}) {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={label} className="flex-row justify-center">

@@ -5,5 +5,7 @@ import { useTranslation } from 'react-i18next';
 export function useMessageText(): (message: Message) => string {
   const { t } = useTranslation();
   return ({ erased, phrase, text }) =>
-    erased ? t('messages.erased') : [phrase && t(`messages.phrase.${phrase}`), text].filter(Boolean).join('\n');
+    erased
+      ? t('messages.erased')
+      : [phrase && t(`messages.phrase.${phrase}`), text].filter(Boolean).join('\n');
 }

@@ -18,7 +18,10 @@ export const messageScreens = {
   OpenDispute: route('orders/:orderId/dispute', () => import('@/screens/buyer/OpenDisputeScreen'), {
     access: 'user',
   }),
-  Dispute: route('disputes/:id', () => import('@/screens/buyer/DisputeScreen'), { access: 'user' }),
+  Dispute: route('disputes/:id', () => import('@/screens/buyer/DisputeScreen'), {
+    access: 'user',
+    wide: true,
+  }),
   LeaveReview: route('orders/:orderId/review', () => import('@/screens/buyer/LeaveReviewScreen'), {
     access: 'user',
   }),

@@ -9,14 +9,24 @@ export default function ConversationsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = usePagedCall(messageCalls.list);
-  const browse = { label: t('messages.browse'), onPress: () => navigation.navigate('Tabs', { screen: 'Home' }) };
+  const browse = {
+    label: t('messages.browse'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
+  };
   return (
     <Screen title={t('messages.title')} scroll={false}>
       <PagedList
         query={query}
         gap={8}
         renderItem={(conversation) => <ConversationRow conversation={conversation} />}
-        empty={<EmptyState icon="chatbubbles-outline" title={t('messages.empty')} message={t('messages.emptyHint')} action={browse} />}
+        empty={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('messages.empty')}
+            message={t('messages.emptyHint')}
+            action={browse}
+          />
+        }
       />
     </Screen>
   );

@@ -1,6 +1,49 @@
+import { disputeCalls } from '@marketplace/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { Screen } from '@/components/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CaseFile } from '@/components/disputes/CaseFile';
+import { DisputeDecision } from '@/components/disputes/DisputeDecision';
+import { DisputeStanding } from '@/components/disputes/DisputeStanding';
+import { Composer } from '@/components/messages/Composer';
+import { MESSAGE_POLL, MessageList } from '@/components/messages/MessageList';
+import { QueryState, Screen } from '@/components/ui';
+import { useFollowEnd } from '@/hooks/messages/useFollowEnd';
+import { useCall } from '@/hooks/useCall';
 
-export default function DisputeScreen(_props: StaticScreenProps<{ id: string }>) {
-  return <Screen title="Dispute" />;
+export default function DisputeScreen({ route }: StaticScreenProps<{ id: string }>) {
+  const { t } = useTranslation();
+  const query = useCall(
+    disputeCalls.get,
+    { params: route.params },
+    { refetchInterval: MESSAGE_POLL },
+  );
+  const open = query.data?.status === 'open' ? query.data : undefined;
+  // An operator's page ends in the case file, not in the latest message.
+  const scrollRef = useFollowEnd(open?.forOperator ? undefined : open?.messages.at(-1)?.id);
+
+  return (
+    <Screen
+      title={t('messages.dispute.title')}
+      scrollRef={scrollRef}
+      footer={open && <Composer id={open.conversationId} kind="dispute" role={open.order.role} />}
+    >
+      <QueryState query={query}>
+        {(dispute) => (
+          <View className="gap-4 lg:flex-row">
+            <View className="gap-4 lg:flex-1">
+              <DisputeStanding dispute={dispute} />
+              <MessageList messages={dispute.messages} role={dispute.order.role} />
+            </View>
+            {dispute.forOperator && (
+              <View className="gap-4 lg:flex-1">
+                {open && <DisputeDecision dispute={dispute} />}
+                <CaseFile order={dispute.order} facts={dispute.forOperator} />
+              </View>
+            )}
+          </View>
+        )}
+      </QueryState>
+    </Screen>
+  );
 }

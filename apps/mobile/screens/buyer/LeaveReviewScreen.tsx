@@ -3,7 +3,17 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StarsInput } from '@/components/reviews/Stars';
-import { Avatar, ErrorText, FormField, Panel, QueryState, Screen, SubmitButton, Text, toast } from '@/components/ui';
+import {
+  Avatar,
+  ErrorText,
+  FormField,
+  Panel,
+  QueryState,
+  Screen,
+  SubmitButton,
+  Text,
+  toast,
+} from '@/components/ui';
 import { useAction, useCall } from '@/hooks/useCall';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -24,10 +34,15 @@ export default function LeaveReviewScreen({ route }: StaticScreenProps<{ orderId
   });
 
   return (
-    <Screen title={t('messages.review.title')} footer={<SubmitButton control={control} label={t('messages.review.send')} onPress={send} />}>
+    <Screen
+      title={t('messages.review.title')}
+      footer={<SubmitButton control={control} label={t('messages.review.send')} onPress={send} />}
+    >
       <QueryState query={query}>
         {({ seller, titleSnapshot }) => {
-          const question = t('messages.review.question', { name: seller.deleted ? t('common.deletedUser') : seller.displayName });
+          const question = t('messages.review.question', {
+            name: seller.deleted ? t('common.deletedUser') : seller.displayName,
+          });
           return (
             <Panel className="items-center">
               <Avatar person={seller} size={64} />
@@ -43,7 +58,15 @@ export default function LeaveReviewScreen({ route }: StaticScreenProps<{ orderId
           );
         }}
       </QueryState>
-      <FormField control={control} name="comment" multiline optional limit={REVIEW_LENGTH} label={t('messages.review.comment')} hint={t('messages.review.commentHint')} />
+      <FormField
+        control={control}
+        name="comment"
+        multiline
+        optional
+        limit={REVIEW_LENGTH}
+        label={t('messages.review.comment')}
+        hint={t('messages.review.commentHint')}
+      />
     </Screen>
   );
 }

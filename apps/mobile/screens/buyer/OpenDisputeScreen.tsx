@@ -1,4 +1,10 @@
-import { disputeCalls, disputeReasons, MAX_MESSAGE_PHOTOS, MESSAGE_LENGTH, newDispute } from '@marketplace/contract';
+import {
+  disputeCalls,
+  disputeReasons,
+  MAX_MESSAGE_PHOTOS,
+  MESSAGE_LENGTH,
+  newDispute,
+} from '@marketplace/contract';
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +19,10 @@ export default function OpenDisputeScreen({ route }: StaticScreenProps<{ orderId
   const navigation = useNavigation();
   const photos = usePhotoUploads({ purpose: 'dispute', limit: MAX_MESSAGE_PHOTOS });
   const open = useAction(disputeCalls.open);
-  const { control, submit } = useSchemaForm(newDispute, { orderId: route.params.orderId, description: '' });
+  const { control, submit } = useSchemaForm(newDispute, {
+    orderId: route.params.orderId,
+    description: '',
+  });
   const { field: reason, fieldState } = useController({ control, name: 'reason' });
 
   const send = submit(async (body) => {
@@ -24,18 +33,44 @@ export default function OpenDisputeScreen({ route }: StaticScreenProps<{ orderId
   return (
     <Screen
       title={t('messages.dispute.title')}
-      footer={<SubmitButton control={control} label={t('messages.dispute.open')} disabled={!photos.ready} onPress={send} />}
+      footer={
+        <SubmitButton
+          control={control}
+          label={t('messages.dispute.open')}
+          disabled={!photos.ready}
+          onPress={send}
+        />
+      }
     >
-      <Notice tone="success" icon="shield-checkmark-outline" message={t('messages.dispute.intro')} />
+      <Notice
+        tone="success"
+        icon="shield-checkmark-outline"
+        message={t('messages.dispute.intro')}
+      />
       <RadioGroup
         label={t('messages.dispute.whatHappened')}
-        options={disputeReasons.map((value) => ({ value, label: t(`messages.dispute.reason.${value}`) }))}
+        options={disputeReasons.map((value) => ({
+          value,
+          label: t(`messages.dispute.reason.${value}`),
+        }))}
         value={reason.value}
         onChange={reason.onChange}
         error={fieldState.error?.message}
       />
-      <FormField control={control} name="description" multiline limit={MESSAGE_LENGTH} label={t('messages.dispute.description')} hint={t('messages.dispute.descriptionHint')} />
-      <PhotosField optional photos={photos} label={t('messages.photos')} hint={t('messages.dispute.photosHint')} />
+      <FormField
+        control={control}
+        name="description"
+        multiline
+        limit={MESSAGE_LENGTH}
+        label={t('messages.dispute.description')}
+        hint={t('messages.dispute.descriptionHint')}
+      />
+      <PhotosField
+        optional
+        photos={photos}
+        label={t('messages.photos')}
+        hint={t('messages.dispute.photosHint')}
+      />
     </Screen>
   );
 }

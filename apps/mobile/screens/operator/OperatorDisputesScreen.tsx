@@ -1,5 +1,20 @@
-import { Screen } from '@/components/ui';
+import { disputeCalls } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { DisputeCard } from '@/components/disputes/DisputeCard';
+import { EmptyState, PagedList, Screen } from '@/components/ui';
+import { usePagedCall } from '@/hooks/useCall';
 
 export default function OperatorDisputesScreen() {
-  return <Screen title="OperatorDisputes" />;
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('messages.dispute.queue')} scroll={false}>
+      <PagedList
+        query={usePagedCall(disputeCalls.queue)}
+        renderItem={(dispute) => <DisputeCard dispute={dispute} />}
+        empty={
+          <EmptyState icon="checkmark-done-outline" title={t('messages.dispute.queueEmpty')} />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,33 @@
+import type { QueuedDispute } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { ItemSummary } from '@/components/orders/ItemSummary';
+import { StatusChip, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+
+export function DisputeCard({ dispute }: { dispute: QueuedDispute }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Dispute', { id: dispute.id })}
+      className="rounded-card border border-line bg-surface p-3 active:bg-fill"
+    >
+      <ItemSummary title={dispute.titleSnapshot} coverUrl={dispute.coverUrl} titleLines={1}>
+        <Text variant="small" tone="muted">
+          {`${format.yen(dispute.totalJpy)} · ${format.dayAndTime(dispute.openedAt)}`}
+        </Text>
+        <View className="flex-row flex-wrap gap-1.5">
+          <StatusChip tone="danger" label={t(`messages.dispute.reason.${dispute.reason}`)} />
+          {dispute.returnRequestedAt && (
+            <StatusChip tone="info" label={t('messages.dispute.awaitingReturn')} />
+          )}
+          {dispute.silent && <StatusChip tone="warning" label={t('messages.dispute.silent')} />}
+        </View>
+      </ItemSummary>
+    </Pressable>
+  );
+}
