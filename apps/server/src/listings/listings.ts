@@ -1,4 +1,4 @@
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../platform/context';
 import { only, prepared } from '../platform/database';
 import { refuse } from '../platform/errors';
@@ -46,6 +46,17 @@ export async function changeListing(
   changes: ListingChanges,
 ): Promise<ListingRow> {
   return only(await changeListings(tx, eq(listings.id, id), changes));
+}
+
+/** The drafts must be locked, and fit to publish. They join the shop as its newest listings. */
+export async function putOnSale(tx: Transaction, draftIds: string[]): Promise<ListingRow[]> {
+  const rows = await tx.db
+    .update(listings)
+    .set({ draft: false, serial: sql`default`, createdAt: tx.now, updatedAt: tx.now })
+    .where(and(inArray(listings.id, draftIds), eq(listings.draft, true)))
+    .returning();
+  await indexListings(tx, rows);
+  return rows;
 }
 
 const addStock = prepared((db) =>

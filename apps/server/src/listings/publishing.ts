@@ -15,7 +15,7 @@ import { only } from '../platform/database';
 import { refuse, refuseField } from '../platform/errors';
 import { indexListings } from '../search/searchIndex';
 import { isPastBestBefore, watchBestBefore } from './bestBefore';
-import { changeListing, type ListingChanges } from './listings';
+import { changeListing, type ListingChanges, putOnSale } from './listings';
 import { type ListingRow, listings } from './tables';
 
 /** Refuses anyone who may not sell. */
@@ -150,7 +150,7 @@ export async function editListing(
 ): Promise<ListingRow> {
   checkVersion(listing, edit);
   await checkFields(tx, seller, listing.id, edit);
-  const { version, officialImport, ...fields } = edit;
+  const { version, officialImport, draft, ...fields } = edit;
   const contentChanged = changesContent(listing, fields);
   const changes: ListingChanges = {
     ...fields,
@@ -163,7 +163,12 @@ export async function editListing(
     changes.coverThumbhash = await attachListingPhotos(tx, listing.id, seller.id, fields.photoUrls);
     await releaseListingPhotos(tx, listing, fields.photoUrls);
   }
-  const edited = await changeListing(tx, listing.id, changes);
+  let edited = await changeListing(tx, listing.id, changes);
+  if (edited.draft && draft === false) {
+    requireSeller(seller);
+    if (edited.photoUrls.length === 0) refuseField('photoUrls', 'photo_required');
+    edited = only(await putOnSale(tx, [edited.id]));
+  }
   if (!edited.paused && !edited.draft && isPastBestBefore(edited, tx.now))
     refuseField('foodFacts.bestBefore', 'best_before_passed');
   await watchBestBefore(tx, [edited]);

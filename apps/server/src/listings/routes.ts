@@ -4,6 +4,7 @@ import { transact } from '../platform/context';
 import { type Module, route } from '../platform/route';
 import { bestBeforeWorker } from './bestBefore';
 import { lockOwnListing } from './listings';
+import { listOwnListings, summariseListings } from './mine';
 import { editListing, publishListing } from './publishing';
 import { asOwnListing, showListing } from './views';
 
@@ -25,6 +26,10 @@ export const listingsModule: Module = {
         return asOwnListing(await editListing(tx, seller, listing, body), seller);
       }),
     ),
+    route(listingCalls.mine, (context, { viewer, query }) =>
+      listOwnListings(context, viewer.id, query),
+    ),
+    route(listingCalls.summary, (context, { viewer }) => summariseListings(context, viewer.id)),
   ],
   workers: [bestBeforeWorker],
 };

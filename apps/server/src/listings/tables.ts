@@ -28,7 +28,8 @@ export const listings = pgTable(
   'listings',
   {
     id: idColumn(),
-    serial: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity().unique(),
+    /** The order of publishing. A draft takes a new one when it is published. */
+    serial: bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity().unique(),
     sellerId: uuid()
       .notNull()
       .references(() => users.id),
@@ -90,6 +91,12 @@ export const listings = pgTable(
     uniqueIndex()
       .on(table.sellerId, table.productCode)
       .where(sql`product_code is not null and deleted_at is null`),
+    index()
+      .on(table.importPapersId, table.importStatus)
+      .where(sql`import_papers_id is not null`),
+    index()
+      .on(table.importStatusAt)
+      .where(sql`import_status = 'pending'`),
     check('stock_not_negative', sql`stock >= 0`),
     check('badge_needs_business', sql`import_status = 'none' or seller_type = 'business'`),
   ],

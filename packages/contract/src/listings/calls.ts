@@ -1,6 +1,8 @@
-import { defineCall, idParams } from '../common';
+import { z } from 'zod';
+import { defineCall, idParams, pageOf, pageQuery } from '../common';
 import { listingEdit, newListing } from './input';
 import { listing } from './listing';
+import { listingSummary, listingTabs } from './mine';
 
 export const listingCalls = {
   publish: defineCall({
@@ -36,5 +38,20 @@ export const listingCalls = {
     summary: 'Delete a listing that has no open orders',
     access: 'owner',
     params: idParams,
+  }),
+  mine: defineCall({
+    method: 'GET',
+    path: '/me/listings',
+    summary: "The seller's own listings, newest first. Paused ones count as active",
+    access: 'user',
+    query: pageQuery.extend({ tab: z.enum(listingTabs).default('active') }),
+    answer: pageOf(listing),
+  }),
+  summary: defineCall({
+    method: 'GET',
+    path: '/me/listings/summary',
+    summary: "The seller's counts, low stock and last shipping terms",
+    access: 'user',
+    answer: listingSummary,
   }),
 };

@@ -1,4 +1,5 @@
 export * from './calls';
 export * from './input';
 export * from './listing';
+export * from './mine';
 export * from './refusals';

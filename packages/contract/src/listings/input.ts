@@ -62,6 +62,7 @@ export type NewListing = z.output<typeof newListing>;
 export const listingEdit = listingFields.partial().extend({
   version: z.int32('required').describe('The version that the edit started from'),
   paused: z.boolean().optional(),
+  draft: z.literal(false).optional().describe('Publishes a draft that a sheet made'),
 });
 export type ListingEdit = z.output<typeof listingEdit>;
 
