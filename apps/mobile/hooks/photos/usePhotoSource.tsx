@@ -20,10 +20,10 @@ export function usePhotoSource({ onPicking, ...options }: Options) {
   const close = () => setShown(undefined);
 
   async function openLibrary() {
-    await onPicking?.(true);
+    onPicking?.(true);
     // A dialog stays until the picker is done: iOS cannot present from one that is closing.
     const photos = await pickPhotos(limit).catch(() => undefined);
-    void onPicking?.(false);
+    onPicking?.(false);
     setShown(photos ? undefined : 'unreadable');
     if (!photos?.length) return;
     if (photos.length > limit) toast(t('sell.photos.onlyFirst', { count: limit }));

@@ -120,8 +120,13 @@ export function createUploadQueue({ purpose, limit, initial, keepFor }: QueueOpt
     },
 
     /** Sends this device's copies afresh, for when the server has dropped unused uploads. */
-    async uploadAgain(): Promise<PhotoUpload[]> {
+    uploadAgain() {
       for (const { key, uri } of store.get()) if (uri) send(key);
+    },
+
+    /** The photos, once none is on its way. */
+    async settled(): Promise<PhotoUpload[]> {
+      await shrinking;
       await sending;
       return store.get();
     },

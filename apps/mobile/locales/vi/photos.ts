@@ -15,7 +15,7 @@ export const photos: Translation<typeof en> = {
   next: 'Ảnh sau',
   numbered: 'Ảnh {{number}}',
   arrange: 'Sắp xếp ảnh {{number}}',
-  remove: 'Xoá ảnh {{number}}',
+  remove: 'Xóa ảnh {{number}}',
   retry: 'Tải lại ảnh {{number}}',
   uploading: 'Đang tải ảnh {{number}} lên',
   failed: 'Ảnh {{number}}: {{reason}}',

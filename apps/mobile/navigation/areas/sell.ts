@@ -1,4 +1,9 @@
+import { forgetAllPhotos } from '@/lib/photos/photoFiles';
+import { onAccountWipe } from '@/lib/session';
 import { route } from '../route';
+
+// Here, so that signing out wipes drafts' photos even if no seller's screen has loaded.
+onAccountWipe(forgetAllPhotos);
 
 export const sellTab = route('sell', () => import('@/screens/seller/SellScreen'), {
   access: 'user',

@@ -1,6 +1,110 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import { Screen } from '@/components/ui';
+import { listingCalls } from '@marketplace/contract';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BuyerLinks } from '@/components/listingPage/BuyerLinks';
+import { BuyerFooter, OwnerFooter } from '@/components/listingPage/footers';
+import { ListingBody } from '@/components/listingPage/ListingBody';
+import { MoreFromSeller } from '@/components/listingPage/MoreFromSeller';
+import { OwnerNotices } from '@/components/myListings/OwnerNotices';
+import {
+  EmptyState,
+  IconButton,
+  Notice,
+  QueryState,
+  Screen,
+  Skeleton,
+  toast,
+} from '@/components/ui';
+import { useCall } from '@/hooks/useCall';
+import { useAccountId } from '@/hooks/useSession';
+import { isRefusal, serverUrl } from '@/lib/api';
+import { cachedCard } from '@/lib/listings/cachedCard';
+import { shareLink } from '@/lib/listings/listingLink';
 
-export default function ListingScreen(_props: StaticScreenProps<{ id: string }>) {
-  return <Screen title="Listing" />;
+const skeleton = (
+  <>
+    <Skeleton className="h-96 rounded-none" />
+    <View className="gap-3 p-4">
+      <Skeleton className="h-6 w-4/5" />
+      <Skeleton className="h-9 w-2/5" />
+      <Skeleton className="h-36" />
+    </View>
+  </>
+);
+
+function Removed() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen title={t('sell.page.title')}>
+      <EmptyState
+        icon="bag-remove-outline"
+        title={t('sell.page.removed.title')}
+        message={t('sell.page.removed.message')}
+        action={{
+          label: t('sell.page.removed.browse'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
+        }}
+      />
+    </Screen>
+  );
+}
+
+export default function ListingScreen({ route }: StaticScreenProps<{ id: string }>) {
+  const { t } = useTranslation();
+  const accountId = useAccountId();
+  const { id } = route.params;
+  const query = useCall(listingCalls.get, { params: { id } }, { keepOffline: true });
+  const listing = query.data ?? cachedCard(accountId, id);
+
+  if (isRefusal(query.error, 'listing_removed', 'not_found', 'invalid_input')) return <Removed />;
+  if (!listing) {
+    return (
+      <Screen title={t('sell.page.title')} padded={false}>
+        <QueryState query={query} skeleton={skeleton}>
+          {() => null}
+        </QueryState>
+      </Screen>
+    );
+  }
+
+  const own = listing.sellerId === accountId;
+  const { status, title } = listing;
+
+  async function share() {
+    const { copied } = await shareLink(title, serverUrl(`/listings/${id}`));
+    if (copied) toast(t('sell.page.linkCopied'));
+  }
+
+  return (
+    <Screen
+      key={id}
+      title={t('sell.page.title')}
+      padded={false}
+      background="surface"
+      actions={<IconButton icon="share-outline" label={t('sell.page.share')} onPress={share} />}
+      footer={own ? <OwnerFooter listing={listing} /> : <BuyerFooter listing={listing} />}
+    >
+      <ListingBody
+        listing={listing}
+        notices={
+          <>
+            {(status === 'sold_out' || status === 'paused' || status === 'draft') && (
+              <Notice tone="warning" message={t(`sell.page.offSale.${status}`)} />
+            )}
+            {own && query.data && <OwnerNotices listing={query.data} />}
+          </>
+        }
+      />
+      <QueryState query={query} skeleton={<Skeleton className="mx-4 mb-4 h-24" />}>
+        {() => (
+          <>
+            {!own && <BuyerLinks listingId={id} />}
+            <MoreFromSeller listing={listing} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
 }

@@ -1,10 +1,15 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { Screen } from '@/components/ui';
+import { DraftForm } from '@/components/sell/DraftForm';
+import { useAfterPublishing } from '@/hooks/sell/useAfterPublishing';
+import type { DraftSource } from '@/hooks/sell/useOpenDraft';
+import { useGoBack } from '@/hooks/useGoBack';
 
-export default function ListingFormScreen(
-  _props: StaticScreenProps<
-    { draftId?: string; editId?: string; similarToId?: string; resaleOrderId?: string } | undefined
-  >,
-) {
-  return <Screen title="ListingForm" />;
+export default function ListingFormScreen({ route }: StaticScreenProps<DraftSource | undefined>) {
+  return (
+    <DraftForm
+      source={route.params ?? {}}
+      onPublished={useAfterPublishing()}
+      onLeft={useGoBack()}
+    />
+  );
 }

@@ -1,5 +1,25 @@
-import { Screen } from '@/components/ui';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { DraftForm } from '@/components/sell/DraftForm';
+import { IconButton } from '@/components/ui';
+import { useAfterPublishing } from '@/hooks/sell/useAfterPublishing';
+import { TAB_DRAFT } from '@/lib/listings/draft';
 
 export default function SellScreen() {
-  return <Screen title="Sell" />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <DraftForm
+      source={{ draftId: TAB_DRAFT }}
+      onPublished={useAfterPublishing()}
+      actions={
+        <IconButton
+          icon="storefront-outline"
+          tone="inverse"
+          label={t('sell.mine.title')}
+          onPress={() => navigation.navigate('MyListings')}
+        />
+      }
+    />
+  );
 }

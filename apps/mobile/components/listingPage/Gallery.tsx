@@ -1,0 +1,94 @@
+import { cardPhotoUrl } from '@marketplace/contract';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { PhotoViewer } from '@/components/photos/PhotoViewer';
+import { Image, Text } from '@/components/ui';
+import { columnWidths } from '@/constants/theme';
+import { serverUrl } from '@/lib/api';
+
+const TALLEST = 440;
+
+/** A preview's photos are still on the device, where there is no small version. */
+const smallVersion = (url: string) => serverUrl(url.startsWith('/') ? cardPhotoUrl(url) : url);
+
+export function Gallery({ urls }: { urls: string[] }) {
+  const { t } = useTranslation();
+  const width = Math.min(useWindowDimensions().width, columnWidths.column);
+  const size = { width, height: Math.min(width, TALLEST) };
+  const pager = useRef<ScrollView>(null);
+  const [index, setIndex] = useState(0);
+  const [zoomed, setZoomed] = useState(false);
+  const position = (at: number) =>
+    t('sell.photos.position', { number: at + 1, total: urls.length });
+
+  if (urls.length === 0) return null;
+  return (
+    <View>
+      <View
+        className="bg-fill"
+        onTouchStart={({ nativeEvent }) => nativeEvent.touches.length > 1 && setZoomed(true)}
+      >
+        <ScrollView
+          ref={pager}
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={50}
+          onScroll={({ nativeEvent }) => setIndex(Math.round(nativeEvent.contentOffset.x / width))}
+        >
+          {urls.map((url, at) => (
+            <Pressable
+              key={`${at}:${url}`}
+              role="button"
+              aria-label={t('sell.page.zoom', { photo: position(at) })}
+              onPress={() => setZoomed(true)}
+              style={size}
+            >
+              {at <= index + 1 && (
+                <Image
+                  alt=""
+                  source={serverUrl(url)}
+                  placeholder={smallVersion(url)}
+                  contentFit="contain"
+                  placeholderContentFit="contain"
+                  style={size}
+                />
+              )}
+            </Pressable>
+          ))}
+        </ScrollView>
+        {urls.length > 1 && (
+          <View
+            aria-hidden
+            className="absolute bottom-3 right-3 rounded-full bg-black/70 px-2.5 py-0.5"
+          >
+            <Text variant="caption" weight="semibold" tone="inverse">
+              {index + 1}/{urls.length}
+            </Text>
+          </View>
+        )}
+      </View>
+      {urls.length > 1 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="gap-2 px-4 pt-3"
+        >
+          {urls.map((url, at) => (
+            <Pressable
+              key={`${at}:${url}`}
+              role="button"
+              aria-label={position(at)}
+              onPress={() => pager.current?.scrollTo({ x: at * width })}
+              className={`overflow-hidden rounded-lg border-2 active:opacity-70 ${at === index ? 'border-brand' : 'border-transparent'}`}
+            >
+              <Image alt="" source={smallVersion(url)} className="h-11 w-11 bg-fill" />
+            </Pressable>
+          ))}
+        </ScrollView>
+      )}
+      {zoomed && <PhotoViewer urls={urls} index={index} onClose={() => setZoomed(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,156 @@
+import type { Listing } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DetailRow, ListRow, Panel, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useLanguage } from '@/hooks/useLanguage';
+import { FoodFactsPanel } from './FoodFactsPanel';
+import { Gallery } from './Gallery';
+import { ImportBadge } from './ImportBadge';
+import { SellerCardPanel } from './SellerCardPanel';
+
+type Known =
+  | 'title'
+  | 'language'
+  | 'photoUrls'
+  | 'category'
+  | 'condition'
+  | 'officialImport'
+  | 'priceJpy'
+  | 'shippingFeeJpy'
+  | 'stock'
+  | 'shipFromPrefecture';
+
+/** A card or a form knows only part of a listing. The page shows what it is given. */
+type ShownListing = Pick<Listing, Known> & Partial<Listing>;
+
+function Headline({ listing }: { listing: ShownListing }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const reader = useLanguage();
+  const translated = listing.translations?.[reader]?.title ?? listing.translatedTitles?.[reader];
+  return (
+    <View className="gap-1">
+      <Text selectable role="heading" variant="title" weight="semibold" lang={listing.language}>
+        {listing.title}
+      </Text>
+      {translated && reader !== listing.language ? <Text tone="muted">{translated}</Text> : null}
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <Text variant="display" tone="brand">
+          {format.yen(listing.priceJpy)}
+        </Text>
+        <Text variant="small" tone="muted">
+          {t('common.taxIncluded')}
+        </Text>
+        <Text variant="small" tone={listing.shippingFeeJpy === 0 ? 'success' : 'muted'}>
+          {listing.shippingFeeJpy === 0
+            ? t('browse.card.freeShipping')
+            : t('browse.card.shipping', { fee: format.yen(listing.shippingFeeJpy) })}
+        </Text>
+      </View>
+      {listing.officialImport && <ImportBadge check={listing.importCheck} />}
+    </View>
+  );
+}
+
+function Description({
+  listing: { description, language, translations },
+}: {
+  listing: ShownListing;
+}) {
+  const { t } = useTranslation();
+  const reader = useLanguage();
+  const translated = reader === language ? undefined : translations?.[reader]?.description;
+  if (!description && !translated) return null;
+  return (
+    <Panel title={t('sell.form.fields.description')}>
+      {description ? (
+        <Text selectable lang={language}>
+          {description}
+        </Text>
+      ) : null}
+      {translated ? (
+        <View className="gap-1 rounded-card bg-fill p-3">
+          <Text variant="caption" tone="muted">
+            {t('sell.page.sellersTranslation')}
+          </Text>
+          <Text selectable>{translated}</Text>
+        </View>
+      ) : null}
+    </Panel>
+  );
+}
+
+function Facts({ listing }: { listing: ShownListing }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Panel>
+      <View>
+        <DetailRow
+          label={t('sell.form.fields.condition')}
+          value={t(`common.condition.${listing.condition}`)}
+        />
+        <Text variant="caption" tone="muted" className="text-right">
+          {t(`sell.conditionMeaning.${listing.condition}`)}
+        </Text>
+      </View>
+      <DetailRow
+        label={t('sell.form.fields.stock')}
+        value={
+          listing.stock === 0
+            ? t('common.listingStatus.sold_out')
+            : t('sell.inStock', { number: format.count(listing.stock) })
+        }
+      />
+      <DetailRow
+        label={t('sell.form.fields.shipFromPrefecture')}
+        value={format.prefecture(listing.shipFromPrefecture)}
+      />
+      <DetailRow
+        label={t('sell.form.fields.category')}
+        value={t(`common.category.${listing.category}`)}
+      />
+    </Panel>
+  );
+}
+
+interface Props {
+  listing: ShownListing;
+  /** Shown to the seller before publishing, when nothing leads away from the form. */
+  preview?: boolean;
+  /** Stand under the price. */
+  notices?: ReactNode;
+}
+
+/** A listing as buyers see it, on its own page and as the last step of the form. */
+export function ListingBody({ listing, preview, notices }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Gallery urls={listing.photoUrls} />
+      <View className="gap-3 p-4">
+        <Headline listing={listing} />
+        {notices}
+        <Facts listing={listing} />
+        <Description listing={listing} />
+        {listing.foodFacts && <FoodFactsPanel facts={listing.foodFacts} />}
+        {listing.seller && <SellerCardPanel seller={listing.seller} linked={!preview} />}
+        <Panel padded={false} className="py-1">
+          <ListRow
+            icon="shield-checkmark"
+            tone="success"
+            title={t('common.buyerProtection')}
+            subtitle={t('sell.page.protection')}
+            onPress={
+              preview ? undefined : () => navigation.navigate('Help', { topic: 'protection' })
+            }
+          />
+        </Panel>
+      </View>
+    </>
+  );
+}

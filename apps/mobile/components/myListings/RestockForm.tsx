@@ -1,0 +1,53 @@
+import { listingCalls, listingFields, type Listing } from '@marketplace/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormField, SubmitButton, toast } from '@/components/ui';
+import { useAction } from '@/hooks/useCall';
+import { useFormat } from '@/hooks/useFormat';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+
+export type Stocked = Pick<Listing, 'id' | 'title' | 'stock' | 'version'>;
+
+const schema = listingFields.pick({ stock: true });
+const conflictDetails = z.object({ stock: z.number(), version: z.number() });
+
+export function RestockForm({ listing, onDone }: { listing: Stocked; onDone: () => void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [{ stock, version }, setCurrent] = useState({
+    stock: listing.stock,
+    version: listing.version,
+  });
+  const { control, submit } = useSchemaForm(schema, { stock: '' });
+  const edit = useAction(listingCalls.edit, {
+    onError: ({ details }) => {
+      const current = conflictDetails.safeParse(details).data;
+      if (current) setCurrent(current);
+    },
+    onSuccess: () => {
+      toast(t('common.saved'));
+      onDone();
+    },
+  });
+
+  return (
+    <>
+      <FormField
+        autoFocus
+        control={control}
+        name="stock"
+        inputMode="numeric"
+        label={t('sell.mine.newStock')}
+        hint={t('sell.mine.stockNow', { number: format.count(stock) })}
+      />
+      <SubmitButton
+        control={control}
+        label={t('common.save')}
+        onPress={submit((fields) =>
+          edit.mutateAsync({ params: { id: listing.id }, body: { ...fields, version } }),
+        )}
+      />
+    </>
+  );
+}

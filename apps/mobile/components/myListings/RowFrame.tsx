@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon, Image, Panel, Text } from '@/components/ui';
+
+interface Props {
+  cover: string | undefined;
+  title: string;
+  /** Under the title. */
+  facts: ReactNode;
+  /** A button at the row's end. */
+  action: ReactNode;
+  onPress: () => void;
+  children?: ReactNode;
+}
+
+/** The shape that a listing and a draft share in My listings. */
+export function RowFrame({ cover, title, facts, action, onPress, children }: Props) {
+  return (
+    <Panel padded={false} className="gap-2 p-3">
+      <View className="flex-row items-start">
+        <Pressable
+          role="link"
+          onPress={onPress}
+          className="flex-1 flex-row gap-3 active:opacity-70"
+        >
+          <View className="h-20 w-20 items-center justify-center overflow-hidden rounded-card bg-fill">
+            {cover ? (
+              <Image alt="" recyclingKey={cover} source={cover} className="h-full w-full" />
+            ) : (
+              <Icon name="image-outline" size={28} tone="muted" />
+            )}
+          </View>
+          <View className="flex-1 gap-1">
+            <Text variant="label" numberOfLines={2}>
+              {title}
+            </Text>
+            {facts}
+          </View>
+        </Pressable>
+        <View className="-mr-2 -mt-2">{action}</View>
+      </View>
+      {children}
+    </Panel>
+  );
+}

@@ -1,0 +1,108 @@
+import {
+  allergens,
+  foodFactsInput,
+  languages,
+  listingFields,
+  readDay,
+  type Category,
+  type Condition,
+  type FoodFacts,
+  type Language,
+  type Listing,
+} from '@marketplace/contract';
+import { z } from 'zod';
+
+/** The form as typed. It is stored in drafts as it is, and tidied only when it is checked. */
+export interface ListingValues {
+  category: Category | null;
+  title: string;
+  description: string;
+  language: Language;
+  condition: Condition | null;
+  priceJpy: string;
+  stock: string;
+  shippingFeeJpy: string;
+  shipFromPrefecture: string;
+  officialImport: boolean;
+  foodFacts: Pick<FoodFacts, 'storage' | 'allergens'> &
+    Record<'bestBefore' | 'netAmount' | 'originProvince', string>;
+  translations: Record<Language, { title: string; description: string }>;
+}
+
+const wording = ({ title = '', description = '' } = {}) => ({ title, description });
+
+export function toValues(from: Partial<Listing> & Pick<Listing, 'language'>): ListingValues {
+  const { foodFacts, translations } = from;
+  return {
+    ...wording(from),
+    category: from.category ?? null,
+    language: from.language,
+    condition: from.condition ?? null,
+    priceJpy: String(from.priceJpy ?? ''),
+    stock: String(from.stock ?? 1),
+    shippingFeeJpy: String(from.shippingFeeJpy ?? ''),
+    shipFromPrefecture: from.shipFromPrefecture ?? '',
+    officialImport: (from.importStatus ?? 'none') !== 'none',
+    foodFacts: {
+      bestBefore: foodFacts?.bestBefore ?? '',
+      storage: foodFacts?.storage ?? null,
+      netAmount: foodFacts?.netAmount ?? '',
+      allergens: foodFacts?.allergens ?? null,
+      originProvince: foodFacts?.originProvince ?? '',
+    },
+    translations: {
+      vi: wording(translations?.vi),
+      ja: wording(translations?.ja),
+      en: wording(translations?.en),
+    },
+  };
+}
+
+export const hasAnyValue = (group: object): boolean => Object.values(group).some(Boolean);
+
+function statedFoodFacts(typed: ListingValues['foodFacts']): z.input<typeof foodFactsInput> | null {
+  const facts = {
+    bestBefore: readDay(typed.bestBefore) ?? (typed.bestBefore.trim() || null),
+    storage: typed.storage,
+    netAmount: typed.netAmount.trim() || null,
+    allergens: typed.allergens && allergens.filter((name) => typed.allergens?.includes(name)),
+    originProvince: typed.originProvince.trim() || null,
+  };
+  return hasAnyValue(facts) ? facts : null;
+}
+
+export const otherLanguages = (own: Language): Language[] =>
+  languages.filter((language) => language !== own);
+
+function withoutBlanks(values: ListingValues): unknown {
+  const written = otherLanguages(values.language)
+    .map((language) => [language, values.translations[language]] as const)
+    .filter(([, { title, description }]) => (title + description).trim());
+  return {
+    ...values,
+    foodFacts: statedFoodFacts(values.foodFacts),
+    translations: Object.fromEntries(written),
+  };
+}
+
+/** The server's own rules, applied to what was typed. */
+export const listingForm = z
+  .custom<ListingValues>()
+  .transform(withoutBlanks)
+  .pipe(listingFields.omit({ photoUrls: true, productCode: true }));
+
+export type CheckedValues = z.output<typeof listingForm>;
+
+export const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
+
+/** The fields of `after` that differ from `before`. */
+export function changedFields<Fields extends object>(
+  before: Partial<Fields> | undefined,
+  after: Fields,
+): Partial<Fields> {
+  const changed: Partial<Fields> = {};
+  for (const name in after) {
+    if (!isSame(before?.[name], after[name])) changed[name] = after[name];
+  }
+  return changed;
+}
