@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StepScreen } from '@/components/sellers/StepScreen';
 import { Button, EmptyState, ErrorText, FadeIn, Screen, SubmitButton } from '@/components/ui';
 import { NEW_PAPERS, usePapersForm } from '@/hooks/sellers/usePapersForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { ChooseListings } from './ChooseListings';
 import { PapersFields } from './PapersFields';
 
@@ -17,7 +18,8 @@ export function BadgeRequest({ initial }: { initial: ImportListing[] }) {
   const [step, setStep] = useState(0);
   const [tried, setTried] = useState(false);
   const form = usePapersForm(chosen);
-  const { isSubmitting } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  useLeaveGuard(!form.sent && (isDirty || form.photos.items.length > 0));
   const title = t('common.officialImport');
   const labels = [t('sellers.imports.steps.listings'), t('sellers.imports.steps.papers')];
 

@@ -5,6 +5,9 @@ export const sellerScreens = {
     access: 'user',
   }),
   Seller: route('sellers/:id', () => import('@/screens/buyer/SellerScreen')),
+  Disclosure: route('disclosure', () => import('@/screens/seller/DisclosureScreen'), {
+    access: 'user',
+  }),
   ImportPapers: route('import-papers', () => import('@/screens/seller/ImportPapersScreen'), {
     access: 'user',
   }),
@@ -24,6 +27,21 @@ export const sellerScreens = {
   OperatorReports: route(
     'console/reports',
     () => import('@/screens/operator/OperatorReportsScreen'),
+    { access: 'operator' },
+  ),
+  OperatorVerification: route(
+    'console/verifications/:id',
+    () => import('@/screens/operator/OperatorVerificationScreen'),
+    { access: 'operator' },
+  ),
+  OperatorImport: route(
+    'console/import-papers/:id',
+    () => import('@/screens/operator/OperatorImportScreen'),
+    { access: 'operator' },
+  ),
+  OperatorReport: route(
+    'console/reports/:id',
+    () => import('@/screens/operator/OperatorReportScreen'),
     { access: 'operator' },
   ),
   OperatorLookup: route('console/lookup', () => import('@/screens/operator/OperatorLookupScreen'), {

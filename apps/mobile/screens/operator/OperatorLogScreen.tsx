@@ -1,5 +1,61 @@
-import { Screen } from '@/components/ui';
+import { operatorCalls, type LogEntry } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterRow } from '@/components/operator/FilterRow';
+import { usePersonName } from '@/components/operator/PersonRow';
+import { EmptyState, ListRow, PagedList, Panel, Screen } from '@/components/ui';
+import { useReasonText } from '@/hooks/sellers/useReasonText';
+import { usePagedCall } from '@/hooks/useCall';
+import { useFormat } from '@/hooks/useFormat';
+
+const filters = ['decisions', 'views'] as const;
+
+function Entry({ operator, action, subjectType, subjectId, reason, at }: LogEntry) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const reasonText = useReasonText();
+  const nameOf = usePersonName();
+  const who = operator ? nameOf(operator) : t('sellers.operator.log.commandLine');
+  const lookUp = () => navigation.navigate('OperatorLookup', { q: subjectId });
+  const openers: Record<string, () => void> = {
+    user: lookUp,
+    listing: lookUp,
+    order: () => navigation.navigate('Order', { id: subjectId }),
+    dispute: () => navigation.navigate('Dispute', { id: subjectId }),
+  };
+  return (
+    <Panel padded={false}>
+      <ListRow
+        title={t(`sellers.operator.log.actions.${action}`, { defaultValue: action })}
+        subtitle={[reason && reasonText(reason), `${who} · ${format.dayAndTime(at)}`]
+          .filter(Boolean)
+          .join('\n')}
+        onPress={openers[subjectType]}
+      />
+    </Panel>
+  );
+}
 
 export default function OperatorLogScreen() {
-  return <Screen title="OperatorLog" />;
+  const { t } = useTranslation();
+  const [only, setOnly] = useState<(typeof filters)[number]>('decisions');
+  const query = usePagedCall(operatorCalls.log, { query: { only } });
+  const options = filters.map((value) => ({
+    value,
+    label: t(`sellers.operator.log.filters.${value}`),
+  }));
+  return (
+    <Screen title={t('sellers.operator.log.title')} scroll={false}>
+      <PagedList
+        query={query}
+        gap={8}
+        header={<FilterRow options={options} value={only} onChange={setOnly} />}
+        keyExtractor={({ id }) => id}
+        renderItem={(entry) => <Entry {...entry} />}
+        empty={<EmptyState icon="list-outline" title={t('sellers.operator.log.empty')} />}
+      />
+    </Screen>
+  );
 }

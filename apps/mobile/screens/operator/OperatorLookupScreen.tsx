@@ -1,5 +1,39 @@
-import { Screen } from '@/components/ui';
+import { operatorCalls } from '@marketplace/contract';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LookupResults } from '@/components/operator/LookupResults';
+import { EmptyState, QueryState, Screen, SearchBox } from '@/components/ui';
+import { useCall } from '@/hooks/useCall';
 
-export default function OperatorLookupScreen() {
-  return <Screen title="OperatorLookup" />;
+function LookupBox({ q }: { q: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [text, setText] = useState(q);
+  return (
+    <SearchBox
+      label={t('sellers.operator.lookup.label')}
+      value={text}
+      onChangeText={setText}
+      onSubmitEditing={() => navigation.navigate('OperatorLookup', { q: text.trim() })}
+    />
+  );
+}
+
+export default function OperatorLookupScreen({
+  route,
+}: StaticScreenProps<{ q?: string } | undefined>) {
+  const { t } = useTranslation();
+  const q = route.params?.q ?? '';
+  const query = useCall(operatorCalls.lookUp, { query: { q } }, { enabled: q !== '' });
+  return (
+    <Screen title={t('sellers.operator.lookup.title')}>
+      <LookupBox key={q} q={q} />
+      {q ? (
+        <QueryState query={query}>{(found) => <LookupResults {...found} />}</QueryState>
+      ) : (
+        <EmptyState icon="search-outline" title={t('sellers.operator.lookup.prompt')} />
+      )}
+    </Screen>
+  );
 }

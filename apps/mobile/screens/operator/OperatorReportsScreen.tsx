@@ -1,5 +1,46 @@
-import { Screen } from '@/components/ui';
+import { reportCalls, type ReportQueueItem } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Cover } from '@/components/sellers/Cover';
+import { EmptyState, ListRow, PagedList, Panel, Screen, StatusChip } from '@/components/ui';
+import { usePagedCall } from '@/hooks/useCall';
+import { useFormat } from '@/hooks/useFormat';
+
+function Case({ id, title, coverUrl, status, reportCount, openedAt }: ReportQueueItem) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <Panel padded={false}>
+      <ListRow
+        leading={<Cover url={coverUrl} />}
+        title={title}
+        subtitle={`${t('sellers.operator.reports.count', { number: reportCount })}\n${format.dayAndTime(openedAt)}`}
+        trailing={
+          status !== 'active' && (
+            <StatusChip tone="danger" label={t(`common.listingStatus.${status}`)} />
+          )
+        }
+        onPress={() => navigation.navigate('OperatorReport', { id })}
+      />
+    </Panel>
+  );
+}
 
 export default function OperatorReportsScreen() {
-  return <Screen title="OperatorReports" />;
+  const { t } = useTranslation();
+  const query = usePagedCall(reportCalls.queue, { query: {} });
+  return (
+    <Screen title={t('sellers.operator.queues.reports')} scroll={false}>
+      <PagedList
+        query={query}
+        gap={8}
+        keyExtractor={({ id }) => id}
+        renderItem={(item) => <Case {...item} />}
+        empty={
+          <EmptyState icon="checkmark-done-outline" title={t('sellers.operator.nothingWaiting')} />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,65 @@
+import { payoutCalls } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ListRow, Panel, StatusChip } from '@/components/ui';
+import { useCall } from '@/hooks/useCall';
+
+const waiting = (count = 0) => count > 0 && <StatusChip tone="warning" label={String(count)} />;
+
+export function ConsoleLinks() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const outgoing = useCall(payoutCalls.outgoing).data;
+  return (
+    <>
+      <View className="gap-4 lg:flex-row lg:items-start">
+        <Panel title={t('sellers.operator.money')} padded={false} className="pb-2 lg:flex-1">
+          <ListRow
+            icon="document-text-outline"
+            title={t('sellers.operator.rows.statements')}
+            onPress={() => navigation.navigate('OperatorStatements')}
+          />
+          <ListRow
+            icon="help-circle-outline"
+            title={t('sellers.operator.rows.suspense')}
+            onPress={() => navigation.navigate('OperatorSuspense')}
+          />
+          <ListRow
+            icon="arrow-undo-outline"
+            title={t('sellers.operator.rows.reversals')}
+            onPress={() => navigation.navigate('OperatorReversals')}
+          />
+          <ListRow
+            icon="wallet-outline"
+            title={t('sellers.operator.rows.payouts')}
+            trailing={waiting(outgoing && outgoing.readyCount + outgoing.approvalCount)}
+            onPress={() => navigation.navigate('OperatorPayouts')}
+          />
+          <ListRow
+            icon="stats-chart-outline"
+            title={t('sellers.operator.rows.finance')}
+            onPress={() => navigation.navigate('OperatorFinance')}
+          />
+        </Panel>
+        <Panel title={t('sellers.operator.tools')} padded={false} className="pb-2 lg:flex-1">
+          <ListRow
+            icon="search-outline"
+            title={t('sellers.operator.lookup.title')}
+            onPress={() => navigation.navigate('OperatorLookup')}
+          />
+          <ListRow
+            icon="list-outline"
+            title={t('sellers.operator.log.title')}
+            onPress={() => navigation.navigate('OperatorLog')}
+          />
+          <ListRow
+            icon="language-outline"
+            title={t('browse.glossary.title')}
+            onPress={() => navigation.navigate('OperatorGlossary')}
+          />
+        </Panel>
+      </View>
+    </>
+  );
+}

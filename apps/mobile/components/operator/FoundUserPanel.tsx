@@ -1,0 +1,72 @@
+import { operatorCalls, startOfJapanDay, type FoundUser } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Button, DetailRow, Notice, Panel, StatusChip, Text } from '@/components/ui';
+import { useAction } from '@/hooks/useCall';
+import { useFormat } from '@/hooks/useFormat';
+import { DecisionButton } from './DecisionButton';
+import { usePersonName } from './PersonRow';
+
+export function FoundUserPanel({ user }: { user: FoundUser }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const nameOf = usePersonName();
+  const { id, identity, sellerType, suspended } = user;
+  const verificationId = identity?.verificationId;
+  const change = useAction(suspended ? operatorCalls.reinstate : operatorCalls.suspend);
+  const label = t(`sellers.operator.lookup.${suspended ? 'reinstate' : 'suspend'}`);
+  return (
+    <Panel>
+      <View className="flex-row items-center gap-3">
+        <Avatar person={user} size={48} />
+        <View className="flex-1 gap-1">
+          <Text variant="heading">{nameOf(user)}</Text>
+          <View className="flex-row flex-wrap gap-1.5">
+            <StatusChip label={t(`common.verificationStatus.${user.verificationStatus}`)} />
+            {sellerType && <StatusChip label={t(`common.sellerType.${sellerType}`)} />}
+            {suspended && (
+              <StatusChip tone="danger" label={t('sellers.operator.lookup.suspended')} />
+            )}
+          </View>
+        </View>
+      </View>
+      <Text selectable variant="small" tone="muted">
+        {[user.email, t('sellers.page.since', { day: format.day(user.createdAt) })]
+          .filter(Boolean)
+          .join('\n')}
+      </Text>
+      {identity && (
+        <>
+          {user.deleted && (
+            <Notice icon="lock-closed-outline" message={t('sellers.operator.lookup.sealed')} />
+          )}
+          <DetailRow label={t('sellers.verification.legalName')} value={identity.legalName} />
+          <DetailRow
+            label={t('sellers.verification.birthDate')}
+            value={format.day(startOfJapanDay(identity.birthDate))}
+          />
+        </>
+      )}
+      {verificationId ? (
+        <Button
+          variant="neutral"
+          size="small"
+          label={t('sellers.operator.verifications.caseTitle')}
+          onPress={() => navigation.navigate('OperatorVerification', { id: verificationId })}
+        />
+      ) : null}
+      {(sellerType || identity || suspended) && (
+        <DecisionButton
+          variant="secondary"
+          size="small"
+          label={label}
+          title={label}
+          message={suspended ? undefined : t('sellers.operator.lookup.suspendHint')}
+          onSubmit={(body) => change.mutateAsync({ params: { id }, body })}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,78 @@
+import { needsFoodNotification, startOfJapanDay, type ImportCase } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { Checkbox, DetailRow, Notice, Panel } from '@/components/ui';
+import type { useSeenListings } from '@/hooks/operator/useSeenListings';
+import { useFormat } from '@/hooks/useFormat';
+import { CaseLayout } from './CaseLayout';
+import { EvidencePhotos } from './EvidencePhotos';
+import { ListingContentView } from './ListingContentView';
+import { PersonRow } from './PersonRow';
+
+interface ImportCaseViewProps {
+  request: ImportCase;
+  seen: ReturnType<typeof useSeenListings>;
+}
+
+export function ImportCaseView({ request, seen }: ImportCaseViewProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { papers, listings, waitingCount } = request;
+  const photos = papers.photoUrls.map((url, index) => ({
+    url,
+    label: `${index + 1}/${papers.photoUrls.length}`,
+  }));
+
+  const facts = (
+    <>
+      <PersonRow person={request.seller} subtitle={request.companyName ?? undefined} />
+      <Panel title={t('sellers.operator.verifications.typed')}>
+        <DetailRow label={t('sellers.imports.importerName')} value={papers.importerName} />
+        <DetailRow label={t('sellers.imports.permitNo')} value={papers.permitNo} />
+        <DetailRow
+          label={t('sellers.imports.permitDate')}
+          value={format.day(startOfJapanDay(papers.permitDate))}
+        />
+        <DetailRow
+          label={t('sellers.imports.foodNotificationNo')}
+          value={papers.foodNotificationNo ?? '—'}
+        />
+        <DetailRow
+          label={t('sellers.operator.imports.approvedBefore')}
+          value={format.count(request.approvedCount)}
+        />
+      </Panel>
+    </>
+  );
+
+  const evidence = (
+    <>
+      <Panel title={t('sellers.imports.photos')}>
+        <EvidencePhotos photos={photos} />
+      </Panel>
+      {waitingCount === 0 && <Notice message={t('sellers.operator.imports.decided')} />}
+      {waitingCount > 1 && (
+        <Checkbox
+          label={t('sellers.imports.chooseAll')}
+          description={t('sellers.operator.imports.waiting', { number: waitingCount })}
+          value={seen.chosen.length === listings.length}
+          onChange={seen.setAll}
+        />
+      )}
+      {listings.map((listing) => (
+        <Panel key={listing.id}>
+          <Checkbox
+            label={listing.title}
+            value={seen.has(listing)}
+            onChange={(ticked) => seen.set(listing, ticked)}
+          />
+          {!papers.foodNotificationNo && needsFoodNotification(listing) && (
+            <Notice tone="warning" message={t('sellers.operator.imports.foodWithoutNumber')} />
+          )}
+          <ListingContentView listing={listing} />
+        </Panel>
+      ))}
+    </>
+  );
+
+  return <CaseLayout facts={facts} evidence={evidence} />;
+}

@@ -1,0 +1,44 @@
+import { languages, type ListingContent } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FoodFactsPanel } from '@/components/listingPage/FoodFactsPanel';
+import { PhotoStrip } from '@/components/photos/PhotoStrip';
+import { Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+
+/** All that a decision on a listing rests on, but for its title. */
+export function ListingContentView({ listing }: { listing: ListingContent }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const facts = [
+    t(`common.category.${listing.category}`),
+    t(`common.condition.${listing.condition}`),
+    format.yen(listing.priceJpy),
+  ];
+  return (
+    <View className="gap-3">
+      <PhotoStrip urls={listing.photoUrls} label={listing.title} />
+      <Text variant="small" tone="muted">
+        {facts.join(' · ')}
+      </Text>
+      {listing.description ? <Text selectable>{listing.description}</Text> : null}
+      {languages.map((language) => {
+        const wording = listing.translations[language];
+        return (
+          wording && (
+            <View key={language} className="rounded-card bg-fill p-3">
+              <Text variant="caption" tone="muted">
+                {t(`common.language.${language}`)}
+              </Text>
+              <Text variant="label" lang={language}>
+                {wording.title}
+              </Text>
+              {wording.description ? <Text lang={language}>{wording.description}</Text> : null}
+            </View>
+          )
+        );
+      })}
+      {listing.foodFacts && <FoodFactsPanel facts={listing.foodFacts} />}
+    </View>
+  );
+}

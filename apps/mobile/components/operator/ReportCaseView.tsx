@@ -1,0 +1,48 @@
+import { explanationText, type ReportCase } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { Avatar, ListRow, Notice, Panel, StatusChip } from '@/components/ui';
+import { useReasonText } from '@/hooks/sellers/useReasonText';
+import { useFormat } from '@/hooks/useFormat';
+import { CaseLayout } from './CaseLayout';
+import { ListingContentView } from './ListingContentView';
+import { PersonRow, usePersonName } from './PersonRow';
+
+export function ReportCaseView({ outcome, listing, seller, reports }: ReportCase) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const reasonText = useReasonText();
+  const nameOf = usePersonName();
+
+  const facts = (
+    <>
+      {outcome && <Notice message={t(`sellers.operator.reports.outcomes.${outcome}`)} />}
+      <Panel
+        title={t('sellers.operator.reports.count', { number: reports.length })}
+        padded={false}
+        className="pb-2"
+      >
+        {reports.map((report) => (
+          <ListRow
+            key={report.id}
+            leading={<Avatar person={report.reporter} />}
+            title={reasonText(explanationText(report) ?? '')}
+            subtitle={`${nameOf(report.reporter)} · ${format.dayAndTime(report.at)}`}
+          />
+        ))}
+      </Panel>
+      <PersonRow person={seller} subtitle={t('common.role.seller')} />
+    </>
+  );
+
+  const evidence = (
+    <Panel title={listing.title}>
+      <StatusChip
+        tone={listing.status === 'active' ? 'success' : 'danger'}
+        label={t(`common.listingStatus.${listing.status}`)}
+      />
+      <ListingContentView listing={listing} />
+    </Panel>
+  );
+
+  return <CaseLayout facts={facts} evidence={evidence} />;
+}

@@ -1,0 +1,112 @@
+import { identityPhotos, type VerificationCase } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { DisclosurePanel } from '@/components/sellers/DisclosurePanel';
+import { Button, ListRow, Notice, Panel, StatusChip, Text } from '@/components/ui';
+import { ApplicationDetails } from '@/components/verification/ApplicationDetails';
+import { statusLooks } from '@/components/verification/ApplicationStatus';
+import { photoLabelKey } from '@/components/verification/photoLabels';
+import { useReasonText } from '@/hooks/sellers/useReasonText';
+import { useFormat } from '@/hooks/useFormat';
+import { CaseLayout } from './CaseLayout';
+import { EvidencePhotos } from './EvidencePhotos';
+import { PersonRow } from './PersonRow';
+
+function SuspendedMatch({
+  userId,
+  suspendedAt,
+  departed,
+}: VerificationCase['suspendedMatches'][number]) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const day = useFormat().day(suspendedAt);
+  return (
+    <Notice
+      tone="danger"
+      message={t(`sellers.operator.verifications.${departed ? 'matchDeparted' : 'matchPresent'}`, {
+        day,
+      })}
+    >
+      <Button
+        variant="secondary"
+        size="small"
+        className="self-start"
+        label={t('sellers.operator.lookup.title')}
+        onPress={() => navigation.navigate('OperatorLookup', { q: userId })}
+      />
+    </Notice>
+  );
+}
+
+function Earlier({ earlier }: Pick<VerificationCase, 'earlier'>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const reasonText = useReasonText();
+  return (
+    <Panel title={t('sellers.operator.verifications.earlier')} padded={false} className="pb-2">
+      {earlier.map(({ id, legalName, status, rejectReason, submittedAt }) => (
+        <ListRow
+          key={id}
+          title={`${format.day(submittedAt)} · ${legalName}`}
+          subtitle={reasonText(rejectReason ?? '')}
+          trailing={
+            <StatusChip
+              tone={statusLooks[status].tone}
+              label={t(`common.verificationStatus.${status}`)}
+            />
+          }
+        />
+      ))}
+    </Panel>
+  );
+}
+
+export function VerificationCaseView({ application }: { application: VerificationCase }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const reasonText = useReasonText();
+  const { status, earlier } = application;
+  const photos = identityPhotos.flatMap((photo) => {
+    const url = application[photo];
+    return url ? [{ url, label: t(photoLabelKey(photo, application.idDocument)) }] : [];
+  });
+  return (
+    <>
+      {status !== 'pending' && (
+        <Notice
+          tone={statusLooks[status].tone}
+          title={t(`common.verificationStatus.${status}`)}
+          message={reasonText(application.rejectReason ?? '')}
+        />
+      )}
+      {application.suspendedMatches.map((match) => (
+        <SuspendedMatch key={match.userId} {...match} />
+      ))}
+      <CaseLayout
+        facts={
+          <>
+            <PersonRow
+              person={application.applicant}
+              subtitle={format.dayAndTime(application.submittedAt)}
+            />
+            <Panel title={t('sellers.operator.verifications.typed')}>
+              <ApplicationDetails details={application} />
+            </Panel>
+            {application.type === 'business' && (
+              <DisclosurePanel disclosure={application.disclosure} />
+            )}
+            {earlier.length > 0 && <Earlier earlier={earlier} />}
+          </>
+        }
+        evidence={
+          <Panel title={t('sellers.operator.verifications.photos')}>
+            <Text variant="small" tone="muted">
+              {t(`sellers.operator.verifications.${photos.length > 0 ? 'viewsLogged' : 'noPhoto'}`)}
+            </Text>
+            <EvidencePhotos photos={photos} />
+          </Panel>
+        }
+      />
+    </>
+  );
+}

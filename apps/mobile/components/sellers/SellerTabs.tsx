@@ -1,0 +1,91 @@
+import { reviewCalls, searchCalls, type SellerPage } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { ListingGrid } from '@/components/listings/ListingGrid';
+import { ReviewCard } from '@/components/reviews/ReviewCard';
+import { Button, EmptyState, PagedList, UnderlinedTabs } from '@/components/ui';
+import { usePagedCall } from '@/hooks/useCall';
+import { useAccountId } from '@/hooks/useSession';
+import { DisclosurePanel } from './DisclosurePanel';
+import { SellerPanel } from './SellerPanel';
+
+interface TabProps {
+  seller: SellerPage;
+  header: ReactElement;
+}
+
+function Listings({ seller, header }: TabProps) {
+  const { t } = useTranslation();
+  const query = usePagedCall(
+    searchCalls.listings,
+    { query: { sellerId: seller.id } },
+    { keepOffline: true },
+  );
+  const empty = <EmptyState icon="pricetags-outline" title={t('sellers.page.noListings')} />;
+  return <ListingGrid query={query} header={header} empty={empty} />;
+}
+
+function Reviews({ seller, header }: TabProps) {
+  const { t } = useTranslation();
+  const query = usePagedCall(
+    reviewCalls.ofSeller,
+    { params: { id: seller.id }, query: {} },
+    { keepOffline: true },
+  );
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      keyExtractor={({ id }) => id}
+      renderItem={(review) => <ReviewCard review={review} />}
+      empty={<EmptyState icon="star-outline" title={t('sellers.page.noReviews')} />}
+    />
+  );
+}
+
+function About({ seller, header }: TabProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOwn = useAccountId() === seller.id;
+  return (
+    <ScrollView>
+      {header}
+      <View className="gap-4 px-4 pb-10 pt-1.5">
+        <DisclosurePanel disclosure={seller.disclosure} />
+        {isOwn && (
+          <Button
+            variant="secondary"
+            label={t('sellers.disclosure.edit')}
+            onPress={() => navigation.navigate('Disclosure')}
+          />
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+const contents = { listings: Listings, reviews: Reviews, about: About };
+type Tab = keyof typeof contents;
+
+export function SellerTabs({ seller }: { seller: SellerPage }) {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<Tab>('listings');
+  const tabs: Tab[] =
+    seller.sellerType === 'business' ? ['listings', 'reviews', 'about'] : ['listings', 'reviews'];
+  const Content = contents[tab];
+  const header = (
+    <View className="pb-2.5">
+      <View className="p-4">
+        <SellerPanel seller={seller} />
+      </View>
+      <UnderlinedTabs
+        options={tabs.map((value) => ({ value, label: t(`sellers.page.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+    </View>
+  );
+  return <Content seller={seller} header={header} />;
+}

@@ -1,0 +1,48 @@
+import { sellerCalls, verificationRejections } from '@marketplace/contract';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Decisions } from '@/components/operator/CaseLayout';
+import { DecisionButton } from '@/components/operator/DecisionButton';
+import { VerificationCaseView } from '@/components/operator/VerificationCaseView';
+import { QueryState, Screen } from '@/components/ui';
+import { useAfterDecision } from '@/hooks/operator/useAfterDecision';
+import { useAction, useCall } from '@/hooks/useCall';
+
+export default function OperatorVerificationScreen({
+  route: { params },
+}: StaticScreenProps<{ id: string }>) {
+  const { t } = useTranslation();
+  const query = useCall(sellerCalls.verificationCase, { params });
+  const afterDecision = useAfterDecision('OperatorVerifications');
+  const approve = useAction(sellerCalls.approve, afterDecision);
+  const reject = useAction(sellerCalls.reject, afterDecision);
+
+  const decisions = query.data?.status === 'pending' && (
+    <Decisions>
+      <DecisionButton
+        variant="secondary"
+        className="flex-1"
+        label={t('sellers.operator.reject')}
+        title={t('sellers.operator.verifications.rejectTitle')}
+        message={t('sellers.operator.sellerReadsReason')}
+        presets={verificationRejections}
+        onSubmit={(body) => reject.mutateAsync({ params, body })}
+      />
+      <DecisionButton
+        className="flex-1"
+        label={t('sellers.operator.approve')}
+        title={t('sellers.operator.verifications.approveTitle')}
+        presets={['identity_matches']}
+        onSubmit={(body) => approve.mutateAsync({ params, body })}
+      />
+    </Decisions>
+  );
+
+  return (
+    <Screen title={t('sellers.operator.verifications.caseTitle')} footer={decisions}>
+      <QueryState query={query}>
+        {(application) => <VerificationCaseView application={application} />}
+      </QueryState>
+    </Screen>
+  );
+}
