@@ -13,6 +13,8 @@ export const ledgerAccounts = [
   'payouts_due',
   'suspense',
   'fees',
+  'reversal_holds',
+  'losses',
 ] as const;
 export type LedgerAccount = (typeof ledgerAccounts)[number];
 

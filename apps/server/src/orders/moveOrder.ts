@@ -9,6 +9,7 @@ import { post } from '../ledger/ledger';
 import { moveStock } from '../listings/listings';
 import { closeAttempts } from '../payments/attempts';
 import { openRefund } from '../payments/refunds';
+import { holdForReversals } from '../payments/reversedMoney';
 import type { Transaction } from '../platform/context';
 import { refuse } from '../platform/errors';
 import { defineJob, schedule, unschedule } from '../platform/jobs';
@@ -45,7 +46,8 @@ const effects: Record<OrderEffect, (tx: Transaction, order: OrderRow) => Promise
     });
   },
 
-  async credit_seller(tx, { id: orderId, sellerId, feeJpy, payoutJpy }) {
+  async credit_seller(tx, order) {
+    const { id: orderId, sellerId, feeJpy, payoutJpy } = order;
     await post(tx, {
       cause: `fee:${orderId}`,
       debit: 'held',
@@ -61,6 +63,7 @@ const effects: Record<OrderEffect, (tx: Transaction, order: OrderRow) => Promise
       orderId,
       sellerId,
     });
+    await holdForReversals(tx, order);
   },
 };
 

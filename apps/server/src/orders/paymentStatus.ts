@@ -1,5 +1,5 @@
 import { isOnline, later, LONGEST_ONLINE_WINDOW, paymentTerms } from '@marketplace/contract';
-import { findAttempt, setAttemptState } from '../payments/attempts';
+import { findAttempt, knownPayment, setAttemptState } from '../payments/attempts';
 import { providerNamed } from '../payments/providers';
 import type { AttemptRow } from '../payments/tables';
 import { type Context, transact, type Transaction } from '../platform/context';
@@ -53,9 +53,9 @@ export async function askProvider(
   context: Context,
   attempt: AttemptRow,
 ): Promise<PaymentStatus['state']> {
-  const { id: attemptId, reference } = attempt;
-  if (reference === null) return 'pending';
-  const status = await providerNamed(context, attempt.provider).status({ attemptId, reference });
+  const payment = knownPayment(attempt);
+  if (!payment) return 'pending';
+  const status = await providerNamed(context, attempt.provider).status(payment);
   await applyPaymentStatus(context, attempt, status);
   return status.state;
 }

@@ -28,6 +28,8 @@ import { idColumn, moment, yen } from '../platform/columns';
 /** Literal, so that the planner can match it to the partial indexes. */
 export const isOpen = sql`status not in ('completed', 'refunded', 'cancelled')`;
 
+export const isUnpaidTransfer = sql`reference_code is not null and paid_at is null`;
+
 export const orders = pgTable(
   'orders',
   {
@@ -85,6 +87,8 @@ export const orders = pgTable(
     disputeId: uuid(),
     reviewed: boolean().notNull().default(false),
     payoutId: uuid(),
+    /** The new order that this one's transfer paid, when it was imported too late. */
+    replacedBy: uuid(),
 
     createdAt: moment().notNull(),
     paidAt: moment(),
@@ -103,6 +107,7 @@ export const orders = pgTable(
       .on(table.buyerId, table.statusAt)
       .where(sql`paid_at is null`),
     index().on(table.listingId).where(isOpen),
+    index().on(table.paymentDeadline).where(isUnpaidTransfer),
     index()
       .on(table.sellerId, table.completedAt, table.id)
       .where(sql`status = 'completed' and payout_id is null`),

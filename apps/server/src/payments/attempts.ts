@@ -6,6 +6,7 @@ import { type Context, transact, type Transaction } from '../platform/context';
 import { only, prepared } from '../platform/database';
 import { refuseField } from '../platform/errors';
 import { defineJob, schedule } from '../platform/jobs';
+import type { KnownPayment } from '../platform/paymentProvider';
 import { newToken } from '../platform/vault';
 import { providerFor, providerNamed } from './providers';
 import { type AttemptRow, paymentAttempts as attempts } from './tables';
@@ -14,6 +15,10 @@ import { type AttemptRow, paymentAttempts as attempts } from './tables';
 export const followAttemptJob = defineJob('payment.follow', 'provider');
 
 export const pagePath = ({ pageToken }: AttemptRow): string => `/pay/${pageToken}`;
+
+/** How an attempt is named to its provider, once it has been started there. */
+export const knownPayment = ({ id, reference, handle }: AttemptRow): KnownPayment | undefined =>
+  reference === null ? undefined : { attemptId: id, reference, handle: handle ?? undefined };
 
 const { placeholder } = sql;
 const byId = eq(attempts.id, placeholder('id'));
@@ -92,7 +97,7 @@ export async function startAttempt(context: Context, attempt: AttemptRow): Promi
   const { id, method, amountJpy, description, language, expiresAt, konbiniChain } = attempt;
   const { phone } = await loadUser(context, attempt.buyerId);
   const returnUrl = `${context.settings.publicUrl}${pagePath(attempt)}/return`;
-  const { reference, url, konbini } = await providerNamed(context, attempt.provider).start({
+  const { reference, handle, url, konbini } = await providerNamed(context, attempt.provider).start({
     attemptId: id,
     method,
     amountJpy,
@@ -106,7 +111,7 @@ export async function startAttempt(context: Context, attempt: AttemptRow): Promi
   return transact(context, async (tx) => {
     await tx.db
       .update(attempts)
-      .set({ reference, url, konbini })
+      .set({ reference, handle, url, konbini })
       .where(and(eq(attempts.id, id), isNull(attempts.reference)));
     await schedule(tx, followAttemptJob, { key: id, dueAt: tx.now });
     return only(await selectAttempt(tx, { id }));

@@ -2,11 +2,13 @@ import { formatYen, isOnline, later, MINUTE } from '@marketplace/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { post } from '../ledger/ledger';
 import { defineNotice } from '../notifications/notices';
+import { isOutgoingPaused } from '../pause/pause';
 import { type Context, transact, type Transaction } from '../platform/context';
 import { only, prepared } from '../platform/database';
 import { defineJob, schedule, worker } from '../platform/jobs';
-import { findAttempt } from './attempts';
+import { findAttempt, knownPayment } from './attempts';
 import { providerNamed } from './providers';
+import { setOffReversals } from './reversedMoney';
 import { type RefundRow, refunds } from './tables';
 
 const providerRefundJob = defineJob('refund.provider', 'provider');
@@ -76,8 +78,10 @@ export async function openRefund(tx: Transaction, input: NewRefund): Promise<voi
     amountJpy,
     orderId,
   });
+  const owed = await setOffReversals(tx, refund);
+  if (!owed) return;
   if (online) await schedule(tx, providerRefundJob, { key: id, dueAt: tx.now });
-  else await notifyNeedsAccount(tx, refundNotice(refund));
+  else await notifyNeedsAccount(tx, refundNotice(owed));
 }
 
 const selectOfOrder = prepared((db) =>
@@ -90,6 +94,32 @@ const selectOfOrder = prepared((db) =>
 
 export const refundsOf = (context: Context, orderId: string) => selectOfOrder(context, { orderId });
 
+const RETRY_AFTER = 10 * MINUTE;
+
+async function recordSent(tx: Transaction, refund: RefundRow) {
+  const { id, amountJpy, orderId } = refund;
+  await tx.db.update(refunds).set({ status: 'sent', sentAt: tx.now }).where(eq(refunds.id, id));
+  await post(tx, {
+    cause: `refund_sent:${id}`,
+    debit: 'refunds_due',
+    credit: 'provider',
+    amountJpy,
+    orderId,
+  });
+  await notifyRefundSent(tx, refundNotice(refund));
+}
+
+/** A provider also refuses to refund a payment that has been charged back meanwhile. */
+async function fallBackOnTransfer(tx: Transaction, refund: RefundRow) {
+  const owed = await setOffReversals(tx, refund);
+  if (!owed) return;
+  await tx.db
+    .update(refunds)
+    .set({ route: 'transfer', status: 'needs_details' })
+    .where(eq(refunds.id, owed.id));
+  await notifyNeedsAccount(tx, refundNotice(owed));
+}
+
 export const providerRefundWorker = worker(providerRefundJob, async (context, { key }) => {
   const waiting = and(
     eq(refunds.id, key),
@@ -98,32 +128,18 @@ export const providerRefundWorker = worker(providerRefundJob, async (context, { 
   );
   const [refund] = await context.db.select().from(refunds).where(waiting);
   if (!refund?.attemptId) return;
+  const retryAt = later(context.clock.now(), RETRY_AFTER);
+  if (await isOutgoingPaused(context.db)) return retryAt;
   const attempt = await findAttempt(context, refund.attemptId);
-  if (!attempt?.reference) throw new Error('A provider refund has no started payment');
+  const payment = attempt && knownPayment(attempt);
+  if (!payment) throw new Error('A provider refund has no started payment');
 
-  const { id, amountJpy, orderId } = refund;
-  const payment = { attemptId: attempt.id, reference: attempt.reference };
+  const { id, amountJpy } = refund;
   const outcome = await providerNamed(context, attempt.provider).refund(payment, { id, amountJpy });
-  if (outcome === 'pending') return later(context.clock.now(), 10 * MINUTE);
+  if (outcome === 'pending') return retryAt;
 
   await transact(context, async (tx) => {
-    const sent = outcome === 'sent';
-    const changed = await tx.db
-      .update(refunds)
-      .set(
-        sent ? { status: 'sent', sentAt: tx.now } : { route: 'transfer', status: 'needs_details' },
-      )
-      .where(waiting)
-      .returning({ id: refunds.id });
-    if (changed.length === 0) return;
-    if (sent)
-      await post(tx, {
-        cause: `refund_sent:${id}`,
-        debit: 'refunds_due',
-        credit: 'provider',
-        amountJpy,
-        orderId,
-      });
-    await (sent ? notifyRefundSent : notifyNeedsAccount)(tx, refundNotice(refund));
+    const [locked] = await tx.db.select().from(refunds).where(waiting).for('no key update');
+    if (locked) await (outcome === 'sent' ? recordSent : fallBackOnTransfer)(tx, locked);
   });
 });

@@ -6,6 +6,8 @@ import {
   refundReasons,
   refundRoutes,
   refundStatuses,
+  reversalEndings,
+  reversalKinds,
 } from '@marketplace/contract';
 import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
@@ -28,8 +30,9 @@ export const paymentAttempts = pgTable(
     /** `closed` is our own giving up. Money that arrives all the same still makes it `paid`. */
     state: text({ enum: ['open', 'paid', 'failed', 'cancelled', 'closed'] }).notNull(),
     pageToken: text().notNull().unique(),
-    /** These three come from the provider, once the payment has been started there. */
+    /** These four come from the provider, once the payment has been started there. */
     reference: text(),
+    handle: text(),
     url: text(),
     konbini: jsonb().$type<KonbiniSlip>(),
     expiresAt: moment().notNull(),
@@ -66,3 +69,32 @@ export const refunds = pgTable(
   ],
 );
 export type RefundRow = typeof refunds.$inferSelect;
+
+/** Money that a provider or the bank took back after it had been counted. */
+export const reversals = pgTable(
+  'reversals',
+  {
+    id: idColumn(),
+    /** Names the event, so that a repeat of it changes nothing. */
+    cause: text().notNull().unique(),
+    kind: text({ enum: reversalKinds }).notNull(),
+    orderId: uuid().notNull(),
+    attemptId: uuid().references(() => paymentAttempts.id),
+    amountJpy: yen().notNull(),
+    /** The part that stood in for a refund, since the buyer already had the money back. */
+    refundedJpy: yen().notNull().default(0),
+    /** What has been taken from the seller's balance. Nothing is until the order completes. */
+    heldJpy: yen().notNull().default(0),
+    borneBy: text({ enum: reversalEndings }),
+    reason: text(),
+    createdAt: moment().notNull(),
+    decidedAt: moment(),
+  },
+  (table) => [
+    index().on(table.orderId),
+    index()
+      .on(table.id)
+      .where(sql`borne_by is null`),
+  ],
+);
+export type ReversalRow = typeof reversals.$inferSelect;

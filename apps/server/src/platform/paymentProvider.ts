@@ -17,6 +17,8 @@ export interface PaymentRequest {
 export interface StartedPayment {
   /** The provider's own name for the payment. */
   reference: string;
+  /** Anything else that later calls need. It is stored, and never shown. */
+  handle?: string;
   /** The provider's page, for card, PayPay and Apple Pay. */
   url?: string;
   konbini?: KonbiniSlip;
@@ -25,6 +27,7 @@ export interface StartedPayment {
 export interface KnownPayment {
   attemptId: string;
   reference: string;
+  handle?: string;
 }
 
 export type PaymentStatus =
@@ -32,10 +35,18 @@ export type PaymentStatus =
   | { state: 'failed' | 'cancelled' }
   | { state: 'paid'; amountJpy: number; paidAt: Date };
 
+export interface EventRequest {
+  headers: Record<string, unknown>;
+  /** The exact text, which a signature covers. */
+  body: string;
+}
+
 export interface ProviderEvent {
   attemptId: string;
   /** Only from an authenticated event. Without it the event is a hint to ask for the status. */
   status?: PaymentStatus;
+  /** A chargeback, also only from an authenticated event. `id` is the provider's name for it. */
+  reversal?: { id: string; amountJpy: number };
 }
 
 /** Every call may be repeated, and throws when the provider gives no clear answer. */
@@ -53,5 +64,5 @@ export interface PaymentProvider {
     refund: { id: string; amountJpy: number },
   ): Promise<'sent' | 'pending' | 'refused'>;
   /** Null for a request that is not one of this provider's events. */
-  readEvent(request: { headers: Record<string, unknown>; body: string }): ProviderEvent | null;
+  readEvent(request: EventRequest): ProviderEvent | null;
 }

@@ -3,10 +3,9 @@ import { applyPaymentStatus, askProvider } from '../orders/paymentStatus';
 import { findAttempt } from '../payments/attempts';
 import type { Context } from '../platform/context';
 import { refuse } from '../platform/errors';
-import type { PaymentProvider } from '../platform/paymentProvider';
+import type { EventRequest } from '../platform/paymentProvider';
 import type { Route } from '../platform/route';
-
-type EventRequest = Parameters<PaymentProvider['readEvent']>[0];
+import { receiveChargeback } from '../reversals/openReversal';
 
 export async function receiveEvent(
   context: Context,
@@ -22,6 +21,7 @@ export async function receiveEvent(
   if (attempt?.provider !== provider.name) return;
   if (event.status) await applyPaymentStatus(context, attempt, event.status);
   else await askProvider(context, attempt);
+  if (event.reversal) await receiveChargeback(context, attempt, event.reversal);
 }
 
 export const eventRoute: Route = (app, context) => {

@@ -1,6 +1,6 @@
 import { HOUR, isOnline, later, SECOND } from '@marketplace/contract';
 import { askProvider } from '../orders/paymentStatus';
-import { findAttempt, followAttemptJob, startAttempt } from '../payments/attempts';
+import { findAttempt, followAttemptJob, knownPayment, startAttempt } from '../payments/attempts';
 import { providerNamed } from '../payments/providers';
 import { worker } from '../platform/jobs';
 
@@ -8,11 +8,11 @@ export const followAttemptWorker = worker(followAttemptJob, async (context, { ke
   const found = await findAttempt(context, key);
   if (found?.state !== 'open' && found?.state !== 'closed') return;
   const attempt = await startAttempt(context, found);
-  const { reference, state, method, expiresAt } = attempt;
-  if (reference === null) return;
+  const { state, method, expiresAt } = attempt;
+  const payment = knownPayment(attempt);
+  if (!payment) return;
 
-  if (state === 'closed')
-    await providerNamed(context, attempt.provider).cancel({ attemptId: key, reference });
+  if (state === 'closed') await providerNamed(context, attempt.provider).cancel(payment);
   const pending = (await askProvider(context, attempt)) === 'pending';
   const now = context.clock.now();
   if (pending && state === 'open' && now < expiresAt)

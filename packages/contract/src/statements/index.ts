@@ -1,3 +1,4 @@
 export * from './calls';
 export * from './refusals';
+export * from './reversal';
 export * from './statement';

@@ -1,3 +1,36 @@
+import { formatYen, statementLimits } from '@marketplace/contract';
 import type { Command } from 'commander';
+import { readFile, stat } from 'node:fs/promises';
+import { basename, resolve } from 'node:path';
+import { refuse, SetupError } from '../../platform/errors';
+import { importStatement } from '../../statements/importStatement';
+import { withInstallation } from '../installation';
 
-export function addStatementCommand(_program: Command): void {}
+async function readStatementFile(typedPath: string): Promise<Buffer> {
+  const path = resolve(process.env.INIT_CWD ?? '', typedPath);
+  const stats = await stat(path).catch(() => undefined);
+  if (!stats?.isFile()) throw new SetupError(`There is no file at ${path}.`);
+  if (stats.size > statementLimits.maxBytes) refuse('statement_too_large');
+  return readFile(path);
+}
+
+export function addStatementCommand(program: Command): void {
+  program
+    .command('statement <file>')
+    .description("Import the bank's statement and match its credits to orders")
+    .option('--json', 'print the answer of POST /operator/statements')
+    .action(async (path: string, { json }: { json?: boolean }) => {
+      const file = { name: basename(path), data: await readStatementFile(path) };
+      await withInstallation(async (context) => {
+        const result = await importStatement(context, file, null);
+        const summary = [
+          `Credits:     ${result.credits} (${formatYen(result.totalJpy, 'en')})`,
+          `Matched:     ${result.matched}`,
+          `Unmatched:   ${result.unmatched}${result.unmatched ? ' (see Suspense in the console)' : ''}`,
+          `Duplicates:  ${result.duplicates}`,
+          `Corrections: ${result.corrections}`,
+        ];
+        console.log(json ? JSON.stringify(result) : summary.join('\n'));
+      });
+    });
+}

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { fileOf } from '../fixtures';
+import { fileOf } from '../../testing/statementFiles';
 import { readStatement } from './readStatement';
 
 const read = (bytes: Buffer) => readStatement(bytes, '2027-01-06');

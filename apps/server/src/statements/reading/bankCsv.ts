@@ -15,6 +15,7 @@ const MAX_ROWS_ABOVE_HEADER = 50;
 const HEAD_LENGTH = 16 * 1024;
 
 const CORRECTION = /訂正|取消|取り消|組戻|組み戻|テイセイ|トリケシ|クミモドシ/;
+const FEE = /手数料|テスウリ[ヨョ]ウ/;
 const SUMMARY = /^(?:[総合小累月]*計|.*合計|.*繰越|total)/i;
 const MONEY_IN = /入金|預入|預り|受入|^入$|^1$/;
 const MONEY_OUT = /出金|支払|払出|引出|^出$|^2$/;
@@ -64,7 +65,8 @@ function readLine(cells: string[], columns: Columns, row: number): StatementLine
   const day = readDay(columns.date.map((column) => cell(column).trim()).join('/'), row);
   const { amountJpy, takenBack } = readMovement(cell, columns, row);
   const texts = columns.text.map((column) => plainText(cell(column))).filter(Boolean);
-  const isCorrection = takenBack || (amountJpy < 0 && texts.some((text) => CORRECTION.test(text)));
+  const words = texts.join();
+  const isCorrection = takenBack || (amountJpy < 0 && CORRECTION.test(words) && !FEE.test(words));
   if (amountJpy <= 0 && !isCorrection) return undefined;
   const balance = cell(columns.balance);
   return {

@@ -1,9 +1,9 @@
 import {
   statementLimits,
-  unreadableStatementRefusals,
   type StatementFormat,
   type UnreadableStatementCode,
 } from '@marketplace/contract';
+import { Refusal } from '../../platform/errors';
 
 /** Money that came in, or the bank taking such money back. Other debits are not kept. */
 export interface StatementLine {
@@ -26,12 +26,16 @@ export interface Statement {
   lines: StatementLine[];
 }
 
-export class UnreadableStatement extends Error {
+/** A refusal whose message names the row and the value, for callers that show only the message. */
+export class UnreadableStatement extends Refusal {
   constructor(
-    readonly code: UnreadableStatementCode,
+    code: UnreadableStatementCode,
     readonly details: { row?: number; value?: string } = {},
   ) {
-    super(unreadableStatementRefusals[code][1]);
+    super(code, { details });
+    const { row, value } = details;
+    if (row) this.message = `Row ${row}${value ? ` (${value})` : ''}: ${this.message}`;
+    this.body.message = this.message;
   }
 }
 

@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { fileOf, movementRecords, noticeRecords, shiftJis, type Movement } from '../fixtures';
+import {
+  fileOf,
+  movementRecords,
+  noticeRecords,
+  shiftJis,
+  type Movement,
+} from '../../testing/statementFiles';
 import { readStatement } from './readStatement';
 
 const read = (bytes: Buffer) => readStatement(bytes, '2027-01-06');

@@ -1,0 +1,111 @@
+import type { SuspenseReason } from '@marketplace/contract';
+import { and, inArray, ne, sql } from 'drizzle-orm';
+import { createHash } from 'node:crypto';
+import { orders } from '../orders/tables';
+import { newId } from '../platform/columns';
+import type { Transaction } from '../platform/context';
+import { enterBooks, sumOf } from './lines';
+import { nameKey, payerName, referencesIn } from './payer';
+import type { StatementLine } from './reading/statement';
+import { type LineRow, statementLines as lines } from './tables';
+
+const digest = (...parts: (string | number)[]) =>
+  createHash('sha256').update(parts.join('\n')).digest('base64url').slice(0, 22);
+
+export type Identified = StatementLine &
+  Pick<LineRow, 'fingerprint' | 'layout' | 'likeness'> & { references: string[] };
+
+/** Numbers a file's identical lines, so that two count twice and the same two never count again. */
+export function identifier(fileLayout: string): (line: StatementLine) => Identified {
+  const layout = digest(fileLayout);
+  const seen = new Map<string, number>();
+  return (line) => {
+    const { kind, day, amountJpy, text, note, mark } = line;
+    const content = digest(layout, kind, day, amountJpy, text.replaceAll(' ', ''), mark);
+    const nth = (seen.get(content) ?? 0) + 1;
+    seen.set(content, nth);
+    const references = referencesIn(`${text} / ${note}`);
+    const likeness = digest(kind, day, amountJpy, references[0] ?? nameKey(payerName(text)));
+    return { ...line, layout, references, likeness, fingerprint: `${content}${nth}` };
+  };
+}
+
+async function withoutDuplicates({ db }: Transaction, chunk: Identified[]) {
+  const fingerprints = chunk.map(({ fingerprint }) => fingerprint);
+  const rows = await db
+    .select({ fingerprint: lines.fingerprint })
+    .from(lines)
+    .where(inArray(lines.fingerprint, fingerprints));
+  const known = new Set(rows.map(({ fingerprint }) => fingerprint));
+  return chunk.filter(({ fingerprint }) => !known.has(fingerprint));
+}
+
+async function seenInOtherLayouts({ db }: Transaction, fresh: Identified[], layout: string) {
+  const likenesses = [...new Set(fresh.map(({ likeness }) => likeness))];
+  const rows = await db
+    .selectDistinct({ likeness: lines.likeness })
+    .from(lines)
+    .where(and(inArray(lines.likeness, likenesses), ne(lines.layout, layout)));
+  return new Set(rows.map(({ likeness }) => likeness));
+}
+
+async function ordersByReference({ db }: Transaction, fresh: Identified[]) {
+  const references = [...new Set(fresh.flatMap((line) => line.references.slice(0, 4)))];
+  const rows = await db
+    .select({ id: orders.id, reference: orders.referenceCode })
+    .from(orders)
+    .where(inArray(orders.referenceCode, references));
+  return new Map(rows.map(({ id, reference }) => [reference, id]));
+}
+
+function whyUnmatched(line: Identified, orderCount: number): SuspenseReason | null {
+  if (line.kind === 'correction' || orderCount === 1) return null;
+  if (orderCount > 1) return 'several_references';
+  return line.references.length > 0 ? 'unknown_reference' : 'no_reference';
+}
+
+/** Drizzle takes far longer to build an insert of a thousand rows than PostgreSQL takes to run it. */
+function insertLines({ db }: Transaction, rows: LineRow[]) {
+  const records = rows.map(({ importId, amountJpy, suspenseReason, orderId, ...row }) => ({
+    ...row,
+    import_id: importId,
+    amount_jpy: amountJpy,
+    suspense_reason: suspenseReason,
+    order_id: orderId,
+  }));
+  const json = JSON.stringify(records);
+  return db.execute(
+    sql`insert into ${lines} select * from json_populate_recordset(null::${lines}, ${json}::text::json)`,
+  );
+}
+
+/** Stores the lines that are new, each in suspense or pending, and answers them. */
+export async function recordLines(tx: Transaction, importId: string, chunk: Identified[]) {
+  const fresh = await withoutDuplicates(tx, chunk);
+  const [first] = fresh;
+  if (!first) return [];
+  const repeats = await seenInOtherLayouts(tx, fresh, first.layout);
+  const orderIds = await ordersByReference(tx, fresh);
+
+  const rows = fresh.map((line): LineRow => {
+    const { references, note, mark, ...stored } = line;
+    const known = references.filter((reference) => orderIds.has(reference));
+    const reference = known[0] ?? references[0] ?? null;
+    const suspenseReason = repeats.has(line.likeness) ? 'repeat' : whyUnmatched(line, known.length);
+    return {
+      ...stored,
+      id: newId(),
+      importId,
+      reference,
+      outcome: suspenseReason ? 'suspense' : 'pending',
+      suspenseReason,
+      orderId: suspenseReason ? null : (orderIds.get(reference) ?? null),
+      correctedBy: null,
+      round: 0,
+    };
+  });
+  await insertLines(tx, rows);
+  const credits = rows.filter(({ kind }) => kind === 'credit');
+  await enterBooks(tx, `statement:${importId}:${first.row}`, sumOf(credits));
+  return rows;
+}

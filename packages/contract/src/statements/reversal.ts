@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { person } from '../accounts';
+import {
+  defineCall,
+  flag,
+  id,
+  idParams,
+  instant,
+  pageOf,
+  pageQuery,
+  paragraphs,
+  wholeNumber,
+} from '../common';
+import { orderSummary } from '../orders';
+
+export const reversalKinds = ['chargeback', 'bank_correction'] as const;
+export type ReversalKind = (typeof reversalKinds)[number];
+
+/** `nobody` is for money that the provider or the bank has given back. */
+export const reversalBearers = ['seller', 'marketplace', 'nobody'] as const;
+export type ReversalBearer = (typeof reversalBearers)[number];
+
+/** `refund` needs no decision: the order was refunded, and the reversal stood in for the refund. */
+export const reversalEndings = [...reversalBearers, 'refund'] as const;
+
+export const reversal = z.object({
+  id,
+  kind: z.enum(reversalKinds),
+  amountJpy: z.number(),
+  heldJpy: z.number().describe("Kept back from the seller's payouts: at most the order's own"),
+  order: orderSummary.pick({ id: true, number: true, titleSnapshot: true, status: true }),
+  seller: person,
+  borneBy: z.enum(reversalEndings).nullable(),
+  reason: z.string().nullable(),
+  createdAt: instant,
+  decidedAt: instant.nullable(),
+});
+export type Reversal = z.output<typeof reversal>;
+
+export const reversalDecision = z.object({
+  borneBy: z.enum(reversalBearers, 'required'),
+  reason: paragraphs(1, 500),
+});
+
+export const newChargeback = z.object({
+  orderNumber: wholeNumber(1, Number.MAX_SAFE_INTEGER),
+  amountJpy: wholeNumber(1, Number.MAX_SAFE_INTEGER),
+});
+
+export const reversalCalls = {
+  recordChargeback: defineCall({
+    method: 'POST',
+    path: '/operator/reversals',
+    summary: 'Record a chargeback that a provider told of by mail or in its own console',
+    access: 'operator',
+    idempotencyKey: 'required',
+    body: newChargeback,
+  }),
+  reversals: defineCall({
+    method: 'GET',
+    path: '/operator/reversals',
+    summary: 'Payments that were taken back: open ones oldest first, decided ones newest first',
+    access: 'operator',
+    query: pageQuery.extend({ decided: flag.default(false) }),
+    answer: pageOf(reversal),
+  }),
+  decideReversal: defineCall({
+    method: 'POST',
+    path: '/operator/reversals/:id/decide',
+    summary: 'Say who bears a reversal',
+    access: 'operator',
+    params: idParams,
+    body: reversalDecision,
+  }),
+};
