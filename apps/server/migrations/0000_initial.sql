@@ -263,6 +263,7 @@ CREATE TABLE "orders" (
 	"dispute_id" uuid,
 	"reviewed" boolean DEFAULT false NOT NULL,
 	"payout_id" uuid,
+	"replaced_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"paid_at" timestamp (3) with time zone,
 	"shipped_at" timestamp (3) with time zone,
@@ -292,6 +293,7 @@ CREATE TABLE "payment_attempts" (
 	"state" text NOT NULL,
 	"page_token" text NOT NULL,
 	"reference" text,
+	"handle" text,
 	"url" text,
 	"konbini" jsonb,
 	"expires_at" timestamp (3) with time zone NOT NULL,
@@ -310,6 +312,22 @@ CREATE TABLE "refunds" (
 	"payer_name" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"sent_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reversals" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"cause" text NOT NULL,
+	"kind" text NOT NULL,
+	"order_id" uuid NOT NULL,
+	"attempt_id" uuid,
+	"amount_jpy" bigint NOT NULL,
+	"refunded_jpy" bigint DEFAULT 0 NOT NULL,
+	"held_jpy" bigint DEFAULT 0 NOT NULL,
+	"borne_by" text,
+	"reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone,
+	CONSTRAINT "reversals_cause_unique" UNIQUE("cause")
 );
 --> statement-breakpoint
 CREATE TABLE "batches" (
@@ -509,6 +527,40 @@ CREATE TABLE "named_photos" (
 	CONSTRAINT "named_photos_listing_id_position_pk" PRIMARY KEY("listing_id","position")
 );
 --> statement-breakpoint
+CREATE TABLE "statement_imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"file_name" text NOT NULL,
+	"format" text NOT NULL,
+	"credits" integer DEFAULT 0 NOT NULL,
+	"total_jpy" bigint NOT NULL,
+	"matched" integer DEFAULT 0 NOT NULL,
+	"unmatched" integer DEFAULT 0 NOT NULL,
+	"duplicates" integer DEFAULT 0 NOT NULL,
+	"corrections" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"undone_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "statement_lines" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"import_id" uuid NOT NULL,
+	"fingerprint" text NOT NULL,
+	"layout" text NOT NULL,
+	"likeness" text NOT NULL,
+	"kind" text NOT NULL,
+	"row" integer NOT NULL,
+	"day" date NOT NULL,
+	"amount_jpy" bigint NOT NULL,
+	"text" text NOT NULL,
+	"reference" text,
+	"outcome" text NOT NULL,
+	"suspense_reason" text,
+	"order_id" uuid,
+	"corrected_by" uuid,
+	"round" integer NOT NULL,
+	CONSTRAINT "statement_lines_fingerprint_unique" UNIQUE("fingerprint")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -531,6 +583,7 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "orders" ADD CONSTRAINT "orders_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_attempt_id_payment_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."payment_attempts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reversals" ADD CONSTRAINT "reversals_attempt_id_payment_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."payment_attempts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_id_transfers_id_fk" FOREIGN KEY ("id") REFERENCES "public"."transfers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_payee_id_users_id_fk" FOREIGN KEY ("payee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -577,11 +630,14 @@ CREATE INDEX "orders_buyer_id_buyers_turn_number_index" ON "orders" USING btree 
 CREATE INDEX "orders_seller_id_sellers_turn_number_index" ON "orders" USING btree ("seller_id","sellers_turn","number");--> statement-breakpoint
 CREATE INDEX "orders_buyer_id_status_at_index" ON "orders" USING btree ("buyer_id","status_at") WHERE paid_at is null;--> statement-breakpoint
 CREATE INDEX "orders_listing_id_index" ON "orders" USING btree ("listing_id") WHERE status not in ('completed', 'refunded', 'cancelled');--> statement-breakpoint
+CREATE INDEX "orders_payment_deadline_index" ON "orders" USING btree ("payment_deadline") WHERE reference_code is not null and paid_at is null;--> statement-breakpoint
 CREATE INDEX "orders_seller_id_completed_at_id_index" ON "orders" USING btree ("seller_id","completed_at","id") WHERE status = 'completed' and payout_id is null;--> statement-breakpoint
 CREATE INDEX "payment_attempts_order_id_index" ON "payment_attempts" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "refunds_buyer_id_index" ON "refunds" USING btree ("buyer_id");--> statement-breakpoint
 CREATE INDEX "refunds_status_id_index" ON "refunds" USING btree ("status","id") WHERE status <> 'sent';--> statement-breakpoint
+CREATE INDEX "reversals_order_id_index" ON "reversals" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "reversals_id_index" ON "reversals" USING btree ("id") WHERE borne_by is null;--> statement-breakpoint
 CREATE INDEX "refund_accounts_buyer_id_index" ON "refund_accounts" USING btree ("buyer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_live_transfer" ON "transfers" USING btree ("subject_id") WHERE status <> 'failed';--> statement-breakpoint
 CREATE INDEX "transfers_payee_id_id_index" ON "transfers" USING btree ("payee_id","id");--> statement-breakpoint
@@ -604,4 +660,11 @@ CREATE INDEX "search_index_tokens_index" ON "search_index" USING gin ("tokens") 
 CREATE INDEX "verifications_user_id_id_index" ON "verifications" USING btree ("user_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_pending_verification" ON "verifications" USING btree ("user_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "verified_identities_digest_index" ON "verified_identities" USING btree ("digest");--> statement-breakpoint
-CREATE INDEX "named_photos_seller_id_key_index" ON "named_photos" USING btree ("seller_id","key");
+CREATE INDEX "named_photos_seller_id_key_index" ON "named_photos" USING btree ("seller_id","key");--> statement-breakpoint
+CREATE INDEX "statement_lines_import_id_row_index" ON "statement_lines" USING btree ("import_id","row");--> statement-breakpoint
+CREATE INDEX "statement_lines_likeness_index" ON "statement_lines" USING btree ("likeness");--> statement-breakpoint
+CREATE INDEX "statement_lines_amount_jpy_day_index" ON "statement_lines" USING btree ("amount_jpy","day");--> statement-breakpoint
+CREATE INDEX "statement_lines_import_id_kind_day_row_index" ON "statement_lines" USING btree ("import_id","kind","day","row") WHERE outcome = 'pending';--> statement-breakpoint
+CREATE INDEX "statement_lines_day_id_index" ON "statement_lines" USING btree ("day","id") WHERE outcome = 'suspense';--> statement-breakpoint
+CREATE INDEX "statement_lines_order_id_index" ON "statement_lines" USING btree ("order_id") WHERE order_id is not null;--> statement-breakpoint
+CREATE INDEX "statement_lines_corrected_by_index" ON "statement_lines" USING btree ("corrected_by") WHERE corrected_by is not null;

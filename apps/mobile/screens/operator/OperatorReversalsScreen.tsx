@@ -1,5 +1,55 @@
-import { Screen } from '@/components/ui';
+import { statementCalls, type Reversal } from '@marketplace/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChargebackDialog } from '@/components/bank/ChargebackDialog';
+import { ReversalCard } from '@/components/bank/ReversalCard';
+import { ReversalSheet } from '@/components/bank/ReversalSheet';
+import { Button, EmptyState, PagedList, Screen, UnderlinedTabs } from '@/components/ui';
+import { useCardColumns } from '@/hooks/bank/useCardColumns';
+import { usePagedCall } from '@/hooks/useCall';
+
+const tabs = ['open', 'decided'] as const;
 
 export default function OperatorReversalsScreen() {
-  return <Screen title="OperatorReversals" />;
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<(typeof tabs)[number]>('open');
+  const [deciding, setDeciding] = useState<Reversal>();
+  const [recording, setRecording] = useState(false);
+  const reversals = usePagedCall(statementCalls.reversals, {
+    query: { decided: tab === 'decided' },
+  });
+  const options = tabs.map((value) => ({ value, label: t(`bank.reversals.tabs.${value}`) }));
+  return (
+    <Screen
+      title={t('bank.reversals.title')}
+      scroll={false}
+      actions={
+        <Button
+          variant="ghost"
+          size="small"
+          icon="add"
+          label={t('bank.reversals.add')}
+          accessibilityLabel={t('bank.reversals.record')}
+          onPress={() => setRecording(true)}
+        />
+      }
+      top={<UnderlinedTabs options={options} value={tab} onChange={setTab} />}
+    >
+      <PagedList
+        query={reversals}
+        numColumns={useCardColumns()}
+        keyExtractor={({ id }) => id}
+        renderItem={(item) => <ReversalCard reversal={item} onDecide={() => setDeciding(item)} />}
+        empty={
+          <EmptyState
+            icon="shield-checkmark-outline"
+            title={t(`bank.reversals.none.${tab}`)}
+            message={t('bank.reversals.noneHint')}
+          />
+        }
+      />
+      {deciding && <ReversalSheet reversal={deciding} onClose={() => setDeciding(undefined)} />}
+      {recording && <ChargebackDialog onClose={() => setRecording(false)} />}
+    </Screen>
+  );
 }

@@ -1,5 +1,44 @@
-import { Screen } from '@/components/ui';
+import { statementCalls, type StatementImport } from '@marketplace/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BankFigures } from '@/components/bank/BankFigures';
+import { ImportCard } from '@/components/bank/ImportCard';
+import { ImportLinesSheet } from '@/components/bank/ImportLinesSheet';
+import { StatementUpload } from '@/components/bank/StatementUpload';
+import { EmptyState, PagedList, Screen, Text } from '@/components/ui';
+import { useCardColumns } from '@/hooks/bank/useCardColumns';
+import { usePagedCall } from '@/hooks/useCall';
 
 export default function OperatorStatementsScreen() {
-  return <Screen title="OperatorStatements" />;
+  const { t } = useTranslation();
+  const imports = usePagedCall(statementCalls.imports);
+  const [opened, setOpened] = useState<StatementImport>();
+  return (
+    <Screen title={t('bank.statements.title')} scroll={false}>
+      <PagedList
+        query={imports}
+        numColumns={useCardColumns()}
+        keyExtractor={({ id }) => id}
+        header={
+          <View className="gap-4 p-4 pb-1">
+            <BankFigures />
+            <StatementUpload />
+            <Text role="heading" variant="heading">
+              {t('bank.statements.history')}
+            </Text>
+          </View>
+        }
+        renderItem={(item) => <ImportCard statement={item} onOpen={() => setOpened(item)} />}
+        empty={
+          <EmptyState
+            icon="document-text-outline"
+            title={t('bank.statements.none')}
+            message={t('bank.statements.noneHint')}
+          />
+        }
+      />
+      {opened && <ImportLinesSheet statement={opened} onClose={() => setOpened(undefined)} />}
+    </Screen>
+  );
 }

@@ -1,5 +1,51 @@
-import { Screen } from '@/components/ui';
+import { statementCalls, type StatementLine } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AssignSheet } from '@/components/bank/AssignSheet';
+import { ReturnSheet } from '@/components/bank/ReturnSheet';
+import { SuspenseCard } from '@/components/bank/SuspenseCard';
+import { EmptyState, PagedList, Screen, Text } from '@/components/ui';
+import { useCardColumns } from '@/hooks/bank/useCardColumns';
+import { usePagedCall } from '@/hooks/useCall';
 
 export default function OperatorSuspenseScreen() {
-  return <Screen title="OperatorSuspense" />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const lines = usePagedCall(statementCalls.suspense);
+  const [assigning, setAssigning] = useState<StatementLine>();
+  const [returning, setReturning] = useState<StatementLine>();
+  return (
+    <Screen title={t('bank.suspense.title')} scroll={false}>
+      <PagedList
+        query={lines}
+        numColumns={useCardColumns()}
+        keyExtractor={({ id }) => id}
+        header={
+          <Text tone="muted" className="p-4 pb-2">
+            {t('bank.suspense.intro')}
+          </Text>
+        }
+        renderItem={(line) => (
+          <SuspenseCard
+            line={line}
+            onAssign={() => setAssigning(line)}
+            onReturn={() => setReturning(line)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="checkmark-done-outline"
+            title={t('bank.suspense.none')}
+            action={{
+              label: t('bank.statements.title'),
+              onPress: () => navigation.navigate('OperatorStatements'),
+            }}
+          />
+        }
+      />
+      {assigning && <AssignSheet line={assigning} onClose={() => setAssigning(undefined)} />}
+      {returning && <ReturnSheet line={returning} onClose={() => setReturning(undefined)} />}
+    </Screen>
+  );
 }

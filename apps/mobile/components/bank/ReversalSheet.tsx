@@ -1,0 +1,55 @@
+import {
+  reversalBearers,
+  reversalDecision,
+  statementCalls,
+  type Reversal,
+} from '@marketplace/contract';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormField, RadioGroup, Sheet, SubmitButton, toast } from '@/components/ui';
+import { useAction } from '@/hooks/useCall';
+import { useFormat } from '@/hooks/useFormat';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+
+export function ReversalSheet({ reversal, onClose }: { reversal: Reversal; onClose: () => void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { control, submit } = useSchemaForm(reversalDecision, { reason: '' });
+  const bearer = useController({ control, name: 'borneBy' });
+  const decide = useAction(statementCalls.decideReversal, {
+    onSuccess() {
+      toast(t('common.saved'));
+      onClose();
+    },
+  });
+  const amounts = { amount: format.yen(reversal.amountJpy), held: format.yen(reversal.heldJpy) };
+  return (
+    <Sheet
+      open
+      title={t('bank.reversals.decide')}
+      onClose={onClose}
+      footer={
+        <SubmitButton
+          control={control}
+          label={t('common.confirm')}
+          onPress={submit((body) => decide.mutateAsync({ params: { id: reversal.id }, body }))}
+        />
+      }
+    >
+      <RadioGroup
+        hideLabel
+        label={t('bank.reversals.decide')}
+        value={bearer.field.value}
+        onChange={bearer.field.onChange}
+        error={bearer.fieldState.error?.message}
+        options={reversalBearers.map((value) => ({
+          value,
+          label: t(`bank.reversals.bearers.${value}`),
+          description: t(`bank.reversals.effects.${value}`, amounts),
+          disabled: value === 'seller' && reversal.heldJpy === 0,
+        }))}
+      />
+      <FormField control={control} name="reason" label={t('common.reason')} multiline />
+    </Sheet>
+  );
+}

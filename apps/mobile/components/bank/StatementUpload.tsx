@@ -1,0 +1,72 @@
+import { sandboxCalls, statementCalls } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, ErrorText, Notice, Panel, RoundIcon, Text } from '@/components/ui';
+import { useAction } from '@/hooks/useCall';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useFormat } from '@/hooks/useFormat';
+import { useSandbox } from '@/hooks/useSandbox';
+import { pickDocument, saveFile } from '@/lib/files';
+
+export function StatementUpload() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const errorText = useErrorText();
+  const isSandbox = useSandbox();
+  const upload = useAction(statementCalls.upload);
+  const sample = useAction(sandboxCalls.statement, { invalidates: [], onSuccess: saveFile });
+
+  async function choose() {
+    const file = await pickDocument();
+    if (file) upload.mutate({ file });
+  }
+
+  return (
+    <Panel>
+      <View className="gap-3 lg:flex-row lg:items-center">
+        <View className="flex-row items-center gap-3 lg:flex-1">
+          <RoundIcon name="cloud-upload-outline" tone="brand" />
+          <Text variant="small" tone="muted" className="flex-1">
+            {t('bank.statements.uploadHint')}
+          </Text>
+        </View>
+        <Button
+          needsNetwork
+          label={t('bank.statements.upload')}
+          loading={upload.isPending}
+          onPress={choose}
+        />
+        {isSandbox && (
+          <Button
+            variant="ghost"
+            size="small"
+            icon="download-outline"
+            label={t('bank.statements.sample')}
+            loading={sample.isPending}
+            onPress={() => sample.mutate({})}
+          />
+        )}
+      </View>
+      <ErrorText error={sample.error} />
+      {upload.error && (
+        <Notice
+          tone="danger"
+          title={upload.variables.file.name}
+          message={errorText(upload.error)}
+        />
+      )}
+      {upload.data && (
+        <View role="status">
+          <Notice
+            tone={upload.data.unmatched > 0 ? 'warning' : 'success'}
+            title={t('bank.statements.imported', {
+              count: upload.data.credits,
+              total: format.yen(upload.data.totalJpy),
+            })}
+            message={t('bank.statements.result', upload.data)}
+          />
+        </View>
+      )}
+    </Panel>
+  );
+}
