@@ -35,7 +35,7 @@ test('a screen and a language never opened before still open offline', async ({ 
   const page = await open('/account');
   // The languages are the last thing that the app fetches in the background.
   await page.waitForResponse(async (response) =>
-    (await response.text()).includes('Home:"\\u30db\\u30fc\\u30e0"'),
+    (await response.text()).includes(String.raw`Home:'\u30db\u30fc\u30e0'`),
   );
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Settings', exact: true }).click();

@@ -1,4 +1,5 @@
 import './global.css';
+import './lib/configureZod';
 import { registerRootComponent } from 'expo';
 import { App } from '@/components/shell/App';
 

@@ -135,7 +135,7 @@ export class Shop {
   /** The newest code mailed to an address. */
   async code(to: string): Promise<string> {
     const read = async () =>
-      (await this.mail(to)).map(({ subject }) => /\d{6}$/.exec(subject)?.[0]).find(Boolean) ?? '';
+      (await this.mail(to)).map(({ text }) => /^\d{6}$/m.exec(text)?.[0]).find(Boolean) ?? '';
     await expect.poll(read).not.toBe('');
     return read();
   }

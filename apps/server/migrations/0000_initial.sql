@@ -601,6 +601,7 @@ ALTER TABLE "verified_identities" ADD CONSTRAINT "verified_identities_verificati
 ALTER TABLE "named_photos" ADD CONSTRAINT "named_photos_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_by_name" ON "users" USING btree (lower("display_name"));--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "decisions_subject_id_index" ON "decisions" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "disputes_open_index" ON "disputes" USING btree ("id") WHERE status = 'open';--> statement-breakpoint

@@ -15,7 +15,10 @@ export function CodeStep({ email }: { email: string }) {
   const signIn = useAction(accountCalls.signIn, {
     invalidates: [],
     onSuccess: startSession,
-    onError: haptics.error,
+    onError: ({ code: refusal }) => {
+      haptics.error();
+      if (refusal === 'wrong_code') setCode('');
+    },
   });
   const resend = useAction(accountCalls.sendCode, {
     invalidates: [],

@@ -14,8 +14,7 @@ export function SandboxCode({ email, onUse }: { email: string; onUse: (code: str
     { query: { to: email } },
     { enabled: sandbox, refetchInterval: SECOND, gcTime: 0 },
   );
-  const latest = mail.data?.items[0];
-  const code = latest && /\d{6}$/.exec(latest.subject)?.[0];
+  const code = mail.data?.items.map(({ text }) => /^\d{6}$/m.exec(text)?.[0]).find(Boolean);
   if (!sandbox) return null;
   return (
     <Notice tone="warning" icon="flask-outline" message={t('common.code.sandbox')}>

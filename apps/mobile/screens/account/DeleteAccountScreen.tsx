@@ -1,4 +1,4 @@
-import { accountCalls } from '@marketplace/contract';
+import { accountCalls, SEALED_IDENTITY_YEARS } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,7 @@ export default function DeleteAccountScreen() {
   const points = [...forEveryone, ...(user.sellerType ? forSellers : [])].map(([key, icon]) => ({
     icon,
     title: t(`account.deletion.${key}.title`),
-    text: t(`account.deletion.${key}.text`, { years: 5 }),
+    text: t(`account.deletion.${key}.text`, { years: SEALED_IDENTITY_YEARS }),
   }));
 
   async function deleteAccount(code: string) {

@@ -5,29 +5,34 @@ import {
   sellerTypes,
   verificationStatuses,
 } from '@marketplace/contract';
+import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, moment } from '../platform/columns';
 
-export const users = pgTable('users', {
-  id: idColumn(),
-  /** Null once the account is erased, which frees the address. */
-  email: text().unique(),
-  displayName: text().notNull(),
-  avatarUrl: text(),
-  phone: text(),
-  language: text({ enum: languages }).notNull(),
-  spokenLanguages: text({ enum: languages }).array().notNull(),
-  role: text({ enum: roles }).notNull().default('user'),
-  sellerType: text({ enum: sellerTypes }),
-  verificationStatus: text({ enum: verificationStatuses }).notNull().default('none'),
-  disclosure: jsonb().$type<Disclosure>(),
-  suspendedAt: moment(),
-  ratingSum: integer().notNull().default(0),
-  ratingCount: integer().notNull().default(0),
-  mutedTopics: text().array().notNull().default([]),
-  createdAt: moment().notNull(),
-  deletedAt: moment(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: idColumn(),
+    /** Null once the account is erased, which frees the address. */
+    email: text().unique(),
+    displayName: text().notNull(),
+    avatarUrl: text(),
+    phone: text(),
+    language: text({ enum: languages }).notNull(),
+    spokenLanguages: text({ enum: languages }).array().notNull(),
+    role: text({ enum: roles }).notNull().default('user'),
+    sellerType: text({ enum: sellerTypes }),
+    verificationStatus: text({ enum: verificationStatuses }).notNull().default('none'),
+    disclosure: jsonb().$type<Disclosure>(),
+    suspendedAt: moment(),
+    ratingSum: integer().notNull().default(0),
+    ratingCount: integer().notNull().default(0),
+    mutedTopics: text().array().notNull().default([]),
+    createdAt: moment().notNull(),
+    deletedAt: moment(),
+  },
+  (table) => [index('users_by_name').on(sql`lower(${table.displayName})`)],
+);
 export type UserRow = typeof users.$inferSelect;
 
 export const sessions = pgTable(

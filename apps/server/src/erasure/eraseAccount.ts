@@ -2,6 +2,8 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import { sessions, users } from '../accounts/tables';
 import { lockUser } from '../accounts/users';
 import { addresses } from '../addresses/tables';
+import { eraseFavourites } from '../favourites/favourites';
+import { eraseImportPapers } from '../imports/departure';
 import { changeListings } from '../listings/listings';
 import { listings } from '../listings/tables';
 import { erasePhotosOf } from '../media/photoUse';
@@ -13,7 +15,10 @@ import { refunds } from '../payments/tables';
 import type { Transaction, Viewer } from '../platform/context';
 import { refuse } from '../platform/errors';
 import { queueMail } from '../platform/mail';
+import { reports } from '../reports/tables';
 import { eraseReviewTextOf } from '../reviews/departure';
+import { clearHistory } from '../search/history';
+import { sealIdentity } from '../sellers/departure';
 import { farewell } from './farewell';
 import { findOpenOrders } from './openOrders';
 
@@ -41,6 +46,7 @@ async function eraseRecords({ db, now }: Transaction, userId: string) {
     .set({ addressSnapshot: null, payerName: null })
     .where(eq(orders.buyerId, userId));
   await db.update(refunds).set({ payerName: null }).where(eq(refunds.buyerId, userId));
+  await db.update(reports).set({ note: null }).where(eq(reports.reporterId, userId));
   for (const table of [addresses, notices, sessions]) {
     await db.delete(table).where(eq(table.userId, userId));
   }
@@ -60,6 +66,16 @@ async function eraseRecords({ db, now }: Transaction, userId: string) {
     .where(eq(users.id, userId));
 }
 
+const erasers = [
+  eraseImportPapers,
+  eraseMessagesOf,
+  eraseReviewTextOf,
+  eraseFavourites,
+  clearHistory,
+  eraseUnsoldPhotos,
+  eraseRecords,
+];
+
 /** Erases who someone was, and leaves what others rely on: orders, ratings and the ledger. */
 export async function eraseAccount(tx: Transaction, viewer: Viewer): Promise<void> {
   const user = await lockUser(tx, viewer.id);
@@ -69,10 +85,8 @@ export async function eraseAccount(tx: Transaction, viewer: Viewer): Promise<voi
   });
   if ((await findOpenOrders(tx, user.id)).length > 0) refuse('account_has_open_orders');
 
-  await eraseMessagesOf(tx, user.id);
-  await eraseReviewTextOf(tx, user.id);
-  await eraseUnsoldPhotos(tx, user.id);
+  await sealIdentity(tx, user);
+  for (const erase of erasers) await erase(tx, user.id);
   await erasePhotosOf(tx, user.id, ['avatar', 'identity', 'import', 'dispute']);
-  await eraseRecords(tx, user.id);
   await queueMail(tx, { to: viewer.email, ...farewell[user.language] });
 }
