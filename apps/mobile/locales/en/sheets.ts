@@ -50,7 +50,7 @@ export const sheets = {
     title: 'Attach photos',
     hint: 'Choose all the photos at once. Each goes to the row that names its file, or whose product code is its name.',
     choose: 'Choose photos',
-    waiting: 'Upload a sheet first.',
+    waiting: 'Photos come next, once a sheet has rows with a product code or photo file names.',
     count: '{{done}} of {{total}} attached',
     missing: 'Still to attach',
     unmatched_one: 'No row names this file',

@@ -44,7 +44,8 @@ export const sheets: Translation<typeof en> = {
     title: '写真を添付',
     hint: '写真をまとめて選んでください。ファイル名が「写真」列または商品コードと一致する商品に添付されます。',
     choose: '写真を選ぶ',
-    waiting: '先に商品リストをアップロードしてください。',
+    waiting:
+      '商品コードか写真のファイル名が入った商品リストをアップロードすると、写真を添付できます。',
     count: '{{total}}枚中{{done}}枚を添付済み',
     missing: '未添付',
     unmatched_other: '{{count}}枚は一致する行がありません',

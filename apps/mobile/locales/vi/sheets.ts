@@ -44,7 +44,7 @@ export const sheets: Translation<typeof en> = {
     title: 'Gắn ảnh',
     hint: 'Chọn tất cả ảnh một lần. Mỗi ảnh sẽ vào dòng ghi tên tệp đó, hoặc dòng có mã sản phẩm trùng tên tệp.',
     choose: 'Chọn ảnh',
-    waiting: 'Bạn hãy tải bảng tính lên trước.',
+    waiting: 'Bạn sẽ gắn ảnh sau khi tải lên bảng tính có mã sản phẩm hoặc tên tệp ảnh.',
     count: 'Đã gắn {{done}}/{{total}} ảnh',
     missing: 'Còn thiếu',
     unmatched_other: '{{count}} tệp không khớp với dòng nào',

@@ -1,7 +1,7 @@
 import type { BatchOutcome, SheetProgress } from '@marketplace/contract';
-import { and, count, eq, gt, inArray, min, ne, sql } from 'drizzle-orm';
+import { and, count, eq, gt, min, ne, sql } from 'drizzle-orm';
 import { isPastBestBefore, watchBestBefore } from '../listings/bestBefore';
-import { changeListings } from '../listings/listings';
+import { putOnSale } from '../listings/listings';
 import { deleteListing } from '../listings/publishing';
 import { listings } from '../listings/tables';
 import type { Context, Transaction } from '../platform/context';
@@ -50,10 +50,7 @@ export async function publishDrafts(
     .for('no key update');
   const spoilt = drafts.filter((draft) => isPastBestBefore(draft, tx.now));
   const ids = drafts.filter((draft) => !spoilt.includes(draft)).map(({ id }) => id);
-  const published = await changeListings(tx, inArray(listings.id, ids), {
-    draft: false,
-    createdAt: tx.now,
-  });
+  const published = await putOnSale(tx, ids);
   await watchBestBefore(tx, published);
   return {
     done: published.length,

@@ -6,6 +6,7 @@ import { type ListingRow, listings } from '../listings/tables';
 import { photoIdOf } from '../media/photoFiles';
 import type { Context, Transaction } from '../platform/context';
 import { inChunks } from '../platform/database';
+import { insertRows } from './insertRows';
 import { type NamedPhoto, namedPhotos } from './tables';
 
 export type Slot = Pick<NamedPhoto, 'name' | 'url'>;
@@ -36,10 +37,10 @@ export async function slotsOf(
 export async function saveSlots(
   { db }: Transaction,
   sellerId: string,
-  slots: [listingId: string, Slot[]][],
+  slots: { id: string; slots: Slot[] }[],
 ): Promise<void> {
   for (const chunk of inChunks(slots)) {
-    const rows = chunk.flatMap(([listingId, named]) =>
+    const rows = chunk.flatMap(({ id: listingId, slots: named }) =>
       named.map(({ name, url }, position) => ({
         listingId,
         position,
@@ -52,10 +53,10 @@ export async function saveSlots(
     await db.delete(namedPhotos).where(
       inArray(
         namedPhotos.listingId,
-        chunk.map(([id]) => id),
+        chunk.map(({ id }) => id),
       ),
     );
-    await db.insert(namedPhotos).values(rows);
+    await insertRows(db, namedPhotos, rows);
   }
 }
 
@@ -125,7 +126,7 @@ export async function attachNamedPhoto(
       listingLimits.photos,
     );
     await editListing(tx, seller, draft, { version: draft.version, photoUrls });
-    await saveSlots(tx, seller.id, [[draft.id, after]]);
+    await saveSlots(tx, seller.id, [{ id: draft.id, slots: after }]);
   }
   return asking.length > 0;
 }

@@ -1,12 +1,12 @@
 import type { ListingFields } from '@marketplace/contract';
-import { sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
+import { inArray, sql } from 'drizzle-orm';
 import type { UserRow } from '../accounts/tables';
 import { changesContent, editListing } from '../listings/publishing';
 import { type ListingRow, listings } from '../listings/tables';
 import { newId } from '../platform/columns';
 import type { Transaction } from '../platform/context';
 import { inChunks } from '../platform/database';
+import { columnNamed, insertRows } from './insertRows';
 import { saveSlots, type Slot, urlsIn } from './namedPhotos';
 
 export const REQUIRED_FIELDS = [
@@ -27,106 +27,100 @@ export type DraftChange = { slots?: Slot[] } & (
   | { listing: ListingRow; fields: Partial<ListingFields> }
 );
 
-type Values = typeof listings.$inferInsert & { id: string };
-
-const REWRITTEN = [
-  ...REQUIRED_FIELDS,
-  'description',
-  'language',
-  'translations',
-  'foodFacts',
-  'productCode',
-  'importStatus',
-  'version',
-  'editedVersion',
-  'contentVersion',
-  'updatedAt',
-] satisfies (keyof Values)[];
-
-const fromNewRow = Object.fromEntries(
-  REWRITTEN.map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]),
-);
-
-const requestFor = (badge: boolean) => (badge ? 'needs_papers' : 'none');
-
-function newDraft(
-  seller: UserRow,
-  { officialImport = false, ...fields }: DraftFields,
-  now: Date,
-): Values {
+/** Everything that a row may set, whether its draft is new or not. */
+function contentOf({ listing, fields }: DraftChange, seller: UserRow, now: Date) {
+  const merged = listing ? { ...listing, ...fields } : fields;
+  const { title, category, condition, priceJpy, shippingFeeJpy, stock, shipFromPrefecture } =
+    merged;
+  const wantsBadge = fields.officialImport ?? listing?.importStatus === 'needs_papers';
+  const version = (listing?.version ?? 0) + 1;
   return {
-    language: seller.language,
-    ...fields,
-    id: newId(),
+    title,
+    category,
+    condition,
+    priceJpy,
+    shippingFeeJpy,
+    stock,
+    shipFromPrefecture,
+    description: merged.description ?? '',
+    language: merged.language ?? seller.language,
+    translations: merged.translations ?? {},
+    foodFacts: merged.foodFacts ?? null,
+    productCode: merged.productCode ?? null,
+    importStatus: wantsBadge ? 'needs_papers' : 'none',
+    version,
+    editedVersion: version,
+    contentVersion: listing ? listing.contentVersion + Number(changesContent(listing, fields)) : 1,
+    updatedAt: now,
+  } as const;
+}
+
+async function writeTogether(
+  { db, now }: Transaction,
+  seller: UserRow,
+  changes: (DraftChange & { id: string })[],
+) {
+  const contents = changes.map((change) => ({ id: change.id, ...contentOf(change, seller, now) }));
+  const rewritten = Object.keys(contents[0] ?? {}).map(columnNamed);
+  const asDraft = {
     sellerId: seller.id,
     sellerType: 'business',
     draft: true,
-    photoUrls: [],
-    importStatus: requestFor(officialImport),
     createdAt: now,
-    updatedAt: now,
-  };
-}
-
-function rewritten(draft: ListingRow, changes: Partial<ListingFields>, now: Date): Values {
-  const { serial, status, ...kept } = draft;
-  const { officialImport = draft.importStatus !== 'none', photoUrls, ...fields } = changes;
-  return {
-    ...kept,
-    ...fields,
-    importStatus: requestFor(officialImport),
-    version: draft.version + 1,
-    editedVersion: draft.version + 1,
-    contentVersion: draft.contentVersion + Number(changesContent(draft, fields)),
-    updatedAt: now,
-  };
+  } as const;
+  await insertRows(
+    db,
+    listings,
+    contents.map((content) => ({ ...content, ...asDraft, photoUrls: [] })),
+    sql`on conflict (id) do update set ${sql.join(
+      rewritten.map((name) => sql`${name} = excluded.${name}`),
+      sql`, `,
+    )}`,
+  );
+  return db
+    .select()
+    .from(listings)
+    .where(
+      inArray(
+        listings.id,
+        changes.map(({ id }) => id),
+      ),
+    );
 }
 
 const hasPapers = ({ importStatus }: ListingRow) =>
   importStatus !== 'none' && importStatus !== 'needs_papers';
 
 /**
- * Writes drafts hundreds at a time: nothing but their seller can see them, so nothing else has to
- * follow. Photos and import papers are known elsewhere, so those take an ordinary edit each.
+ * Writes drafts hundreds at a time: only their seller sees them, so nothing else has to follow.
+ * Photos and import papers are known elsewhere, so those take an ordinary edit each.
  */
 export async function saveDrafts(
   tx: Transaction,
   seller: UserRow,
-  changes: DraftChange[],
+  rows: DraftChange[],
 ): Promise<ListingRow[]> {
+  const changes = rows.map((change) => ({ ...change, id: change.listing?.id ?? newId() }));
   const saved = new Map<string, ListingRow>();
-  const bulk: Values[] = [];
-  const named: [string, Slot[]][] = [];
+  const edit = async (draft: ListingRow, fields: Partial<ListingFields>) =>
+    saved.set(
+      draft.id,
+      await editListing(tx, seller, draft, { ...fields, version: draft.version }),
+    );
 
-  for (const change of changes) {
-    const { listing, fields, slots } = change;
-    const values = change.listing
-      ? rewritten(change.listing, fields, tx.now)
-      : newDraft(seller, change.fields, tx.now);
-    if (slots) named.push([values.id, slots]);
+  for (const { listing, fields } of changes) {
     if (listing && Object.keys(fields).length === 0) saved.set(listing.id, listing);
-    else if (listing && hasPapers(listing))
-      saved.set(
-        listing.id,
-        await editListing(tx, seller, listing, { ...fields, version: listing.version }),
-      );
-    else bulk.push(values);
+    else if (listing && hasPapers(listing)) await edit(listing, fields);
+  }
+  for (const chunk of inChunks(changes.filter(({ id }) => !saved.has(id)))) {
+    for (const draft of await writeTogether(tx, seller, chunk)) saved.set(draft.id, draft);
   }
 
-  for (const chunk of inChunks(bulk, 250)) {
-    const rows = await tx.db
-      .insert(listings)
-      .values(chunk)
-      .onConflictDoUpdate({ target: listings.id, set: fromNewRow })
-      .returning();
-    for (const row of rows) saved.set(row.id, row);
-  }
-
+  const named = changes.flatMap(({ id, slots }) => (slots ? [{ id, slots }] : []));
   await saveSlots(tx, seller.id, named);
-  for (const [id, slots] of named) {
+  for (const { id, slots } of named) {
     const [draft, photoUrls] = [saved.get(id), urlsIn(slots)];
-    if (draft && String(photoUrls) !== String(draft.photoUrls))
-      saved.set(id, await editListing(tx, seller, draft, { version: draft.version, photoUrls }));
+    if (draft && String(photoUrls) !== String(draft.photoUrls)) await edit(draft, { photoUrls });
   }
-  return [...saved.values()].sort((a, b) => a.serial - b.serial);
+  return changes.flatMap(({ id }) => saved.get(id) ?? []);
 }

@@ -1,9 +1,27 @@
+import { DAY } from '@marketplace/contract';
 import type { Cell } from './cells';
 
 const YEAR_LAST = /^(\d\d?)[/.-](\d\d?)[/.-](\d{4})$/;
 const MIDNIGHT = /[ T]0?0:00(?::00)?$/;
 
 const plain = (cell: Cell) => String(cell).normalize('NFKC').trim().replace(MIDNIGHT, '');
+
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const WITH_MONTH_NAME = [
+  /^(?<day>\d\d?)[ -](?<month>[a-z]{3,9})[ ,-]+(?:20)?(?<year>\d\d)$/i,
+  /^(?<month>[a-z]{3,9}) (?<day>\d\d?),? 20(?<year>\d\d)$/i,
+];
+
+/** A date whose cell has lost its format is a count of days from this one. */
+const DAY_ZERO = Date.UTC(1899, 11, 30);
+
+function spreadsheetDay(text: string): string | undefined {
+  if (/^[4-6]\d{4}$/.test(text))
+    return new Date(DAY_ZERO + Number(text) * DAY).toISOString().slice(0, 10);
+  const { day, month, year } =
+    WITH_MONTH_NAME.map((form) => form.exec(text)?.groups).find(Boolean) ?? {};
+  return month && `20${year}-${MONTHS.indexOf(month.slice(0, 3).toLowerCase()) + 1}-${day}`;
+}
 
 /**
  * A spreadsheet saves 1 February as 01/02 or 02/01, by its computer's region. A day past the 12th
@@ -15,7 +33,7 @@ export function yearFirstFor(column: Cell[]): (cell: Cell) => string | undefined
   const monthFirst = dates.some((date) => Number(date?.[2]) > 12);
   return (cell) => {
     const [, first, second, year] = YEAR_LAST.exec(plain(cell)) ?? [];
-    if (!year) return plain(cell);
+    if (!year) return spreadsheetDay(plain(cell)) ?? plain(cell);
     if (Number(first) > 12 || Number(first) === Number(second)) return `${year}-${second}-${first}`;
     if (Number(second) > 12) return `${year}-${first}-${second}`;
     if (dayFirst === monthFirst) return undefined;

@@ -106,7 +106,11 @@ describe('cells as people write them', () => {
     ['photoUrls', 'https://photos.example/a.jpg', 'photo_is_link'],
     ['productCode', '4.90123E+12', 'code_rounded'],
     ['title', '#NAME?', 'formula_error'],
-    ['bestBefore', '2030年2月1日', '2030-02-01'],
+    ...['2030年2月1日', '1-Feb-30', 'February 1, 2030', '47515'].map((text) => [
+      'bestBefore',
+      text,
+      '2030-02-01',
+    ]),
     ['bestBefore', '2/28/2030', '2030-02-28'],
     ['bestBefore', '01/02/2030', 'ambiguous_date'],
   ])('%s %s', async (column, text, expected) => expect(await cell(column, text)).toEqual(expected));

@@ -1,0 +1,88 @@
+import { sheetCalls, type SheetImport } from '@marketplace/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { uploadPhoto } from '@/lib/photos/uploadPhoto';
+import { Refusal } from '@/lib/api/refusal';
+import { aUser, fakeApi, renderApp, setOnline } from '@/testing';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('@/lib/photos/uploadPhoto');
+jest.mock('@/lib/files/formFile');
+
+const user = aUser({ sellerType: 'business', verificationStatus: 'approved' });
+const progress = { listings: 3, drafts: 2, ready: 1, photos: [{ name: 'a.jpg', attached: false }] };
+
+function pick(...names: string[]) {
+  const assets = names.map((name) => ({ name, uri: `file:///${name}`, lastModified: 0 }));
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+}
+
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+
+beforeEach(() => fakeApi.answer(sheetCalls.progress, progress));
+
+test('bad rows are gathered by cause, and a lost badge is shown before anything changes', async () => {
+  const result: SheetImport = {
+    drafts: [],
+    errors: [2, 3, 4, 9].map((row) => ({ row, field: 'category', code: 'unknown_word' })),
+    updates: [
+      {
+        row: 5,
+        id: 'one',
+        title: 'Trà',
+        losesBadge: true,
+        changes: [{ field: 'title', from: 'Trà', to: 'Trà sen' }],
+        edit: { version: 1, title: 'Trà sen' },
+      },
+    ],
+    unchanged: 0,
+    staleStockRows: [],
+    ignoredColumns: [],
+  };
+  fakeApi.answer(sheetCalls.upload, result);
+  fakeApi.answer(sheetCalls.applyUpdates, { done: 1, failures: [] });
+  await renderApp('/listing-sheet', { user });
+  pick('products.xlsx');
+  await press('Choose a sheet');
+
+  expect(await screen.findByText('Rows 2–4, 9 · Category')).toBeOnTheScreen();
+  expect(screen.getByText('Loses its badge')).toBeOnTheScreen();
+  expect(fakeApi.requests(sheetCalls.applyUpdates)).toEqual([]);
+  await press('Apply the changes');
+  expect(await screen.findByText('1 listing updated')).toBeOnTheScreen();
+});
+
+test('a photo that fails is named and can be retried', async () => {
+  fakeApi.answer(sheetCalls.attachPhotos, { unmatched: [] });
+  jest
+    .mocked(uploadPhoto)
+    .mockRejectedValueOnce(new Refusal({ code: 'unavailable', message: '' }))
+    .mockResolvedValue('/api/media/1');
+  await renderApp('/listing-sheet', { user });
+  pick('A.HEIC');
+  await press('Choose photos');
+  expect(await screen.findByText(/^A\.HEIC: /)).toBeOnTheScreen();
+
+  fakeApi.answer(sheetCalls.progress, {
+    ...progress,
+    ready: 2,
+    photos: [{ name: 'a.jpg', attached: true }],
+  });
+  await press('Retry the failed photos');
+  await screen.findByRole('button', { name: 'Publish 2 listings' });
+  expect(fakeApi.requests(sheetCalls.attachPhotos)[0]?.body).toEqual({
+    photos: [{ name: 'A.HEIC', url: '/api/media/1' }],
+  });
+});
+
+test('nothing is published while offline', async () => {
+  await renderApp('/listing-sheet', { user, language: 'vi' });
+  const publish = await screen.findByRole('button', { name: 'Đăng 1 tin' });
+  setOnline(false);
+  expect(publish).toBeDisabled();
+});
+
+test('an individual is offered business verification', async () => {
+  await renderApp('/listing-sheet', { user: aUser({ sellerType: 'individual' }) });
+  expect(await screen.findByRole('button', { name: 'Verify my business' })).toBeOnTheScreen();
+});
