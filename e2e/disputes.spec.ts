@@ -12,7 +12,7 @@ test('Acceptance 8, Dispute: a "not received" dispute reaches the queue, and Ref
   await page.getByLabel('Description').fill('Tracking has not moved for a week.');
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose photos' }).click();
-  await (await chooser).setFiles(await jpeg('slip.jpg'));
+  await (await chooser).setFiles(await jpeg());
   await expect(page.getByRole('button', { name: /Remove/ })).toBeVisible();
   await screenshot(page, 'dispute-form-en');
   await page.getByRole('button', { name: 'Open dispute' }).click();
