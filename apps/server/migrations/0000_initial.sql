@@ -645,6 +645,7 @@ CREATE INDEX "transfers_payee_id_id_index" ON "transfers" USING btree ("payee_id
 CREATE INDEX "transfers_created_at_id_index" ON "transfers" USING btree ("created_at","id") WHERE status in ('waiting', 'exported');--> statement-breakpoint
 CREATE INDEX "transfers_batch_id_status_index" ON "transfers" USING btree ("batch_id","status") WHERE status in ('exported', 'failed');--> statement-breakpoint
 CREATE INDEX "due_work_lane_due_at_index" ON "due_work" USING btree ("lane","due_at");--> statement-breakpoint
+CREATE INDEX "due_work_failing_index" ON "due_work" USING btree ("lane") WHERE failures > 0;--> statement-breakpoint
 CREATE INDEX "rate_counts_resets_at_index" ON "rate_counts" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "report_cases_listing_id_index" ON "report_cases" USING btree ("listing_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_report_case" ON "report_cases" USING btree ("listing_id") WHERE outcome is null;--> statement-breakpoint

@@ -1,44 +1,69 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { type App, createApp } from '../app';
+import type { DatabasePlace } from '../backups/backUp';
 import { configuredProviders } from '../payments/configuredProviders';
 import type { Context } from '../platform/context';
 import type { Database } from '../platform/database';
 import { SetupError } from '../platform/errors';
 import { claimMode, firstFact, readFact } from '../platform/facts';
-import { diskStore } from '../platform/fileStore';
+import { diskStore, type FileStore } from '../platform/fileStore';
 import { createLog } from '../platform/log';
 import { smtpMailer } from '../platform/mail';
 import { openPostgres } from '../platform/postgres';
+import { s3Store } from '../platform/s3Store';
 import { createVault } from '../platform/vault';
 import { createSandbox, type Sandbox } from '../sandbox/sandbox';
-import { commonSettings, productionSettings, readSettings, shopSettings } from './settings';
+import {
+  commonSettings,
+  productionSettings,
+  readSettings,
+  s3Settings,
+  shopSettings,
+} from './settings';
 
-const embeddedFolder = (dataDir: string) => join(dataDir, 'database');
+export function databasePlace(): DatabasePlace {
+  const { DATABASE_URL, DATA_DIR } = readSettings(commonSettings);
+  return DATABASE_URL ? { url: DATABASE_URL } : { folder: join(DATA_DIR, 'database') };
+}
+
+export function openFileStore(): FileStore {
+  const { S3_URL, DATA_DIR } = readSettings(commonSettings);
+  if (!S3_URL) return diskStore(join(DATA_DIR, 'media'));
+  const env = readSettings(s3Settings);
+  return s3Store({
+    url: S3_URL,
+    region: env.S3_REGION,
+    accessKeyId: env.S3_ACCESS_KEY_ID,
+    secretAccessKey: env.S3_SECRET_ACCESS_KEY,
+  });
+}
 
 async function openDatabase(): Promise<Database> {
-  const { DATABASE_URL, DATA_DIR } = readSettings(commonSettings);
-  if (!DATABASE_URL) {
+  const place = databasePlace();
+  if ('folder' in place) {
     const { openEmbeddedDatabase } = await import('../sandbox/embeddedDatabase');
-    return openEmbeddedDatabase(embeddedFolder(DATA_DIR));
+    return openEmbeddedDatabase(place.folder);
   }
-  return openPostgres(DATABASE_URL).catch((error: Error) => {
+  return openPostgres(place.url).catch((error: Error) => {
     throw new SetupError(`The database at DATABASE_URL could not be opened: ${error.message}`);
   });
 }
 
 export async function openSandbox(database?: Database): Promise<Sandbox> {
-  const { DATA_DIR, SANDBOX_KEY } = readSettings(commonSettings);
+  const { SANDBOX_KEY } = readSettings(commonSettings);
   return createSandbox({
     database: database ?? (await openDatabase()),
-    files: diskStore(join(DATA_DIR, 'media')),
+    files: openFileStore(),
     log: createLog('warn'),
     key: SANDBOX_KEY,
   });
 }
 
 export async function openProduction(given?: Database): Promise<App> {
-  const env = readSettings(productionSettings);
+  const env = readSettings(
+    process.env.S3_URL ? productionSettings.extend(s3Settings.shape) : productionSettings,
+  );
   const providers = await configuredProviders(process.env);
   const database = given ?? (await openDatabase());
   const { db } = database;
@@ -54,7 +79,7 @@ export async function openProduction(given?: Database): Promise<App> {
     vault,
     providers,
     clock: { now: () => new Date() },
-    files: diskStore(join(env.DATA_DIR, 'media')),
+    files: openFileStore(),
     mailer: smtpMailer(env.SMTP_URL, env.MAIL_FROM),
     settings: shopSettings(env),
     log: createLog('info'),
@@ -64,12 +89,12 @@ export async function openProduction(given?: Database): Promise<App> {
 
 /** Runs a command on the shop that the settings name, in the mode that its database records. */
 export async function withInstallation(work: (context: Context) => Promise<void>): Promise<void> {
-  const { DATABASE_URL, DATA_DIR } = readSettings(commonSettings);
-  if (!DATABASE_URL && !existsSync(embeddedFolder(DATA_DIR))) {
-    throw new SetupError(`There is no shop in ${DATA_DIR}. Set DATABASE_URL or DATA_DIR.`);
+  const place = databasePlace();
+  if ('folder' in place && !existsSync(place.folder)) {
+    throw new SetupError(`There is no shop in ${place.folder}. Set DATABASE_URL or DATA_DIR.`);
   }
   const database = await openDatabase();
-  const isSandbox = !DATABASE_URL || (await readFact(database.db, 'mode')) === 'sandbox';
+  const isSandbox = 'folder' in place || (await readFact(database.db, 'mode')) === 'sandbox';
   const app = await (isSandbox ? openSandbox(database) : openProduction(database));
   await work(app.context).finally(app.close);
 }

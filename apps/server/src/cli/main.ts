@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { Refusal, SetupError } from '../platform/errors';
 import { addAuditCommand } from './commands/audit';
+import { addBackupCommands } from './commands/backups';
 import { addConformanceCommand } from './commands/conformance';
 import { addOperatorCommand } from './commands/operator';
 import { addSandboxCommand } from './commands/sandbox';
@@ -17,6 +18,7 @@ for (const add of [
   addOperatorCommand,
   addStatementCommand,
   addAuditCommand,
+  addBackupCommands,
   addConformanceCommand,
 ]) {
   add(program);

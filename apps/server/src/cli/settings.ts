@@ -12,15 +12,17 @@ const digits = (count: number, what: string) => {
 };
 const databaseUrl = z.url({ protocol: /^postgres(ql)?$/, ...needs('a postgres:// address') });
 
+/** npm runs scripts in the project's folder, but a relative path means the one it was typed in. */
+export const typedPath = (path: string): string => resolve(process.env.INIT_CWD ?? '', path);
+
+const port = z.coerce.number(needs('a port number')).int().min(0).max(65_535);
+
 export const commonSettings = z.object({
-  PORT: z.coerce.number(needs('a port number')).int().min(0).max(65_535).default(3000),
+  PORT: port.default(3000),
   HOST: z.string().default('127.0.0.1'),
-  // npm runs scripts in the project's folder, but a relative path means the one it was typed in.
-  DATA_DIR: z
-    .string()
-    .transform((path) => resolve(process.env.INIT_CWD ?? '', path))
-    .default(resolve('.data')),
+  DATA_DIR: z.string().transform(typedPath).default(resolve('.data')),
   DATABASE_URL: databaseUrl.optional(),
+  S3_URL: z.url({ protocol: /^https?$/, ...needs("the bucket's address") }).optional(),
   SANDBOX_KEY: z.string().min(16, needs('16 or more characters')).optional(),
 });
 
@@ -52,6 +54,15 @@ export const productionSettings = commonSettings.extend({
     .string(needs('the folder of terms.ja.txt, privacy.ja.txt and disclosure.ja.txt'))
     .refine(existsSync, needs('a folder that exists')),
   TRUST_PROXY: z.string().default('loopback'),
+  METRICS_PORT: port.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+});
+
+/** Needed once `S3_URL` is set. */
+export const s3Settings = z.object({
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string(needs("the store's access key")),
+  S3_SECRET_ACCESS_KEY: z.string(needs("the store's secret key")),
 });
 
 /** Reads the environment, naming everything that is missing or wrong at once. */

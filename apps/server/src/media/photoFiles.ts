@@ -29,6 +29,9 @@ const isPublic = (purpose: MediaPurpose) => purpose === 'listing' || purpose ===
 
 const fileKey = (id: string, size: PhotoSize) => `${id}.${size}`;
 
+export const fileKeysOf = ({ id, purpose }: { id: string; purpose: MediaPurpose }): string[] =>
+  (isPublic(purpose) ? photoSizes : (['full'] as const)).map((size) => fileKey(id, size));
+
 async function encode({ vault }: Context, purpose: MediaPurpose, data: Buffer) {
   if (isPublic(purpose)) return encodePublicPhoto(data);
   return { full: vault.seal(await encodePrivatePhoto(data)), card: null, thumbhash: null };
@@ -102,14 +105,12 @@ export const photoSweeper = recurring(
   (now) => later(now, HOUR),
   async ({ db, files, clock }) => {
     const lapsed = await db
-      .select({ id: media.id })
+      .select({ id: media.id, purpose: media.purpose })
       .from(media)
       .where(lte(media.eraseAt, clock.now()))
       .limit(SWEEP_BATCH);
     const ids = lapsed.map(({ id }) => id);
-    await Promise.all(
-      ids.flatMap((id) => photoSizes.map((size) => files.remove(fileKey(id, size)))),
-    );
+    await Promise.all(lapsed.flatMap(fileKeysOf).map((key) => files.remove(key)));
     await db.delete(media).where(inArray(media.id, ids));
     return ids.length === SWEEP_BATCH ? clock.now() : undefined;
   },

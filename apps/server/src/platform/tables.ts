@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from './columns';
 
@@ -16,7 +17,13 @@ export const dueWork = pgTable(
     lease: uuid(),
     leasedUntil: moment(),
   },
-  (table) => [primaryKey({ columns: [table.job, table.key] }), index().on(table.lane, table.dueAt)],
+  (table) => [
+    primaryKey({ columns: [table.job, table.key] }),
+    index().on(table.lane, table.dueAt),
+    index('due_work_failing_index')
+      .on(table.lane)
+      .where(sql`failures > 0`),
+  ],
 );
 
 export const rateCounts = pgTable(
