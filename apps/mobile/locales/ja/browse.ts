@@ -4,8 +4,8 @@ import type { Translation } from '../translation';
 export const browse: Translation<typeof en> = {
   keepBrowsing: '商品を見る',
   home: {
-    protection: '受取まで代金をお預かり',
-    officialImport: '輸入書類を運営が確認',
+    protection: '受取確認まで\n代金をお預かり',
+    officialImport: '輸入書類を\n運営が確認済み',
     tiles: {
       agriculture: '農産物',
       daily: '日用品',

@@ -13,7 +13,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { type ListingRow, listings } from '../listings/tables';
 import { transact } from '../platform/context';
 import { inChunks } from '../platform/database';
-import { WALK } from '../search/matching';
+import { MOST_ROWS_TRIED } from '../search/matching';
 import { indexListings } from '../search/searchIndex';
 import { searchIndex } from '../search/tables';
 import { placeOrder, publish, useShop } from '../testing/shop';
@@ -33,15 +33,15 @@ describe('a shop too large to walk through', () => {
 
   beforeAll(async () => {
     const sellers = [await shop.business(), await shop.seller()];
-    const values = Array.from({ length: 2.5 * WALK }, (_, n) => ({
+    const values = Array.from({ length: 3.5 * MOST_ROWS_TRIED }, (_, n) => ({
       sellerId: sellers[n % 2].id,
       sellerType: sellers[n % 2].sellerType,
-      title: n % 97 === 0 ? 'Võng' : n < 150 ? 'Áo dài' : 'Trà',
+      title: n % 97 === 0 ? 'Võng' : n < 1200 ? 'Áo dài' : 'Trà',
       language: 'vi',
       category: categories[n % 5 === 0 ? n % 3 : 4],
       condition: conditions[n % 11 < 4 ? n % 11 : 0],
       importStatus: n % 14 === 0 ? 'approved' : n % 4 === 0 ? 'pending' : 'none',
-      priceJpy: n < 150 ? 9000 + 500 * (n % 20) : 300 + ((n * 37) % 90) * 50,
+      priceJpy: n < 1200 ? 9000 + 500 * (n % 20) : 300 + ((n * 37) % 90) * 50,
       shippingFeeJpy: 0,
       stock: 1,
       photoUrls: [],
@@ -69,7 +69,7 @@ describe('a shop too large to walk through', () => {
   };
   const searches: [Query, (row: ListingRow) => boolean][] = [
     [{ q: 'hammock', limit: 20 }, (row) => row.title === 'Võng'],
-    [{ q: 'アオザイ', limit: 30 }, (row) => row.title === 'Áo dài'],
+    [{ q: 'アオザイ' }, (row) => row.title === 'Áo dài'],
     [
       { q: 'hammock', category: 'regional' },
       (row) => row.title === 'Võng' && row.category === 'regional',

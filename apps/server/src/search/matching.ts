@@ -17,12 +17,13 @@ export interface Position {
   serial: number;
 }
 
-/** How many rows of the sort order are tried before the token index is asked. */
-export const WALK = 1000;
+/** How many rows one way of finding a page may read before the next way is tried. */
+export const MOST_ROWS_TRIED = 1000;
 
 const literal = (number: number) => sql.raw(String(number));
 
 // Inside a subquery a value is hidden from the planner, which then plans the statement only once.
+// It takes a hidden limit for a tenth of the rows, and so prefers an index to sorting a table.
 const value = (name: keyof ReturnType<typeof matchingValues>, type: string) =>
   sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
 
@@ -34,6 +35,7 @@ const bandSize = literal(SERIALS_IN_BAND);
 const priceBands = (step: number) =>
   sql`generate_series(${value('firstBand', 'int')}, ${value('lastBand', 'int')}, ${literal(step)})`;
 
+// `bands` is read through an array: the planner expects 1,000 rows of a bare series, and starts its JIT.
 const orders: Record<ListingSort, { by: SQL; ahead: SQL; band: string; bands: SQL }> = {
   newest: {
     by: sql`serial desc`,
@@ -57,40 +59,49 @@ const orders: Record<ListingSort, { by: SQL; ahead: SQL; band: string; bands: SQ
 };
 
 /**
- * A query for the serials of the next matches, in order. It first walks the sort order, where
- * anything common fills a page at once. Failing that, it asks the token index band by band until
- * the page is full. Left to choose, the planner walks a million rows for a rare word, or sorts
- * all the matches of a common one.
+ * A query for the serials of the next matches. Left to choose, the planner walks a million rows
+ * for a rare word, or sorts every match of a common one. So there are three ways, and each runs
+ * only if the one before did not do:
+ *
+ * 1. Walk the sort order, where anything common fills a page at once.
+ * 2. Ask the token index for all the matches, if they are few.
+ * 3. Ask it band by band, in the sort order, until the page is full.
  */
 export function matchingSerials(sort: ListingSort, inCategory: boolean): SQL {
   const { by, ahead, band, bands } = orders[sort];
   const limit = value('limit', 'int');
   const tsquery = value('tsquery', 'tsquery');
+  const most = literal(MOST_ROWS_TRIED);
   const inPriceRange = sql`price_jpy between ${lowest} and ${highest}`;
-  const rest = sql`from ${searchIndex} where ${ahead}
+  const inOrder = sql`from ${searchIndex} where ${ahead}
     ${inCategory ? sql`and category = ${value('category', 'text')}` : undefined} order by ${by}`;
-  const bandToken = sql`(${sql.raw(`'${band}'`)} || band)::tsquery`;
+  // Behind `offset 0`, the token index is the only one that the planner can use.
+  const matches = (condition: SQL) =>
+    sql`(select serial, price_jpy from ${searchIndex} where tokens @@ ${condition} offset 0)`;
+  const firstOf = (rows: SQL) => sql`(select serial from ${rows} as found
+    where ${ahead} and ${inPriceRange} order by ${by} limit ${limit})`;
 
   return sql`
     with walked as materialized (
-      select serial from (select serial, price_jpy, tokens ${rest} limit ${literal(WALK)}) as near
+      select serial from (select serial, price_jpy, tokens ${inOrder} limit (select ${most})) as near
       where ${inPriceRange} and (${tsquery} is null or tokens @@ ${tsquery})
       limit ${limit}
-    ), walk as materialized (
-      select (select count(*) from walked) = ${limit}
-        or not exists (select serial ${rest} offset ${literal(WALK)} limit 1) as sufficed
+    ), indexed as materialized ${matches(tsquery)},
+    way as materialized (
+      select case
+        when ${tsquery} is null or (select count(*) from walked) = ${limit} then 1
+        when not exists (select serial ${inOrder} offset ${most} limit 1) then 1
+        when not exists (select from indexed offset ${most} limit 1) then 2
+        else 3 end as number
     )
-    select serial from walked where (select sufficed from walk)
+    select serial from walked where (select number from way) = 1
+    union all
+    select serial from ${firstOf(sql`indexed`)} as page where (select number from way) = 2
     union all (
-      select serial from ${bands} as band, lateral (
-        select serial from (
-          select serial, price_jpy from ${searchIndex}
-          where tokens @@ coalesce(${tsquery} && ${bandToken}, ${bandToken})
-          offset 0
-        ) as found
-        where ${ahead} and ${inPriceRange} order by ${by} limit ${limit}
-      ) as slice
-      where not (select sufficed from walk)
+      select serial
+      from unnest(array(select ${bands})) as band,
+        lateral ${firstOf(matches(sql`(${tsquery} && (${sql.raw(`'${band}'`)} || band)::tsquery)`))} as slice
+      where (select number from way) = 3
       limit ${limit}
     )`;
 }

@@ -91,6 +91,7 @@ fresh | tươi | 新鮮, フレッシュ, 生鮮
 frozen | đông lạnh, cấp đông | 冷凍
 instant | hòa tan, ăn liền | インスタント, 即席
 roasted, roast | rang | ロースト, 焙煎, 煎り
+whole bean, bean | nguyên hạt, hạt | 豆, ホール
 grilled | nướng | 炭火焼き, 網焼き
 fried | chiên, rán | 揚げ, フライド
 smoked | hun khói, xông khói | 燻製, スモーク

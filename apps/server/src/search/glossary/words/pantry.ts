@@ -3,7 +3,6 @@ export const pantry = `
 # Coffee, tea and other drinks
 drink, beverage | đồ uống, thức uống, nước giải khát | 飲み物, 飲料, ドリンク
 coffee | cà phê, cafe, café, càphê, cà fê, cafê | コーヒー, 珈琲, コーヒ, カフェ
-whole bean, bean | nguyên hạt, hạt | 豆, ホール
 coffee bean | cà phê hạt, hạt cà phê, cà phê nguyên hạt | コーヒー豆, 珈琲豆 | coffee + whole bean
 ground coffee | cà phê bột, cà phê xay, cà phê rang xay | コーヒー粉, 粉コーヒー | coffee + flour
 robusta | cà phê vối, robusta | ロブスタ | coffee
