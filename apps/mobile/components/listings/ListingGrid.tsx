@@ -1,6 +1,7 @@
 import type { ListingCard as Card } from '@marketplace/contract';
 import { View } from 'react-native';
 import { PagedList, Skeleton, type PagedListProps } from '@/components/ui';
+import { KeepsLayout } from './KeepsLayout';
 import { ListingCard } from './ListingCard';
 
 const skeleton = (
@@ -16,12 +17,14 @@ const skeleton = (
 
 export function ListingGrid(props: Pick<PagedListProps<Card>, 'query' | 'header' | 'empty'>) {
   return (
-    <PagedList
-      {...props}
-      numColumns={2}
-      skeleton={skeleton}
-      keyExtractor={({ id }) => id}
-      renderItem={(listing) => <ListingCard listing={listing} />}
-    />
+    <KeepsLayout>
+      <PagedList
+        {...props}
+        numColumns={2}
+        skeleton={skeleton}
+        keyExtractor={({ id }) => id}
+        renderItem={(listing) => <ListingCard listing={listing} />}
+      />
+    </KeepsLayout>
   );
 }

@@ -9,12 +9,15 @@ import { allOf, anyOf, token } from './tsquery';
 export const SERIAL_BAND = '@s';
 export const PRICE_BAND = '@p';
 export const SERIALS_IN_BAND = 16_384;
-const PRICE_BAND_RATIO = 1.25;
+const PRICE_BAND_RATIO = 1.2;
 
 export const priceBand = (priceJpy: number): number =>
   Math.floor(
     Math.log(Math.max(1, priceJpy / listingLimits.minPriceJpy)) / Math.log(PRICE_BAND_RATIO),
   );
+
+const SPAN_WIDTHS = [1_000_000, 100_000, 10_000, 1000, 100, 10, 1];
+const priceSpan = (priceJpy: number, width: number) => `@${width}x${Math.floor(priceJpy / width)}`;
 
 const OFFICIAL_IMPORT = '@import';
 const facet = (name: string, value: string) => `@${name}:${value}`;
@@ -32,6 +35,7 @@ export interface Facets {
 export const facetTokens = (listing: Facets): string[] => [
   SERIAL_BAND + Math.floor(listing.serial / SERIALS_IN_BAND),
   PRICE_BAND + priceBand(listing.priceJpy),
+  ...SPAN_WIDTHS.map((width) => priceSpan(listing.priceJpy, width)),
   facet('category', listing.category),
   facet('condition', listing.condition),
   facet('seller', listing.sellerId),
@@ -41,14 +45,19 @@ export const facetTokens = (listing: Facets): string[] => [
 
 export type Filters = SearchFilters & { sellerId?: string };
 
-function priceBands({ minPriceJpy, maxPriceJpy }: Filters): string[] {
-  if (minPriceJpy === undefined && maxPriceJpy === undefined) return [];
-  const first = priceBand(minPriceJpy ?? 0);
-  const last = Math.max(first, priceBand(maxPriceJpy ?? listingLimits.maxPriceJpy));
-  return Array.from({ length: last - first + 1 }, (_, step) => PRICE_BAND + (first + step));
+/** The fewest spans that make up a price range exactly. */
+function priceSpans({ minPriceJpy = 0, maxPriceJpy = listingLimits.maxPriceJpy }: Filters) {
+  const spans: string[] = [];
+  if (minPriceJpy === 0 && maxPriceJpy === listingLimits.maxPriceJpy) return spans;
+  for (let from = minPriceJpy; from <= maxPriceJpy;) {
+    const width =
+      SPAN_WIDTHS.find((each) => from % each === 0 && from + each - 1 <= maxPriceJpy) ?? 1;
+    spans.push(priceSpan(from, width));
+    from += width;
+  }
+  return spans;
 }
 
-/** A `tsquery` for the filters. It narrows prices to their bands only. */
 export function facetQuery(filters: Filters): string {
   const { category, condition, sellerId, sellerType, officialImport } = filters;
   const grades = conditions.filter(
@@ -60,7 +69,7 @@ export function facetQuery(filters: Filters): string {
     sellerId ? [facet('seller', sellerId.toLowerCase())] : [],
     sellerType ? [facet('sellerType', sellerType)] : [],
     officialImport ? [OFFICIAL_IMPORT] : [],
-    priceBands(filters),
+    priceSpans(filters),
   ];
   return allOf(choices.map((choice) => anyOf(choice.map(token))));
 }

@@ -48,11 +48,11 @@ function splitByScript(units: Unit[]): Unit[][] {
 }
 
 function widened(units: Unit[], terms: Term[], strictness: Strictness): string {
-  const compounds = terms.filter(isCompound);
+  const compounds = terms.filter(
+    (term) => isCompound(term) && (strictness === 'strict' || term.language === 'ja'),
+  );
   const together =
-    strictness === 'strict' &&
-    compounds.length > 0 &&
-    terms.every(({ meaning }) => meaning.kind !== 'falseFriend');
+    compounds.length > 0 && terms.every(({ meaning }) => meaning.kind !== 'falseFriend');
   return anyOf([
     ...terms.flatMap(({ meaning }) => {
       if (meaning.kind === 'good') return allOf(meaning.needs.map(goodToken).map(token));

@@ -13,9 +13,9 @@ export const goodToken = (name: string): string => `#${name}`;
 export const unaccentedToken = (unit: Unit): string => `=${unit.key}`;
 export const phraseToken = (term: Term): string => `"${spell(term.units)}`;
 
-/** Vietnamese puts spaces inside its words, so áo dài is not any áo that is dài. */
+/** A word of several units, which must stand together: áo dài is not any áo that is dài. */
 export const isCompound = (term: Term): boolean =>
-  term.language === 'vi' && term.units.length > 1 && term.meaning.kind === 'good';
+  term.language !== 'en' && term.units.length > 1 && term.meaning.kind === 'good';
 
 export const followsOn = (unit: Unit, previous?: Unit): previous is Unit =>
   unit.after === 'nothing' && unit.script !== 'word' && !!previous && previous.script !== 'word';
