@@ -1,0 +1,119 @@
+import { DAY, japanDay, later, statementCalls } from '@marketplace/contract';
+import { fileOf, type Movement, movementRecords } from '../statementFiles';
+import { ACCOUNT } from '../money';
+import type { Rows } from './mirror';
+import type { Action, World } from './world';
+
+const INTEREST = { amountJpy: 7, payer: 'ﾘｿｸ' };
+const REIWA_BEGAN = 2018;
+
+interface Entry extends Movement {
+  at: Date;
+  hasReference: boolean;
+  /** The import that the shop has it from. */
+  importId?: string;
+  corrected?: boolean;
+}
+
+/** The bank's side of transfers to the shop, and the operator who imports its statements. */
+export function statementActions(world: World) {
+  const { random, ask, operator, books, context } = world;
+  const entries: Entry[] = [];
+  const recentOrders: Rows['orders'][] = [];
+  const bookedByImport = new Map<string, number>();
+
+  function book(importId: string, amountJpy: number) {
+    bookedByImport.set(importId, (bookedByImport.get(importId) ?? 0) + amountJpy);
+    books.bankMoved(amountJpy);
+  }
+
+  function enter(movement: Movement, hasReference = false) {
+    const at = context.clock.now();
+    const [year, ...monthAndDay] = japanDay(at).split('-');
+    const day = String(Number(year) - REIWA_BEGAN).padStart(2, '0') + monthAndDay.join('');
+    entries.push({ ...movement, at, day, hasReference, number: entries.length + 1 });
+  }
+
+  const awaited = () =>
+    world
+      .live('orders')
+      .filter((order) => order.status === 'pending_payment' && order.referenceCode);
+
+  async function transfer() {
+    const untouched = awaited().filter(({ id }) => !recentOrders.some((order) => order.id === id));
+    const order = random.pick(random.chance(0.85) ? untouched : recentOrders);
+    if (!order) return random.chance(0.05) && enter(INTEREST);
+    if (recentOrders.push(order) > 20) recentOrders.shift();
+    const { totalJpy } = order;
+    const amountJpy = random.chance(0.75) ? totalJpy : random.between(1, 2 * totalJpy);
+    const hasReference = random.chance(0.9);
+    const { holderKana } = world.person(order.buyerId);
+    enter(
+      { amountJpy, payer: `${hasReference ? order.referenceCode : ''} ${holderKana}`.trim() },
+      hasReference,
+    );
+  }
+
+  async function correct() {
+    const since = later(context.clock.now(), -3 * DAY);
+    const credit = random.pick(entries.slice(-10));
+    if (!credit?.hasReference || !credit.importId || credit.corrected || credit.at < since) return;
+    // Money that has been sent back to its payer is past correcting.
+    const wasMatched = [...world.mirror.rows.statement_lines.values()].some(
+      ({ importId, amountJpy, orderId }) =>
+        importId === credit.importId && amountJpy === credit.amountJpy && orderId,
+    );
+    if (!wasMatched) return;
+    credit.corrected = true;
+    enter({ amountJpy: credit.amountJpy, payer: credit.payer, out: 'correction' });
+  }
+
+  /** Each statement repeats some of the last one. */
+  async function importStatement() {
+    const firstNew = entries.findIndex(({ importId }) => !importId);
+    if (firstNew < 0) return;
+    const listed = entries.slice(Math.max(0, firstNew - random.between(0, 5)));
+    const file = { name: 'statement.txt', data: fileOf(movementRecords(listed)) };
+    const imported = await ask(operator, statementCalls.upload, { upload: {}, file });
+    if (!imported) throw new Error('A statement was refused');
+    world.count('statements imported');
+    for (const entry of listed.filter(({ importId }) => !importId)) {
+      entry.importId = imported.answer.id;
+      book(entry.importId, entry.out ? -entry.amountJpy : entry.amountJpy);
+    }
+  }
+
+  async function undoImport() {
+    const id = entries.findLast(({ importId }) => importId)?.importId;
+    const brought = entries.filter(({ importId }) => importId === id);
+    if (!id || brought.some(({ out, corrected }) => out ?? corrected)) return;
+    const body = { reason: 'Simulated' };
+    if (!(await ask(operator, statementCalls.undo, { params: { id }, body }))) return;
+    world.count('imports undone');
+    book(id, -(bookedByImport.get(id) ?? 0));
+    for (const entry of brought) entry.importId = undefined;
+  }
+
+  async function decideSuspense() {
+    const line = random.pick(world.live('statement_lines'));
+    if (!line) return;
+    const params = { id: line.id };
+    const likely = awaited().find(({ totalJpy }) => totalJpy === line.amountJpy);
+    if (line.amountJpy === INTEREST.amountJpy && !line.reference) {
+      const body = { reason: 'Interest' };
+      if (await ask(operator, statementCalls.noSale, { params, body }))
+        book(line.importId, -line.amountJpy);
+    } else if (likely) {
+      await ask(operator, statementCalls.assign, { params, body: { orderId: likely.id } });
+    } else await ask(operator, statementCalls.giveBack, { params, body: ACCOUNT });
+  }
+
+  const actions: Action[] = [
+    [40, transfer],
+    [15, importStatement],
+    [3, correct],
+    [2, undoImport],
+    [5, decideSuspense],
+  ];
+  return { actions, finish: importStatement };
+}

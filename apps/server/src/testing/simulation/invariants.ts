@@ -1,0 +1,185 @@
+import { finalStatuses, orderTable } from '@marketplace/contract';
+import type { Change, Mirror, Rows } from './mirror';
+import type { UnreliableProvider } from './provider';
+
+export const invariants = {
+  money: 'Every yen received is in exactly one place',
+  once: 'No order is both refunded and paid out, or paid out twice',
+  stock: 'Stock is conserved',
+  moves: 'Only moves in the order table happen',
+  pause: 'No money goes out while it is paused',
+  health: 'Nothing fails but the provider',
+  audit: 'The audit passes',
+};
+type Invariant = keyof typeof invariants;
+
+export class Violation extends Error {
+  constructor(invariant: Invariant, detail: string) {
+    super(`${invariants[invariant]}: ${detail}`);
+  }
+}
+
+type Order = Rows['orders'];
+
+export const isFinal = ({ status }: Order) => finalStatuses.some((final) => final === status);
+
+const isUnsettled = ({ status }: Rows['transfers']) => ['waiting', 'exported'].includes(status);
+
+/** A figure that the records and the ledger must agree on, and what one row adds to their gap. */
+type Claim = [figure: string, amount: number];
+
+function orderClaims(order: Order): Claim[] {
+  const { id, status, sellerId, listingId } = order;
+  const completed = status === 'completed';
+  const wasShipped = order.shippedAt !== null;
+  const restocked = status === 'cancelled' || (status === 'refunded' && !wasShipped);
+  return [
+    [`held ${id}`, isFinal(order) ? 0 : order.receivedJpy],
+    [`fees ${id}`, completed ? Math.floor((order.unitPriceJpy * order.quantity) / 10) : 0],
+    [`sale ${id} ${sellerId}`, completed ? order.payoutJpy : 0],
+    [`stock ${listingId}`, restocked ? 0 : order.quantity],
+  ];
+}
+
+function postingClaims(posting: Rows['postings']): Claim[] {
+  const { debit, credit, amountJpy, orderId, sellerId } = posting;
+  const figureOf = (account: string) => {
+    if (account === 'seller_balance') return `${account} ${sellerId}`;
+    const byOrder = ['held', 'fees', 'refunds_due', 'reversal_holds'].includes(account);
+    return byOrder ? `${account} ${orderId}` : account;
+  };
+  const isSale = debit === 'held' && credit === 'seller_balance';
+  return [
+    [figureOf(credit), -amountJpy],
+    [figureOf(debit), amountJpy],
+    [`sale ${orderId} ${sellerId}`, isSale ? -amountJpy : 0],
+  ];
+}
+
+function transferClaims(transfer: Rows['transfers']): Claim[] {
+  const { kind, amountJpy, status } = transfer;
+  const dueJpy = isUnsettled(transfer) ? amountJpy : 0;
+  if (kind === 'payout') return [['payouts_due', dueJpy]];
+  if (kind === 'refund') return [];
+  return [
+    ['refunds_due null', dueJpy],
+    ['suspense', status === 'failed' ? 0 : -amountJpy],
+  ];
+}
+
+const claimsOf: { [T in keyof Rows]: (row: Rows[T]) => Claim[] } = {
+  orders: orderClaims,
+  postings: postingClaims,
+  transfers: transferClaims,
+  listings: ({ id, stock }) => [[`stock ${id}`, stock]],
+  refunds: ({ orderId, status, amountJpy }) => [
+    [`refunds_due ${orderId}`, status === 'sent' ? 0 : amountJpy],
+  ],
+  reversals: ({ orderId, borneBy, heldJpy, amountJpy, refundedJpy }) => [
+    [`reversal_holds ${orderId}`, borneBy ? 0 : heldJpy],
+    ['losses', refundedJpy + (borneBy === 'seller' ? heldJpy : 0)],
+    ['losses', borneBy === 'nobody' ? 0 : -amountJpy],
+  ],
+  statement_lines: ({ kind, outcome, amountJpy }) =>
+    kind === 'credit' && ['pending', 'suspense', 'returned'].includes(outcome)
+      ? [['suspense', amountJpy]]
+      : [],
+  seller_balances: ({ sellerId, balanceJpy }) => [[`seller_balance ${sellerId}`, balanceJpy]],
+  payment_attempts: () => [],
+  refund_accounts: () => [],
+};
+
+const claimsFor = <T extends keyof Rows>(table: T, row: Rows[T] | undefined) =>
+  row ? claimsOf[table](row) : [];
+
+function checkMove(before: Order | undefined, after: Order) {
+  const last = after.timeline.at(-1);
+  const added = after.timeline.length - (before?.timeline.length ?? 0);
+  if (before?.status === after.status && added === 0) return;
+  const isAllowed = before
+    ? orderTable.some(({ from, to, by }) => {
+        const wait = last && by[last.by];
+        if (from !== before.status || to !== after.status || wait === undefined) return false;
+        const opensAt =
+          wait === 'payment_deadline'
+            ? Date.parse(before.paymentDeadline)
+            : Date.parse(before.statusAt) + wait;
+        return Date.parse(after.statusAt) >= opensAt;
+      })
+    : after.status === 'pending_payment';
+  if (isAllowed && added === 1 && last?.status === after.status) return;
+  const move = `from ${before?.status} to ${after.status} by ${last?.by}`;
+  throw new Violation('moves', `order ${after.number} went ${move}`);
+}
+
+export type Books = ReturnType<typeof createBooks>;
+
+/** Checks each step's writes against the records, the provider's books and the bank's. */
+export function createBooks({ rows }: Mirror, provider: UnreliableProvider) {
+  const gaps = new Map<string, number>();
+
+  function claim(figure: string, amount: number) {
+    const gap = (gaps.get(figure) ?? 0) + amount;
+    if (gap === 0) gaps.delete(figure);
+    else gaps.set(figure, gap);
+  }
+
+  function matchProvider({ debit, credit, amountJpy, cause }: Rows['postings']) {
+    if (debit !== 'provider' && credit !== 'provider') return;
+    const movedJpy = debit === 'provider' ? amountJpy : -amountJpy;
+    const { unbookedJpy } = provider.state;
+    const index = unbookedJpy.indexOf(movedJpy);
+    if (index < 0) throw new Violation('money', `the provider never moved the money of ${cause}`);
+    unbookedJpy.splice(index, 1);
+    claim('provider', -movedJpy);
+  }
+
+  function checkPaidOnce(change: Change) {
+    if (change.table === 'postings' && change.after?.credit === 'seller_balance') {
+      const order = rows.orders.get(change.after.orderId ?? '');
+      if (order && order.status !== 'completed') {
+        throw new Violation('once', `${order.status} order ${order.number} paid its seller`);
+      }
+    }
+    if (change.table === 'refunds' && change.after?.reason === 'order_refunded') {
+      const order = rows.orders.get(change.after.orderId);
+      if (order?.status !== 'refunded') {
+        throw new Violation('once', `${order?.status} order ${order?.number} was refunded`);
+      }
+    }
+    if (change.table === 'orders' && change.before?.payoutId !== change.after?.payoutId) {
+      const left = rows.transfers.get(change.before?.payoutId ?? '');
+      const joinedUnfinished = change.after?.payoutId && change.after.status !== 'completed';
+      if ((left && left.status !== 'failed') || joinedUnfinished) {
+        throw new Violation(
+          'once',
+          `order ${change.after?.number} joined a payout that it may not`,
+        );
+      }
+    }
+  }
+
+  return {
+    /** The bank's own account of money that the shop has now been told about. */
+    bankMoved: (amountJpy: number) => claim('bank', -amountJpy),
+
+    stocked: (listingId: string, count: number) => claim(`stock ${listingId}`, -count),
+
+    check(changes: Change[]) {
+      for (const change of changes) {
+        for (const [figure, amount] of claimsFor(change.table, change.before))
+          claim(figure, -amount);
+        for (const [figure, amount] of claimsFor(change.table, change.after)) claim(figure, amount);
+        if (change.table === 'orders' && change.after) checkMove(change.before, change.after);
+        if (change.table === 'postings' && change.after) matchProvider(change.after);
+        checkPaidOnce(change);
+      }
+      for (const [figure, gap] of gaps) {
+        throw new Violation(
+          figure.startsWith('stock') ? 'stock' : 'money',
+          `${figure} is off by ${gap}`,
+        );
+      }
+    },
+  };
+}

@@ -1,0 +1,124 @@
+import { MINUTE, orderTable } from '@marketplace/contract';
+import { randomUUID } from 'node:crypto';
+import { afterEach, expect, test, vi } from 'vitest';
+import * as ledger from '../../ledger/ledger';
+import * as listings from '../../listings/listings';
+import * as timing from '../../orders/timing';
+import * as pause from '../../pause/pause';
+import * as attempts from '../../payments/attempts';
+import * as providers from '../../payments/providers';
+import * as zengin from '../../payouts/zenginFile';
+import { onPostgres, openTestDatabase } from '../databases';
+import { invariants } from './invariants';
+import { simulate } from './simulate';
+
+const real = { ...ledger, ...listings, ...timing, ...providers, ...zengin };
+
+const disputeRefund = orderTable.find(({ move }) => move === 'refund')!;
+const { effects } = disputeRefund;
+
+const changePostings = (change: (posting: ledger.Posting) => ledger.Posting | undefined) =>
+  vi.spyOn(ledger, 'post').mockImplementation(async (tx, posting) => {
+    const changed = change(posting);
+    if (changed) await real.post(tx, changed);
+  });
+
+const faults: [name: string, broken: string, plant: () => unknown][] = [
+  [
+    'a repeated event is counted again',
+    invariants.money,
+    () => {
+      vi.spyOn(attempts, 'setAttemptState').mockResolvedValue();
+      changePostings((posting) => ({ ...posting, cause: randomUUID() }));
+    },
+  ],
+  [
+    'the fee takes a yen too many',
+    invariants.money,
+    () =>
+      changePostings((posting) =>
+        posting.credit === 'fees' ? { ...posting, amountJpy: posting.amountJpy + 1 } : posting,
+      ),
+  ],
+  [
+    'a bounced transfer is not posted',
+    invariants.money,
+    () => changePostings((posting) => (posting.cause.includes('bounced') ? undefined : posting)),
+  ],
+  [
+    'a retried refund has a new id, so the provider pays it twice',
+    invariants.money,
+    () =>
+      vi.spyOn(providers, 'providerNamed').mockImplementation((context, name) => {
+        const provider = real.providerNamed(context, name);
+        return {
+          ...provider,
+          refund: (payment, refund) => provider.refund(payment, { ...refund, id: randomUUID() }),
+        };
+      }),
+  ],
+  [
+    "the bank file pays each line to its neighbour's account",
+    invariants.money,
+    () =>
+      vi.spyOn(zengin, 'writeZenginFile').mockImplementation((remitter, day, lines) =>
+        real.writeZenginFile(
+          remitter,
+          day,
+          lines.map((line, index) => ({ ...line, account: lines.at(index - 1)!.account })),
+        ),
+      ),
+  ],
+  [
+    'a refunded dispute also pays the seller',
+    invariants.once,
+    () => (disputeRefund.effects = [...effects, 'credit_seller']),
+  ],
+  [
+    'a cancelled order is not restocked',
+    invariants.stock,
+    () =>
+      vi
+        .spyOn(listings, 'moveStock')
+        .mockImplementation((tx, id, change) => real.moveStock(tx, id, Math.min(change, 0))),
+  ],
+  [
+    'a buyer may cancel a paid order at once',
+    invariants.moves,
+    () =>
+      vi
+        .spyOn(timing, 'allowedRows')
+        .mockImplementation((order, actor, now) =>
+          real.allowedRows(
+            order,
+            order.status === 'paid' && actor === 'buyer' ? 'seller' : actor,
+            now,
+          ),
+        ),
+  ],
+  [
+    'the pause is ignored',
+    invariants.pause,
+    () => vi.spyOn(pause, 'isOutgoingPaused').mockResolvedValue(false),
+  ],
+];
+
+afterEach(() => {
+  vi.restoreAllMocks();
+  disputeRefund.effects = effects;
+});
+
+test.runIf(onPostgres).each(faults)(
+  'the simulation notices when %s',
+  async (_, broken, plant) => {
+    plant();
+    const run = simulate(await openTestDatabase(), { seed: 2, steps: 2000 });
+    await expect(
+      run.catch((e) => {
+        console.log(_, e.message.slice(0, 200));
+        throw e;
+      }),
+    ).rejects.toThrow(broken);
+  },
+  10 * MINUTE,
+);
