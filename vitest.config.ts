@@ -22,6 +22,16 @@ export default defineConfig({
       },
       server('pglite'),
       server('postgres'),
+      {
+        test: {
+          name: 'drills',
+          include: ['drills/*.test.ts'],
+          globalSetup: 'drills/support/build.ts',
+          fileParallelism: false,
+          testTimeout: 900_000,
+          hookTimeout: 300_000,
+        },
+      },
     ],
   },
 });

@@ -2,12 +2,21 @@
 // because on a fresh clone nothing can load TypeScript yet.
 import { spawnSync } from 'node:child_process';
 import { statSync } from 'node:fs';
+import { relative } from 'node:path';
 
 const [major, minor] = process.versions.node.split('.').map(Number);
 if (major < 20 || (major === 20 && minor < 19)) {
   console.error(`Node 20.19 or later is needed; this is ${process.versions.node}.`);
   process.exit(1);
 }
+
+const [name] = process.argv.splice(2, 1);
+
+// npm runs `prepare` to make a package, by `npm pack` or from a git URL, and also after each
+// install in a checkout, which has no use for one.
+const { INIT_CWD = '', npm_command: command } = process.env;
+const inCheckout = !relative('.', INIT_CWD).startsWith('..');
+if (name === 'prepare' && inCheckout && !['pack', 'publish'].includes(command)) process.exit(0);
 
 const changedAt = (path) => statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
@@ -21,7 +30,6 @@ if (changedAt('node_modules/.package-lock.json') < changedAt('package-lock.json'
   if (status !== 0) process.exit(1);
 }
 
-const [name] = process.argv.splice(2, 1);
 const { register } = await import('tsx/esm/api');
 register();
 await import(`./${name}.ts`);

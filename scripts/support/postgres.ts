@@ -71,10 +71,11 @@ export async function startPostgres(programs: string, settings: string[] = []) {
 
   exec('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
   start();
-  process.once('exit', () => {
+  function remove() {
     if (existsSync(join(data, 'postmaster.pid'))) stop();
     rmSync(folder, { recursive: true, force: true });
-  });
+  }
+  process.once('exit', remove);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
-  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, start, stop };
+  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, start, stop, remove };
 }

@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { Command } from 'commander';
 import { Refusal, SetupError } from '../platform/errors';
 import { addAuditCommand } from './commands/audit';

@@ -1,0 +1,97 @@
+import type { SellerType } from '@marketplace/contract';
+import { randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import pg from 'pg';
+import { openSession } from '../../apps/server/src/accounts/sessions';
+import { withInstallation } from '../../apps/server/src/cli/installation';
+import { transact } from '../../apps/server/src/platform/context';
+import { readyUser } from '../../apps/server/src/sandbox/readyUser';
+import { startPayPayMock } from '../../apps/server/src/testing/payPayMock';
+import { POSTGRES_REMEDY, providePostgres, startPostgres } from '../../scripts/support/postgres';
+import { defer, type Env, temporaryFolder } from './processes';
+import { gate, S3_KEYS, startS3, startSmtp } from './services';
+
+export async function startDatabase() {
+  const programs = providePostgres();
+  if (!programs) throw new Error(`To run this, ${POSTGRES_REMEDY}.`);
+  const postgres = await startPostgres(programs);
+  defer(postgres.remove);
+
+  async function query<Row extends object>(statement: string, url = postgres.url): Promise<Row[]> {
+    const client = new pg.Client(url);
+    await client.connect();
+    return (await client.query<Row>(statement).finally(() => client.end())).rows;
+  }
+
+  /** Answers the address of a new, empty database. */
+  async function create(name: string): Promise<string> {
+    await query(`create database ${name}`);
+    return new URL(name, postgres.url).href;
+  }
+
+  return { ...postgres, query, create, programs };
+}
+
+export type Deployment = Awaited<ReturnType<typeof startDeployment>>;
+
+/** All that production needs, on loopback, with the settings that name it. No server is started. */
+export async function startDeployment() {
+  const [s3Port, smtp, payPay, database] = await Promise.all([
+    startS3(),
+    startSmtp(),
+    startPayPayMock({ now: () => new Date() }),
+    startDatabase(),
+  ]);
+  defer(payPay.close);
+  const gates = {
+    store: await gate(s3Port),
+    mail: await gate(smtp.port),
+    provider: await gate(Number(new URL(payPay.settings.apiUrl).port)),
+  };
+  const legalFolder = temporaryFolder();
+  for (const name of ['terms', 'privacy', 'disclosure'])
+    writeFileSync(join(legalFolder, `${name}.ja.txt`), name);
+
+  const env: Env = {
+    PORT: '0',
+    PG_BIN: database.programs,
+    DATABASE_URL: database.url,
+    PUBLIC_URL: 'https://shop.example',
+    SECRET_KEY: randomUUID(),
+    SMTP_URL: `smtp://${gates.mail.address}`,
+    MAIL_FROM: 'shop@shop.example',
+    S3_URL: `http://${gates.store.address}/media`,
+    S3_ACCESS_KEY_ID: S3_KEYS.accessKeyId,
+    S3_SECRET_ACCESS_KEY: S3_KEYS.secretAccessKey,
+    PAYPAY_API_URL: `http://${gates.provider.address}`,
+    PAYPAY_API_KEY: payPay.settings.apiKey,
+    PAYPAY_API_SECRET: payPay.settings.apiSecret,
+    PAYPAY_MERCHANT_ID: payPay.settings.merchantId,
+    BANK_CODE: '9999',
+    BANK_NAME: 'テスト銀行',
+    BANK_BRANCH_CODE: '001',
+    BANK_BRANCH: '本店',
+    BANK_ACCOUNT_NUMBER: '1234567',
+    BANK_HOLDER_KANA: 'カ）テスト',
+    BANK_CLIENT_CODE: '0000000001',
+    LEGAL_DIR: legalFolder,
+  };
+
+  /** Answers tokens. Production has no short cut to an account, so these are written to its database. */
+  async function signUp(count: number, kind: { sellerType?: SellerType; role?: 'operator' } = {}) {
+    const tokens: string[] = [];
+    Object.assign(process.env, env);
+    await withInstallation((context) =>
+      transact(context, async (tx) => {
+        while (tokens.length < count) {
+          const user = await readyUser(tx, { email: `${randomUUID()}@example.test`, ...kind });
+          tokens.push((await openSession(tx, user)).token);
+        }
+      }),
+    );
+    return tokens;
+  }
+
+  return { env, database, smtp, payPay, gates, signUp };
+}
