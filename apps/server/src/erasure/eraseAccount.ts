@@ -12,6 +12,7 @@ import { eraseMessagesOf } from '../messages/departure';
 import { notices } from '../notifications/tables';
 import { orders } from '../orders/tables';
 import { refunds } from '../payments/tables';
+import { settleDeparture } from '../payouts/departure';
 import type { Transaction, Viewer } from '../platform/context';
 import { refuse } from '../platform/errors';
 import { queueMail } from '../platform/mail';
@@ -85,6 +86,7 @@ export async function eraseAccount(tx: Transaction, viewer: Viewer): Promise<voi
   });
   if ((await findOpenOrders(tx, user.id)).length > 0) refuse('account_has_open_orders');
 
+  await settleDeparture(tx, user);
   await sealIdentity(tx, user);
   for (const erase of erasers) await erase(tx, user.id);
   await erasePhotosOf(tx, user.id, ['avatar', 'identity', 'import', 'dispute']);

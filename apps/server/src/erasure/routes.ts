@@ -1,5 +1,6 @@
 import { accountCalls } from '@marketplace/contract';
 import { requireFreshCode } from '../accounts/emailCodes';
+import { needsPayoutAccount } from '../payouts/departure';
 import { transact } from '../platform/context';
 import { type Module, route } from '../platform/route';
 import { eraseAccount } from './eraseAccount';
@@ -9,7 +10,7 @@ export const erasureModule: Module = {
   routes: [
     route(accountCalls.deletionCheck, async (context, { viewer }) => ({
       openOrders: await findOpenOrders(context, viewer.id),
-      needsPayoutAccount: false,
+      needsPayoutAccount: await needsPayoutAccount(context, viewer.id),
     })),
     route(accountCalls.deleteAccount, async (context, { viewer, body }) => {
       await requireFreshCode(context, viewer, body.code);
