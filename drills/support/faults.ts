@@ -20,7 +20,7 @@ async function supervised({ env }: Deployment) {
   const launch = () =>
     eventually('a server to start', async () => {
       const server = marketplace(['serve'], { ...env, PORT });
-      return (await server.origin()) && server;
+      return server.origin().then(() => server);
     });
   let running = await launch();
   return {

@@ -32,7 +32,9 @@ export async function createApp(context: Context, options: AppOptions = {}) {
     runner,
     /** Finishes the requests and the due work under way, then lets go of the database. */
     async close() {
-      await Promise.all([http.close(), runner.stop()]);
+      // A connection that was busy at first would otherwise stay open for its keep-alive time.
+      const hangUp = setInterval(() => http.server.closeIdleConnections(), 100);
+      await Promise.all([http.close(), runner.stop()]).finally(() => clearInterval(hangUp));
       await context.database.close();
     },
   };
