@@ -13,7 +13,6 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { type ListingRow, listings } from '../listings/tables';
 import { transact } from '../platform/context';
 import { inChunks } from '../platform/database';
-import { MOST_ROWS_TRIED } from '../search/matching';
 import { indexListings } from '../search/searchIndex';
 import { searchIndex } from '../search/tables';
 import { placeOrder, publish, useShop } from '../testing/shop';
@@ -33,15 +32,15 @@ describe('a shop too large to walk through', () => {
 
   beforeAll(async () => {
     const sellers = [await shop.business(), await shop.seller()];
-    const values = Array.from({ length: 3.5 * MOST_ROWS_TRIED }, (_, n) => ({
+    const values = Array.from({ length: 2500 }, (_, n) => ({
       sellerId: sellers[n % 2].id,
       sellerType: sellers[n % 2].sellerType,
-      title: n % 97 === 0 ? 'Võng' : n < 1200 ? 'Áo dài' : 'Trà',
+      title: n % 97 === 0 ? 'Võng' : n < 300 ? 'Áo dài' : 'Trà',
       language: 'vi',
       category: categories[n % 5 === 0 ? n % 3 : 4],
       condition: conditions[n % 11 < 4 ? n % 11 : 0],
       importStatus: n % 14 === 0 ? 'approved' : n % 4 === 0 ? 'pending' : 'none',
-      priceJpy: n < 1200 ? 9000 + 500 * (n % 20) : 300 + ((n * 37) % 90) * 50,
+      priceJpy: n < 300 ? 9000 + 500 * (n % 20) : 300 + ((n * 37) % 90) * 50,
       shippingFeeJpy: 0,
       stock: 1,
       photoUrls: [],
@@ -49,17 +48,16 @@ describe('a shop too large to walk through', () => {
       createdAt: shop.context.clock.now(),
       updatedAt: shop.context.clock.now(),
     }));
-    for (const chunk of inChunks(values, 250)) {
-      await transact(shop.context, async (tx) => {
-        // Gaps in the serials spread the listings over several bands.
-        await tx.db.execute(
-          sql`select setval(s, nextval(s) + 9000) from pg_get_serial_sequence('listings', 'serial') s`,
-        );
-        const inserted = await tx.db.insert(listings).values(chunk).returning();
-        await indexListings(tx, inserted);
-        rows.push(...inserted);
-      });
-    }
+    await transact(shop.context, async (tx) => {
+      // Serials far apart spread over many bands, and make the sample suggest a far larger shop.
+      await tx.db.execute(
+        sql`alter table listings alter serial set increment by 32 restart with 32`,
+      );
+      for (const chunk of inChunks(values)) {
+        rows.push(...(await tx.db.insert(listings).values(chunk).returning()));
+      }
+      await indexListings(tx, rows);
+    });
   }, 120_000);
 
   const orders = {

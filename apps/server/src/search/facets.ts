@@ -16,6 +16,9 @@ export const priceBand = (priceJpy: number): number =>
     Math.log(Math.max(1, priceJpy / listingLimits.minPriceJpy)) / Math.log(PRICE_BAND_RATIO),
   );
 
+/** One listing in so many is marked, so that matches can be estimated without reading them. */
+export const SAMPLE = { token: '@sample', oneIn: 128 };
+
 const SPAN_WIDTHS = [1_000_000, 100_000, 10_000, 1000, 100, 10, 1];
 const priceSpan = (priceJpy: number, width: number) => `@${width}x${Math.floor(priceJpy / width)}`;
 
@@ -35,6 +38,7 @@ export interface Facets {
 export const facetTokens = (listing: Facets): string[] => [
   SERIAL_BAND + Math.floor(listing.serial / SERIALS_IN_BAND),
   PRICE_BAND + priceBand(listing.priceJpy),
+  ...(listing.serial % SAMPLE.oneIn === 0 ? [SAMPLE.token] : []),
   ...SPAN_WIDTHS.map((width) => priceSpan(listing.priceJpy, width)),
   facet('category', listing.category),
   facet('condition', listing.condition),

@@ -5,6 +5,7 @@ import {
   type Filters,
   PRICE_BAND,
   priceBand,
+  SAMPLE,
   SERIAL_BAND,
   SERIALS_IN_BAND,
 } from './facets';
@@ -17,10 +18,11 @@ export interface Position {
   serial: number;
 }
 
-/** How many rows one way of finding a page may read before the next way is tried. */
-export const MOST_ROWS_TRIED = 1000;
+/** How many rows of the sort order are tried before the token index is asked. */
+const WALK = 1000;
 
 const literal = (number: number) => sql.raw(String(number));
+const quoted = (constant: string) => sql.raw(`'${constant}'`);
 
 // Inside a subquery a value is hidden from the planner, which then plans the statement only once.
 // It takes a hidden limit for a tenth of the rows, and so prefers an index to sorting a table.
@@ -35,26 +37,39 @@ const bandSize = literal(SERIALS_IN_BAND);
 const priceBands = (step: number) =>
   sql`generate_series(${value('firstBand', 'int')}, ${value('lastBand', 'int')}, ${literal(step)})`;
 
-// `bands` is read through an array: the planner expects 1,000 rows of a bare series, and starts its JIT.
-const orders: Record<ListingSort, { by: SQL; ahead: SQL; band: string; bands: SQL }> = {
+interface Order {
+  by: SQL;
+  /** The rows after the cursor. */
+  ahead: SQL;
+  band: string;
+  /** Read through an array: the planner expects 1,000 rows of a bare series, and starts its JIT. */
+  bands: SQL;
+  /** Up to this many matches are sooner sorted than read by band. */
+  few: number;
+}
+
+const orders: Record<ListingSort, Order> = {
   newest: {
     by: sql`serial desc`,
     ahead: sql`serial < ${serial}`,
     band: SERIAL_BAND,
     bands: sql`generate_series(
       least(${serial}, (select max(serial) from ${searchIndex})) / ${bandSize}, 0, -1)`,
+    few: 2000,
   },
   price_asc: {
     by: sql`price_jpy, serial`,
     ahead: sql`(price_jpy, serial) > (${price}, ${serial}) and price_jpy <= ${highest}`,
     band: PRICE_BAND,
     bands: priceBands(1),
+    few: 8000,
   },
   price_desc: {
     by: sql`price_jpy desc, serial desc`,
     ahead: sql`(price_jpy, serial) < (${price}, ${serial}) and price_jpy >= ${lowest}`,
     band: PRICE_BAND,
     bands: priceBands(-1),
+    few: 8000,
   },
 };
 
@@ -64,43 +79,45 @@ const orders: Record<ListingSort, { by: SQL; ahead: SQL; band: string; bands: SQ
  * only if the one before did not do:
  *
  * 1. Walk the sort order, where anything common fills a page at once.
- * 2. Ask the token index for all the matches, if they are few.
+ * 2. Ask the token index for all the matches, if a sample says that they are few.
  * 3. Ask it band by band, in the sort order, until the page is full.
  */
 export function matchingSerials(sort: ListingSort, inCategory: boolean): SQL {
-  const { by, ahead, band, bands } = orders[sort];
+  const { by, ahead, band, bands, few } = orders[sort];
   const limit = value('limit', 'int');
   const tsquery = value('tsquery', 'tsquery');
-  const most = literal(MOST_ROWS_TRIED);
+  const walk = literal(WALK);
   const inPriceRange = sql`price_jpy between ${lowest} and ${highest}`;
   const inOrder = sql`from ${searchIndex} where ${ahead}
     ${inCategory ? sql`and category = ${value('category', 'text')}` : undefined} order by ${by}`;
   // Behind `offset 0`, the token index is the only one that the planner can use.
   const matches = (condition: SQL) =>
     sql`(select serial, price_jpy from ${searchIndex} where tokens @@ ${condition} offset 0)`;
+  const matchesWith = (token: SQL) => matches(sql`(${tsquery} && (${token})::tsquery)`);
   const firstOf = (rows: SQL) => sql`(select serial from ${rows} as found
     where ${ahead} and ${inPriceRange} order by ${by} limit ${limit})`;
 
   return sql`
     with walked as materialized (
-      select serial from (select serial, price_jpy, tokens ${inOrder} limit (select ${most})) as near
+      select serial from (select serial, price_jpy, tokens ${inOrder} limit (select ${walk})) as near
       where ${inPriceRange} and (${tsquery} is null or tokens @@ ${tsquery})
       limit ${limit}
-    ), indexed as materialized ${matches(tsquery)},
+    ),
+    sampled as materialized ${matchesWith(quoted(SAMPLE.token))},
     way as materialized (
       select case
         when ${tsquery} is null or (select count(*) from walked) = ${limit} then 1
-        when not exists (select serial ${inOrder} offset ${most} limit 1) then 1
-        when not exists (select from indexed offset ${most} limit 1) then 2
+        when not exists (select serial ${inOrder} offset ${walk} limit 1) then 1
+        when not exists (select from sampled offset ${literal(Math.floor(few / SAMPLE.oneIn))} limit 1) then 2
         else 3 end as number
     )
     select serial from walked where (select number from way) = 1
     union all
-    select serial from ${firstOf(sql`indexed`)} as page where (select number from way) = 2
+    select serial from ${firstOf(matches(tsquery))} as page where (select number from way) = 2
     union all (
       select serial
       from unnest(array(select ${bands})) as band,
-        lateral ${firstOf(matches(sql`(${tsquery} && (${sql.raw(`'${band}'`)} || band)::tsquery)`))} as slice
+        lateral ${firstOf(matchesWith(sql`${quoted(band)} || band`))} as slice
       where (select number from way) = 3
       limit ${limit}
     )`;

@@ -87,12 +87,12 @@ minh long | minh long | ミンロン
 
 # How goods are made, kept and worn
 dried, dry, dehydrated, chips, crisps | khô, sấy, sấy khô, sấy dẻo, sấy giòn, sấy lạnh | ドライ, 乾燥, 干し, チップス
-fresh | tươi | 新鮮, フレッシュ, 生鮮
+fresh, raw | tươi | 生, 新鮮, フレッシュ, 生鮮
 frozen | đông lạnh, cấp đông | 冷凍
 instant | hòa tan, ăn liền | インスタント, 即席
 roasted, roast | rang | ロースト, 焙煎, 煎り
 whole bean, bean | nguyên hạt, hạt | 豆, ホール
-grilled | nướng | 炭火焼き, 網焼き
+grilled, baked | nướng | 焼き, 炭火焼き, 網焼き
 fried | chiên, rán | 揚げ, フライド
 smoked | hun khói, xông khói | 燻製, スモーク
 salted | rang muối | 塩味, 塩漬け | salt
@@ -111,6 +111,12 @@ speciality, specialty | đặc sản | 特産品, 名産, 名物, 特産
 premium, luxury | cao cấp, thượng hạng | 高級, プレミアム
 pure, additive free | nguyên chất | 無添加, 純粋, ピュア
 sour | chua | 酸っぱい, サワー
+peeled, shelled | bóc vỏ, tách vỏ, cà vỏ | 皮むき, 殻なし, 皮なし
+seedless | không hạt | 種なし
+sliced | thái lát, cắt lát | スライス
+modern | cách tân, hiện đại | モダン
+vietnamese language | tiếng việt | ベトナム語
+japanese language | tiếng nhật | 日本語
 sweet | ngọt | スイート, 甘口, 甘い
 scented, fragrant | thơm | アロマ, 香り付き
 storage | đựng đồ | 収納

@@ -79,7 +79,7 @@ wallet, purse | ví, bóp | 財布, さいふ, ウォレット, 小銭入れ
 suitcase | va li, vali | スーツケース
 jewellery, jewelry, accessory | trang sức, phụ kiện, nữ trang | アクセサリー, ジュエリー
 necklace, pendant | dây chuyền, vòng cổ | ネックレス, ペンダント | jewellery
-bracelet, bangle | vòng tay, lắc tay | ブレスレット, バングル, 腕輪 | jewellery
+bracelet, bangle | vòng tay, lắc tay, vòng | ブレスレット, バングル, 腕輪 | jewellery
 anklet | lắc chân | アンクレット | jewellery
 wig | tóc giả | ウィッグ, かつら
 false eyelashes | mi giả, lông mi giả | つけまつげ
@@ -96,7 +96,7 @@ fabric, cloth, textile | vải | 生地, 布, ファブリック
 silk | lụa, tơ tằm, lụa tơ tằm | シルク, 絹
 cotton | vải bông, sợi bông, cotton | コットン, 綿
 linen, hemp | vải lanh, lanh, đũi, gai dầu | リネン, 麻, ヘンプ
-brocade, ethnic textile | thổ cẩm, gấm | 錦織, 民族織物, 少数民族の織物, ブロケード, トーカム, 織物
+brocade, ethnic textile | thổ cẩm, gấm | 錦織, 民族織物, 民族柄, 少数民族の織物, ブロケード, トーカム, 織物
 wool, knit, crochet | len, móc len | ウール, ニット, 毛糸, かぎ針編み
 lace | ren | レース
 velvet | nhung | ベルベット, ビロード

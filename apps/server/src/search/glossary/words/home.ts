@@ -15,7 +15,8 @@ chopsticks | đũa | 箸, お箸, おはし | tableware
 chopstick rest | gác đũa, kê đũa | 箸置き, 箸置 | tableware
 spoon | thìa, muỗng | スプーン, れんげ, 匙 | tableware
 fork | nĩa | フォーク | tableware
-knife, cleaver | dao | 包丁, ナイフ | kitchenware
+knife | dao | 包丁, ナイフ | kitchenware
+cleaver, meat cleaver | dao chặt, dao phay | 中華包丁 | knife
 scissors | cây kéo, cái kéo, kéo cắt | ハサミ, 鋏
 peeler, grater | dao bào, dao nạo, bàn nạo | ピーラー, おろし器, スライサー | kitchenware
 chopping board, cutting board | thớt | まな板, カッティングボード | kitchenware
@@ -179,6 +180,7 @@ clock, watch | đồng hồ | 時計, 腕時計
 fan, hand fan | quạt | 扇子, うちわ, 団扇, せんす
 electric fan | quạt điện, quạt máy | 扇風機
 vase | bình hoa, lọ hoa, bình bông, lục bình sứ, lộc bình | 花瓶, 花器, フラワーベース, かびん, 一輪挿し
+ceramic vase | bình gốm, bình sứ, lọ gốm | 陶製花瓶 | ceramic + vase
 plant pot, planter, flowerpot | chậu cây, chậu hoa, chậu | 植木鉢, プランター, 鉢カバー
 basket | giỏ, làn, thúng, sọt | かご, 籠, バスケット
 box | hộp | 箱, 小箱, ボックス, 小物入れ
@@ -231,7 +233,7 @@ jaw harp | đàn môi | 口琴, ダンモイ | musical instrument
 drum | cái trống, trống đồng, trống cơm | 太鼓, 銅鼓 | musical instrument
 gong | cồng chiêng, chiêng | 銅鑼, ゴング | musical instrument
 guitar | ghi ta, đàn guitar | ギター | musical instrument
-book | sách, truyện | 書籍, 絵本, ブック, 古本
+book | sách, truyện | 書籍, の本, 絵本, ブック, 古本
 dictionary | từ điển | 辞書, 辞典 | book
 stationery | văn phòng phẩm | 文房具, 文具
 notebook | sổ tay, vở, sổ | ノート, 手帳 | stationery
@@ -254,7 +256,7 @@ sticker | nhãn dán, hình dán | ステッカー, シール
 lucky money envelope, red envelope | lì xì, bao lì xì | お年玉袋, ポチ袋
 keyring, keychain, key ring | móc khóa, móc chìa khóa | キーホルダー, キーリング
 magnet | nam châm | マグネット
-flag | lá cờ, quốc kỳ | 国旗, 旗
+flag | lá cờ, quốc kỳ, cờ đỏ sao vàng | 国旗, 旗
 phone case | ốp lưng, ốp điện thoại | スマホケース
 souvenir | quà lưu niệm, đồ lưu niệm, lưu niệm | お土産, 土産, おみやげ
 gift, present | quà, quà tặng, quà biếu | ギフト, プレゼント, 贈り物

@@ -5,12 +5,15 @@ drink, beverage | đồ uống, thức uống, nước giải khát | 飲み物,
 coffee | cà phê, cafe, café, càphê, cà fê, cafê | コーヒー, 珈琲, コーヒ, カフェ
 coffee bean | cà phê hạt, hạt cà phê, cà phê nguyên hạt | コーヒー豆, 珈琲豆 | coffee + whole bean
 ground coffee | cà phê bột, cà phê xay, cà phê rang xay | コーヒー粉, 粉コーヒー | coffee + flour
+drip coffee, drip bag coffee | cà phê phin giấy, cà phê túi lọc | ドリップコーヒー, ドリップバッグコーヒー | coffee
 robusta | cà phê vối, robusta | ロブスタ | coffee
 arabica | cà phê chè, arabica | アラビカ | coffee
 weasel coffee, civet coffee | cà phê chồn | ジャコウネココーヒー, イタチコーヒー, コピルアク | coffee
 milk coffee, latte | cà phê sữa, bạc xỉu | カフェオレ, カフェラテ, ミルクコーヒー | coffee + milk
 tea | trà, chè | お茶, 茶, ティー, おちゃ, 茶葉
 green tea | trà xanh, chè xanh, lục trà, trà nõn tôm, chè tân cương | 緑茶, グリーンティー, りょくちゃ | tea
+matcha | bột trà xanh | 抹茶 | green tea + flour
+voi tea, voi leaf tea | trà vối, lá vối, nụ vối | ヴォイ茶 | tea
 black tea | trà đen, hồng trà, chè đen | 紅茶, こうちゃ | tea
 oolong, oolong tea | ô long, trà ô long, trà olong, olong | ウーロン茶, 烏龍茶, ウーロン | tea
 lotus tea | trà sen, chè sen, trà ướp sen | 蓮茶, ハス茶, 蓮花茶, ロータスティー | lotus + tea
@@ -20,6 +23,9 @@ milk tea, bubble tea | trà sữa | ミルクティー, タピオカティー | 
 tea bag, teabag | trà túi lọc, túi lọc | ティーバッグ, ティーパック | tea
 cocoa, cacao | ca cao, cacao | カカオ, ココア
 juice | nước ép, nước trái cây | ジュース, 果汁 | drink
+passion fruit juice | nước chanh dây, nước chanh leo | パッションジュース | passion fruit + juice
+orange juice | nước cam | オレンジジュース | orange + juice
+lemonade, lime juice | nước chanh | レモネード | lime + juice
 smoothie | sinh tố | スムージー, シントー | drink
 coconut water | nước dừa | ココナッツウォーター, ココナッツジュース | coconut + drink
 sugarcane juice | nước mía | サトウキビジュース | sugarcane + juice
@@ -85,7 +91,7 @@ banh da | bánh đa | バインダー
 banh hoi | bánh hỏi | バインホイ | rice noodle
 rice paper, spring roll wrapper, rice wrapper | bánh tráng, bánh đa nem, lá nem, vỏ ram | ライスペーパー, 生春巻きの皮, 春巻きの皮, バインチャン
 rice paper salad | bánh tráng trộn | バインチャンチョン | rice paper
-flour, powder, powdered, ground | bột, xay | 粉, パウダー, 粉末, 挽き
+flour, powder, powdered, ground, starch | bột, xay, tinh bột | 粉, パウダー, 粉末, 挽き
 rice flour | bột gạo | 米粉, 上新粉 | flour
 sticky rice flour, glutinous rice flour | bột nếp | もち粉, 白玉粉 | flour
 wheat flour | bột mì, bột mỳ | 小麦粉 | flour

@@ -7,13 +7,14 @@ dragon fruit, dragonfruit, pitaya | thanh long | ドラゴンフルーツ, ピ�
 durian | sầu riêng | ドリアン | fruit
 jackfruit, jack fruit | mít | ジャックフルーツ, パラミツ | fruit
 lychee, litchi, lichee | vải thiều, quả vải, trái vải | ライチ, レイシ, 茘枝 | fruit
-longan | nhãn, nhãn lồng | リュウガン, 龍眼, 竜眼, ロンガン | fruit
+longan | nhãn, nhãn lồng, hoa nhãn | リュウガン, 龍眼, 竜眼, ロンガン | fruit
 rambutan | chôm chôm | ランブータン | fruit
 mangosteen | măng cụt | マンゴスチン | fruit
 banana | chuối | バナナ | fruit
 pineapple | dứa, khóm, trái thơm, quả thơm | パイナップル, パイン, パインアップル | fruit
 coconut | dừa | ココナッツ, ココナツ, ヤシの実, 椰子
 papaya, pawpaw | đu đủ | パパイヤ, パパイア | fruit
+green papaya | đu đủ xanh | 青パパイヤ | papaya
 guava | ổi | グアバ, グァバ | fruit
 pomelo | bưởi | ザボン, ポメロ, 文旦, ブンタン | fruit
 orange | cam, cam sành | オレンジ | fruit
@@ -180,7 +181,7 @@ cinnamon, cassia, cinnamon stick | quế, quế thanh, quế cây, vỏ quế | 
 star anise | hoa hồi, đại hồi, hồi | 八角, スターアニス | spice
 cardamom | thảo quả | カルダモン, 草果 | spice
 clove | đinh hương | クローブ, 丁子 | spice
-five spice | ngũ vị hương | 五香粉 | spice
+five spice, five spice powder | ngũ vị hương, bột ngũ vị hương | 五香粉 | spice
 annatto | điều màu, màu điều, dầu điều | アナトー | spice
 mac khen | mắc khén | マッケン, マックケン | spice
 doi seed | hạt dổi | ゾイの実 | spice
@@ -216,7 +217,7 @@ trotter, pig feet | chân giò, giò heo, móng giò | 豚足 | pork
 pork rind, crackling | da heo, bì lợn, tóp mỡ | 豚皮 | pork
 offal, tripe | lòng heo, lòng lợn, lòng bò, nội tạng | ホルモン, もつ | meat
 silkworm pupae | nhộng, nhộng tằm | さなぎ
-egg | trứng, hột gà, hột vịt | 卵, たまご, 玉子
+egg | trứng, hột gà, hột vịt | 卵, たまご, 玉子, エッグ
 salted egg | trứng muối, hột vịt muối | 塩卵, 塩漬け卵 | egg
 balut | trứng vịt lộn, hột vịt lộn | ホビロン, バロット | egg
 quail egg | trứng cút | うずらの卵 | egg
@@ -245,6 +246,7 @@ squid, cuttlefish | mực | イカ, 烏賊 | seafood
 dried squid | mực khô, khô mực | スルメ, さきいか, あたりめ | dried + squid
 dried fish | cá khô, khô cá | 干物, 干し魚 | dried + fish
 dried anchovy | cá cơm khô | 煮干し, ちりめんじゃこ | dried + anchovy
+dried snakehead | khô cá lóc | 干し雷魚 | dried + snakehead
 octopus | bạch tuộc | タコ, 蛸 | seafood
 crab | cua, ghẹ | カニ, 蟹 | seafood
 clam | nghêu, ngao, hến | アサリ, ハマグリ, シジミ | seafood
