@@ -19,6 +19,8 @@ export async function openPostgres(url: string): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: url,
     max: POOL_SIZE,
+    // Compiling a query costs more than any of ours takes to run.
+    options: '-c jit=off',
     connectionTimeoutMillis: 10_000,
   });
   // A lost connection fails the query that uses it, and the pool then replaces it.
