@@ -108,6 +108,7 @@ export const orders = pgTable(
       .where(sql`paid_at is null`),
     index().on(table.listingId).where(isOpen),
     index().on(table.paymentDeadline).where(isUnpaidTransfer),
+    index().on(table.sellerId, table.number).where(isOpen),
     index()
       .on(table.sellerId, table.completedAt, table.id)
       .where(sql`status = 'completed' and payout_id is null`),
