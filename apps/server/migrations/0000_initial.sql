@@ -632,6 +632,7 @@ CREATE INDEX "orders_seller_id_sellers_turn_number_index" ON "orders" USING btre
 CREATE INDEX "orders_buyer_id_status_at_index" ON "orders" USING btree ("buyer_id","status_at") WHERE paid_at is null;--> statement-breakpoint
 CREATE INDEX "orders_listing_id_index" ON "orders" USING btree ("listing_id") WHERE status not in ('completed', 'refunded', 'cancelled');--> statement-breakpoint
 CREATE INDEX "orders_payment_deadline_index" ON "orders" USING btree ("payment_deadline") WHERE reference_code is not null and paid_at is null;--> statement-breakpoint
+CREATE INDEX "orders_seller_id_number_index" ON "orders" USING btree ("seller_id","number") WHERE status not in ('completed', 'refunded', 'cancelled');--> statement-breakpoint
 CREATE INDEX "orders_seller_id_completed_at_id_index" ON "orders" USING btree ("seller_id","completed_at","id") WHERE status = 'completed' and payout_id is null;--> statement-breakpoint
 CREATE INDEX "payment_attempts_order_id_index" ON "payment_attempts" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id");--> statement-breakpoint

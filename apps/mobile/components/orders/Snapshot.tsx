@@ -2,6 +2,7 @@ import type { Order } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FoodFactsPanel } from '@/components/listingPage/FoodFactsPanel';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Button, StatusChip, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
@@ -34,6 +35,7 @@ export function Snapshot({ order, expanded = false }: { order: Order; expanded?:
           <PhotoStrip urls={sold.photoUrls} label={t('orders.item.photos')} />
           {sold.description ? <Text lang={sold.language}>{sold.description}</Text> : null}
           {translation?.description ? <Text>{translation.description}</Text> : null}
+          {sold.foodFacts && <FoodFactsPanel facts={sold.foodFacts} />}
           {business && (
             <View>
               <Text variant="label">{t('orders.checkout.terms.sellerDetails')}</Text>

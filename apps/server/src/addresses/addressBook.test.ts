@@ -38,7 +38,9 @@ test('an address is stored as people type it, with its leading zeros', async () 
 
 test('each bad field is named', async () => {
   const { add } = await emptyBook();
-  await expect(add({ name: '', postalCode: '60-0001', prefecture: '48', phone: '12' })).rejects.toMatchObject({
+  await expect(
+    add({ name: '', postalCode: '60-0001', prefecture: '48', phone: '12' }),
+  ).rejects.toMatchObject({
     fields: {
       name: 'required',
       postalCode: 'invalid_postal_code',
@@ -50,7 +52,8 @@ test('each bad field is named', async () => {
 
 test('a book always has exactly one default, listed first', async () => {
   const { user, add, names } = await emptyBook();
-  const edit = (params, changes) => user.call(addressCalls.edit, { params, body: { ...params, ...changes } });
+  const edit = (params, changes) =>
+    user.call(addressCalls.edit, { params, body: { ...params, ...changes } });
   const home = await add({ name: 'Home' });
   const work = await add({ name: 'Work' });
   await add({ name: 'Dormitory' });
@@ -66,7 +69,9 @@ test('a book always has exactly one default, listed first', async () => {
 test('addresses added at once leave 20 and one default', async () => {
   const { add, names } = await emptyBook();
   const outcomes = await Promise.all(
-    Array.from({ length: 22 }, () => add({ name: 'Lan', isDefault: true }).catch(({ code }) => code)),
+    Array.from({ length: 22 }, () =>
+      add({ name: 'Lan', isDefault: true }).catch(({ code }) => code),
+    ),
   );
   expect(outcomes.filter((outcome) => outcome === 'address_book_full')).toHaveLength(2);
   expect(await names()).toEqual(['*Lan', ...Array(19).fill('Lan')]);

@@ -43,7 +43,10 @@ describe('amounts', () => {
 
   test('the largest legal order is exact to the yen', async () => {
     const { buyer, listing } = await scene({ priceJpy: 9_999_999, stock: 9999 });
-    const params = await placeOrder(buyer, listing, { quantity: 9999, paymentMethod: 'bank_transfer' });
+    const params = await placeOrder(buyer, listing, {
+      quantity: 9999,
+      paymentMethod: 'bank_transfer',
+    });
     await shop.pay(params);
     expect(await buyer.call(orderCalls.get, { params })).toMatchObject({
       status: 'paid',
@@ -125,7 +128,9 @@ describe('an idempotency key', () => {
     const { buyer, listing } = await scene();
     const other = await shop.user();
     const order = await placeOrder(buyer, listing, {}, 'shared');
-    expect(await other.call(orderCalls.placed, { params: { key: 'shared' } })).toEqual({ orderId: null });
+    expect(await other.call(orderCalls.placed, { params: { key: 'shared' } })).toEqual({
+      orderId: null,
+    });
     expect((await placeOrder(other, listing, {}, 'shared')).id).not.toBe(order.id);
   });
 
@@ -148,10 +153,15 @@ describe('paying', () => {
     const choices = { paymentMethod: 'konbini', konbiniChain: 'family_mart' };
     const { order, read, buyer, listing } = await saleIn(shop, 'pending_payment', choices);
     const { payment, paymentDeadline } = order;
-    expect(payment.konbini.numbers.map(({ label }) => label)).toEqual(['company_code', 'order_number']);
+    expect(payment.konbini.numbers.map(({ label }) => label)).toEqual([
+      'company_code',
+      'order_number',
+    ]);
     await shop.advance(2 * DAY);
     expect(await read()).toMatchObject({ payment, paymentDeadline });
-    expect(await buyer.call(paymentCalls.methods, { query: { listingId: listing.id } })).toMatchObject({
+    expect(
+      await buyer.call(paymentCalls.methods, { query: { listingId: listing.id } }),
+    ).toMatchObject({
       lastUsed: 'konbini',
       lastChain: 'family_mart',
     });
@@ -159,10 +169,14 @@ describe('paying', () => {
 
   test('a retry keeps an open page, and a switch of method closes it', async () => {
     const { buyer, order, params } = await saleIn(shop, 'pending_payment');
-    const retry = (paymentMethod) => buyer.call(orderCalls.retryPayment, { params, body: { paymentMethod } });
+    const retry = (paymentMethod) =>
+      buyer.call(orderCalls.retryPayment, { params, body: { paymentMethod } });
     expect((await retry('card')).payment.pageUrl).toBe(order.payment.pageUrl);
     const switched = await retry('paypay');
-    expect(switched).toMatchObject({ paymentMethod: 'paypay', paymentDeadline: order.paymentDeadline });
+    expect(switched).toMatchObject({
+      paymentMethod: 'paypay',
+      paymentDeadline: order.paymentDeadline,
+    });
     expect((await shop.sandbox.http.inject(order.payment.pageUrl)).statusCode).not.toBe(302);
     expect((await shop.sandbox.http.inject(switched.payment.pageUrl)).statusCode).toBe(302);
     await expect(retry('konbini')).rejects.toMatchObject({ code: 'invalid_input' });

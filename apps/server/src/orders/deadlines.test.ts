@@ -30,16 +30,19 @@ describe('an unpaid order', () => {
     ['apple_pay', 30 * MINUTE],
     ['konbini', 72 * HOUR],
     ['bank_transfer', 120 * HOUR],
-  ])('by %s is cancelled and restocked at its deadline, not before', async (paymentMethod, window) => {
-    const sale = await saleIn(shop, 'pending_payment', { paymentMethod });
-    await shop.advance(window - SECOND);
-    expect([await sale.status(), await sale.stock()]).toEqual(['pending_payment', 3]);
-    await shop.advance(SECOND);
-    expect([await sale.status(), await sale.stock()]).toEqual(['cancelled', 5]);
-    await shop.advance(DAY);
-    expect(count(await sale.told('buyer'), 'order.expired')).toBe(1);
-    expect(await sale.ledger()).toEqual([]);
-  });
+  ])(
+    'by %s is cancelled and restocked at its deadline, not before',
+    async (paymentMethod, window) => {
+      const sale = await saleIn(shop, 'pending_payment', { paymentMethod });
+      await shop.advance(window - SECOND);
+      expect([await sale.status(), await sale.stock()]).toEqual(['pending_payment', 3]);
+      await shop.advance(SECOND);
+      expect([await sale.status(), await sale.stock()]).toEqual(['cancelled', 5]);
+      await shop.advance(DAY);
+      expect(count(await sale.told('buyer'), 'order.expired')).toBe(1);
+      expect(await sale.ledger()).toEqual([]);
+    },
+  );
 
   test('gets 30 minutes more with each failure, up to two hours', async () => {
     const sale = await saleIn(shop, 'pending_payment');
@@ -107,7 +110,14 @@ describe.each([
   test('reminds its buyer 3 days and 1 day before it completes', async () => {
     const sale = await saleIn(shop, status);
     const seen = [];
-    const steps = [protection - 3 * DAY - SECOND, SECOND, 2 * DAY - SECOND, SECOND, DAY - SECOND, SECOND];
+    const steps = [
+      protection - 3 * DAY - SECOND,
+      SECOND,
+      2 * DAY - SECOND,
+      SECOND,
+      DAY - SECOND,
+      SECOND,
+    ];
     for (const time of steps) {
       await shop.advance(time);
       seen.push(`${await sale.status()} ${count(await sale.told('buyer'), 'order.release_soon')}`);

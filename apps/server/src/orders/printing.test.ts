@@ -28,7 +28,10 @@ test("the receipt is in its reader's language, or the one asked for", async () =
 test("users' text stays text", async () => {
   const [buyer, seller] = [await shop.user(), await shop.seller()];
   const [address] = (await buyer.call(addressCalls.list)).items;
-  await buyer.call(addressCalls.edit, { params: address, body: { ...address, name: '<i>Lan</i>' } });
+  await buyer.call(addressCalls.edit, {
+    params: address,
+    body: { ...address, name: '<i>Lan</i>' },
+  });
   const params = await placeOrder(buyer, await publish(seller, { title: '<b>Trà & bánh</b>' }));
   await shop.pay(params);
   for (const { body } of [
@@ -40,10 +43,13 @@ test("users' text stays text", async () => {
   }
 });
 
-test.each(['pending_payment', 'cancelled', 'refunded'])('a %s order has no receipt', async (status) => {
-  const { buyer, params } = await saleIn(shop, status);
-  expect((await buyer.send(orderCalls.receipt, { params })).statusCode).toBe(409);
-});
+test.each(['pending_payment', 'cancelled', 'refunded'])(
+  'a %s order has no receipt',
+  async (status) => {
+    const { buyer, params } = await saleIn(shop, status);
+    expect((await buyer.send(orderCalls.receipt, { params })).statusCode).toBe(409);
+  },
+);
 
 test('each paper is for its own side', async () => {
   const { buyer, seller, params } = await saleIn(shop, 'paid');

@@ -27,7 +27,9 @@ describe("the buyer's address", () => {
 test.each(['card', 'konbini', 'bank_transfer'])(
   'the seller learns nothing of how a %s payment is to be made',
   async (paymentMethod) => {
-    const { seller, buyer, order, params } = await saleIn(shop, 'pending_payment', { paymentMethod });
+    const { seller, buyer, order, params } = await saleIn(shop, 'pending_payment', {
+      paymentMethod,
+    });
     const { pageUrl, konbini, referenceCode } = order.payment;
     const { body } = await seller.send(orderCalls.get, { params });
     expect(body).not.toContain(pageUrl ?? referenceCode ?? konbini.numbers[0].value);
@@ -85,17 +87,34 @@ test.each([1, 2, 20])(
     }
     await seller.call(orderCalls.ship, { ...(await order('shipped')), body: SHIPMENT });
     await order('paid');
-    await seller.call(orderCalls.cancel, await order('needs account', { paymentMethod: 'konbini' }));
+    await seller.call(
+      orderCalls.cancel,
+      await order('needs account', { paymentMethod: 'konbini' }),
+    );
     await order('unpaid');
     await seller.call(orderCalls.cancel, await order('refunded'));
 
     async function listed(reader, role, page) {
-      const { items, nextPage } = await reader.call(orderCalls.list, { query: { role, limit, page } });
+      const { items, nextPage } = await reader.call(orderCalls.list, {
+        query: { role, limit, page },
+      });
       const shown = items.map(({ id }) => names.get(id));
       return nextPage ? [...shown, ...(await listed(reader, role, nextPage))] : shown;
     }
-    expect(await listed(buyer, 'buyer')).toEqual(['unpaid', 'needs account', 'shipped', 'refunded', 'paid']);
-    expect(await listed(seller, 'seller')).toEqual(['paid', 'refunded', 'unpaid', 'needs account', 'shipped']);
+    expect(await listed(buyer, 'buyer')).toEqual([
+      'unpaid',
+      'needs account',
+      'shipped',
+      'refunded',
+      'paid',
+    ]);
+    expect(await listed(seller, 'seller')).toEqual([
+      'paid',
+      'refunded',
+      'unpaid',
+      'needs account',
+      'shipped',
+    ]);
     expect(await listed(buyer, 'seller')).toEqual([]);
   },
 );

@@ -1,0 +1,81 @@
+import {
+  addressCalls,
+  listingCalls,
+  orderCalls,
+  paymentCalls,
+  paymentMethods,
+} from '@marketplace/contract';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openBrowserAsync, WebBrowserResultType } from 'expo-web-browser';
+import { deviceSupportsApplePay } from '@/modules/apple-pay';
+import { fakeApi, renderApp, setOnline } from '@/testing';
+import { anAddress, anOrder, listingOnSale } from '@/testing/orders';
+
+jest.mock('@/modules/apple-pay', () => ({ deviceSupportsApplePay: jest.fn() }));
+jest.mock('expo-web-browser', () => ({
+  ...jest.requireActual('expo-web-browser'),
+  openBrowserAsync: jest.fn(),
+}));
+
+const placeOrder = () => screen.getByRole('button', { name: 'Place order' });
+
+async function openCheckout({ applePay = false } = {}) {
+  jest.mocked(deviceSupportsApplePay).mockReturnValue(applePay);
+  jest.mocked(openBrowserAsync).mockResolvedValue({ type: WebBrowserResultType.CANCEL });
+  fakeApi.answer(listingCalls.get, listingOnSale);
+  fakeApi.answer(addressCalls.list, { items: [anAddress], nextPage: null });
+  fakeApi.answer(paymentCalls.methods, {
+    items: paymentMethods.map((method) => ({ method, bar: null })),
+    lastUsed: 'apple_pay',
+    lastChain: null,
+  });
+  await renderApp(`/checkout/${listingOnSale.id}`);
+  await screen.findByText('PayPay');
+  await screen.findByText(anAddress.name);
+}
+
+test.each([
+  [true, 'Apple Pay', 5],
+  [false, 'Visa card', 4],
+])(
+  'where the device reports Apple Pay as %s, its last user starts with %s',
+  async (applePay, name, count) => {
+    await openCheckout({ applePay });
+    expect(screen.getAllByRole('radio')).toHaveLength(count);
+    expect(screen.getByRole('radio', { name })).toBeChecked();
+  },
+);
+
+test('after a time-out the same key is sent again, and the payment page opens', async () => {
+  await openCheckout();
+  fireEvent.press(screen.getByRole('button', { name: 'One more' }));
+  fakeApi.timeOut(orderCalls.place);
+  fakeApi.answer(orderCalls.placed, { orderId: null });
+  fireEvent.press(placeOrder());
+  await screen.findByText('We did not hear whether your order went through');
+  expect(placeOrder()).toBeDisabled();
+
+  setOnline(true);
+  fakeApi.answer(orderCalls.place, anOrder());
+  fireEvent.press(placeOrder());
+  await screen.findByText('Order 100001');
+  const [first, second] = fakeApi.requests(orderCalls.place);
+  expect(first).toMatchObject({
+    headers: { 'Idempotency-Key': expect.any(String) },
+    body: { quantity: 2, expectedTotalJpy: 3500 },
+  });
+  expect(second).toEqual(first);
+  await waitFor(() => expect(openBrowserAsync).toHaveBeenCalledTimes(1));
+});
+
+test('a postal code fills in the place, but never over a street that was typed', async () => {
+  fakeApi.answer(addressCalls.list, { items: [anAddress], nextPage: null });
+  fakeApi.answer(addressCalls.lookUp, {
+    place: { prefecture: '13', city: '新宿区', area: '西新宿' },
+  });
+  await renderApp('/addresses');
+  fireEvent.press(await screen.findByRole('button', { name: `Edit: ${anAddress.name}` }));
+  fireEvent.changeText(await screen.findByLabelText('Postal code'), '〒160ー0023');
+  await screen.findByDisplayValue('新宿区');
+  expect(screen.getByLabelText('Area and street number')).toHaveDisplayValue(anAddress.line1);
+});

@@ -1,0 +1,147 @@
+import { orderCalls, type Order, type OrderAction, type OrderStatus } from '@marketplace/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openBrowserAsync, WebBrowserResultType } from 'expo-web-browser';
+import { fakeApi, renderApp } from '@/testing';
+import { anOrder } from '@/testing/orders';
+
+jest.mock('expo-web-browser', () => ({
+  ...jest.requireActual('expo-web-browser'),
+  openBrowserAsync: jest.fn(),
+}));
+
+async function showOrder(changes: Partial<Order>) {
+  fakeApi.answer(orderCalls.get, anOrder(changes));
+  await renderApp('/orders/order');
+  await screen.findByText('Order 100001');
+}
+
+const buttons: Partial<Record<OrderAction, string>> = {
+  pay: 'Pay ¥3,500',
+  cancel: 'Cancel order',
+  ship: 'Ship',
+  correct_tracking: 'Correct tracking number',
+  deliver: 'It has arrived',
+  confirm: 'Confirm receipt',
+  dispute: 'Open dispute',
+  review: 'Leave review',
+  resell: 'Resell this item',
+  print_slip: 'Print packing slip',
+  print_receipt: 'Print receipt',
+};
+
+// prettier-ignore
+const cases: [OrderStatus, 'buyer' | 'seller', OrderAction[], headline: RegExp, money: RegExp][] = [
+  ['pending_payment', 'buyer',  ['pay', 'cancel'],                 /^Pay to complete/,    /^Once paid/],
+  ['pending_payment', 'seller', [],                                /^Do not ship yet/,    /^Once paid/],
+  ['paid',            'buyer',  ['print_receipt'],                 /parcel ready/,        /holding ¥3,500/],
+  ['paid',            'seller', ['cancel', 'ship', 'print_slip'],  /Please ship/,         /¥3,200 becomes yours/],
+  ['shipped',         'buyer',  ['deliver', 'confirm', 'dispute'], /on its way/,          /holding ¥3,500/],
+  ['shipped',         'seller', ['correct_tracking'],              /^Waiting for/,        /¥3,200 becomes yours/],
+  ['delivered',       'buyer',  ['confirm', 'dispute'],            /^Check the goods/,    /holding ¥3,500/],
+  ['delivered',       'seller', ['correct_tracking'],              /^It has arrived\./,   /¥3,200 becomes yours/],
+  ['completed',       'buyer',  ['review', 'resell'],              /^Thank you/,          /released to the seller/],
+  ['completed',       'seller', [],                                /sale is complete/,    /¥3,200 was added/],
+  ['disputed',        'buyer',  [],                                /your dispute/,        /deadlines are stopped/],
+  ['disputed',        'seller', ['correct_tracking'],              /opened a dispute/,    /deadlines are stopped/],
+  ['refunded',        'buyer',  [],                                /order was refunded/,  /¥3,500 goes back to you/],
+  ['refunded',        'seller', [],                                /buyer was refunded/,  /goes back to the buyer/],
+  ['cancelled',       'buyer',  [],                                /order was cancelled/, /^Nothing is left/],
+  ['cancelled',       'seller', [],                                /stock is back/,       /^Nothing is left/],
+];
+
+test.each(cases)(
+  'a %s order tells its %s what is next and where the money is, and offers only %j',
+  async (status, role, actions, headline, money) => {
+    const shipped = ['shipped', 'delivered', 'disputed', 'completed'].includes(status);
+    await showOrder({
+      status,
+      role,
+      actions,
+      ...(shipped && { carrier: 'yamato', trackingNo: '444413758703' }),
+    });
+    expect(screen.getByText(headline)).toBeOnTheScreen();
+    expect(screen.getByText(money)).toBeOnTheScreen();
+    const offered = Object.entries(buttons).filter(([, label]) => screen.queryByText(label));
+    expect(offered.map(([action]) => action)).toEqual(actions);
+  },
+);
+
+test('a deadline is shown in Japan time, and a passed one stops inviting payment', async () => {
+  const at = '2027-02-03T15:30:00.000Z';
+  await showOrder({ paymentDeadline: at, nextDeadline: { kind: 'pay_by', at }, now: at });
+  expect(screen.getByText(/4 February 2027 00:30 Japan time/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Time is up/)).toBeOnTheScreen();
+  expect(screen.queryByText('Pay ¥3,500')).toBeNull();
+});
+
+test.each([
+  [WebBrowserResultType.DISMISS, 'paid', /parcel ready/],
+  [WebBrowserResultType.OPENED, 'pending_payment', /^Pay to complete/],
+] as const)(
+  'whatever the payment browser reports (%s), the order is as the server says (%s)',
+  async (type, status, headline) => {
+    await showOrder({});
+    fakeApi.answer(orderCalls.retryPayment, anOrder());
+    jest.mocked(openBrowserAsync).mockImplementation(async () => {
+      fakeApi.answer(orderCalls.get, anOrder({ status, number: 100002 }));
+      return { type };
+    });
+    fireEvent.press(screen.getByText('Pay ¥3,500'));
+    await screen.findByText('Order 100002');
+    expect(openBrowserAsync).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^http.*\/pay\/token$/),
+    );
+    expect(screen.getByText(headline)).toBeOnTheScreen();
+  },
+);
+
+test('a part payment shows what is missing, as the amount to send', async () => {
+  await showOrder({
+    paymentMethod: 'bank_transfer',
+    actions: ['cancel'],
+    payment: {
+      receivedJpy: 3000,
+      missingJpy: 500,
+      pageUrl: null,
+      lastOutcome: null,
+      konbini: null,
+      referenceCode: '12345671',
+      bankAccount: {
+        bankCode: '9999',
+        bankName: 'テスト銀行',
+        branchCode: '001',
+        branch: '本店',
+        type: 'ordinary',
+        number: '0012345',
+        holderKana: 'ｶ)ﾁﾖ-ﾍﾞﾄ',
+      },
+    },
+  });
+  expect(screen.getByText(/¥3,000 has arrived, and ¥500 is still missing/)).toBeOnTheScreen();
+  expect(screen.getByText('0012345')).toBeOnTheScreen();
+});
+
+test('Confirm receipt sends nothing until it is confirmed once more', async () => {
+  await showOrder({ status: 'shipped', actions: ['confirm'] });
+  fireEvent.press(screen.getByText('Confirm receipt'));
+  fireEvent.press(await screen.findByText('Not now'));
+  fireEvent.press(screen.getByText('Confirm receipt'));
+  const yes = await screen.findByText('Yes, release the money');
+  expect(fakeApi.requests(orderCalls.confirm)).toEqual([]);
+
+  fakeApi.refuse(orderCalls.confirm, 'action_not_allowed');
+  fireEvent.press(yes);
+  expect(await screen.findByText(/The order has moved on/)).toBeOnTheScreen();
+});
+
+test('Purchases and Sales list their own orders', async () => {
+  fakeApi.answer(orderCalls.list, ({ query }) => ({
+    items: query.role === 'buyer' ? [anOrder({ status: 'shipped', actions: ['confirm'] })] : [],
+    nextPage: null,
+  }));
+  await renderApp('/orders', { language: 'vi' });
+  expect(await screen.findByText('Xác nhận đã nhận hàng')).toBeOnTheScreen();
+  expect(screen.getByText('¥3.500')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('tab', { name: 'Đơn bán' }));
+  expect(await screen.findByText('Chưa có đơn bán nào')).toBeOnTheScreen();
+});
