@@ -1,3 +1,4 @@
+import { AxeBuilder } from '@axe-core/playwright';
 import { accountCalls, languages, notificationCalls } from '@marketplace/contract';
 import { expect, freshEmail, jpeg, screenshot, test } from './support';
 
@@ -152,6 +153,13 @@ for (const language of languages) {
       await expect(page.getByRole('heading').first()).toBeVisible();
       await expect(page.getByRole('progressbar')).toHaveCount(0);
       await expect(page.locator('body')).not.toContainText(/(account|common)\.\w|{{/);
+      if (language === 'en') {
+        const { violations } = await new AxeBuilder({ page }).analyze();
+        const serious = violations.filter(
+          ({ impact }) => impact === 'serious' || impact === 'critical',
+        );
+        expect.soft(serious.map(({ id, nodes }) => `${link}: ${id} ${nodes[0]?.html}`)).toEqual([]);
+      }
       await screenshot(page, `${link.split('/').at(-1)}-${language}`);
     }
   });

@@ -1,7 +1,6 @@
 import type { ListingCard as Card } from '@marketplace/contract';
 import { View } from 'react-native';
 import { PagedList, Skeleton, type PagedListProps } from '@/components/ui';
-import { KeepsLayout } from './KeepsLayout';
 import { ListingCard } from './ListingCard';
 
 const skeleton = (
@@ -17,14 +16,12 @@ const skeleton = (
 
 export function ListingGrid(props: Pick<PagedListProps<Card>, 'query' | 'header' | 'empty'>) {
   return (
-    <KeepsLayout>
-      <PagedList
-        {...props}
-        numColumns={2}
-        skeleton={skeleton}
-        keyExtractor={({ id }) => id}
-        renderItem={(listing) => <ListingCard listing={listing} />}
-      />
-    </KeepsLayout>
+    <PagedList
+      {...props}
+      numColumns={2}
+      skeleton={skeleton}
+      keyExtractor={({ id }) => id}
+      renderItem={(listing) => <ListingCard listing={listing} />}
+    />
   );
 }

@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { tones } from '@/constants/theme';
 import type { PagedQuery } from '@/hooks/useCall';
 import { Button } from './Button';
+import { KeepsLayout } from './KeepsLayout';
 import { QueryState } from './states';
 
 export interface PagedListProps<Item> extends Pick<
@@ -48,42 +49,44 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
-      {...list}
-      data={query.items}
-      renderItem={({ item, index }) => (
-        <View style={{ padding: gap / 2, flexGrow: 1 }}>{renderItem(item, index)}</View>
-      )}
-      contentContainerStyle={{ paddingHorizontal: inset }}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      refreshing={refreshing && !query.isPaused}
-      onRefresh={refresh}
-      onEndReached={loadMore}
-      onEndReachedThreshold={1}
-      ListHeaderComponent={
-        <View style={{ marginHorizontal: -inset, paddingBottom: header ? 0 : inset }}>
-          {header}
-        </View>
-      }
-      ListEmptyComponent={
-        <View style={{ padding: gap / 2 }}>
-          <QueryState query={query} skeleton={skeleton}>
-            {() => empty}
-          </QueryState>
-        </View>
-      }
-      ListFooterComponent={
-        <View className="min-h-16 items-center justify-center">
-          {query.isFetchingNextPage && (
-            <ActivityIndicator aria-label={t('common.loading')} color={tones.brand} />
-          )}
-          {query.isFetchNextPageError && (
-            <Button variant="ghost" size="small" label={t('common.retry')} onPress={loadMore} />
-          )}
-        </View>
-      }
-    />
+    <KeepsLayout>
+      <FlashList
+        {...list}
+        data={query.items}
+        renderItem={({ item, index }) => (
+          <View style={{ padding: gap / 2, flexGrow: 1 }}>{renderItem(item, index)}</View>
+        )}
+        contentContainerStyle={{ paddingHorizontal: inset }}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshing={refreshing && !query.isPaused}
+        onRefresh={refresh}
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
+        ListHeaderComponent={
+          <View style={{ marginHorizontal: -inset, paddingBottom: header ? 0 : inset }}>
+            {header}
+          </View>
+        }
+        ListEmptyComponent={
+          <View style={{ padding: gap / 2 }}>
+            <QueryState query={query} skeleton={skeleton}>
+              {() => empty}
+            </QueryState>
+          </View>
+        }
+        ListFooterComponent={
+          <View className="min-h-16 items-center justify-center">
+            {query.isFetchingNextPage && (
+              <ActivityIndicator aria-label={t('common.loading')} color={tones.brand} />
+            )}
+            {query.isFetchNextPageError && (
+              <Button variant="ghost" size="small" label={t('common.retry')} onPress={loadMore} />
+            )}
+          </View>
+        }
+      />
+    </KeepsLayout>
   );
 }

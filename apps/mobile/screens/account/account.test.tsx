@@ -14,8 +14,9 @@ import { chooseLanguage } from '@/lib/language/i18n';
 import { accountStorageKey } from '@/lib/session';
 import { aUser, fakeApi, renderApp } from '@/testing';
 
-const press = async (name: string | RegExp) =>
+async function press(name: string) {
   fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 test.each([
   ['ja', ['お知らせ、未読0件', 'お知らせ、未読1件', 'お知らせ、未読2件']],
@@ -69,7 +70,7 @@ test('three 401s at once open one sign-in, over a screen that keeps its input', 
   fakeApi.answer(accountCalls.signIn, { token: 'new', user: aUser() });
   await press('Send code');
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
-  await waitFor(() => expect(screen.queryByLabelText('6-digit code')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('6-digit code')).not.toBeOnTheScreen());
   expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Lan Anh');
 });
 

@@ -19,7 +19,7 @@ test('a guest signs in on a guarded screen, after one wrong code', async () => {
 
   fakeApi.answer(accountCalls.signIn, { token: 'new', user: aUser() });
   fireEvent.changeText(code, '１２３４５６');
-  await waitFor(() => expect(screen.queryByLabelText('6-digit code')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('6-digit code')).not.toBeOnTheScreen());
   expect(await screen.findByText('Profile')).toBeOnTheScreen();
   expect(fakeApi.requests(accountCalls.sendCode)[0]?.body).toEqual({
     email: 'lan@example.com',
