@@ -1,7 +1,8 @@
-import { payoutCalls } from '@marketplace/contract';
+import { payoutCalls, statementCalls } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ExpiryWarning } from '@/components/bank/ExpiryWarning';
 import { ListRow, Panel, StatusChip } from '@/components/ui';
 import { useCall } from '@/hooks/useCall';
 
@@ -10,35 +11,39 @@ const waiting = (count = 0) => count > 0 && <StatusChip tone="warning" label={St
 export function ConsoleLinks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const bank = useCall(statementCalls.overview).data;
   const outgoing = useCall(payoutCalls.outgoing).data;
   return (
     <>
+      {bank && <ExpiryWarning overview={bank} />}
       <View className="gap-4 lg:flex-row lg:items-start">
         <Panel title={t('sellers.operator.money')} padded={false} className="pb-2 lg:flex-1">
           <ListRow
             icon="document-text-outline"
-            title={t('sellers.operator.rows.statements')}
+            title={t('bank.statements.title')}
             onPress={() => navigation.navigate('OperatorStatements')}
           />
           <ListRow
             icon="help-circle-outline"
-            title={t('sellers.operator.rows.suspense')}
+            title={t('bank.suspense.title')}
+            trailing={waiting(bank?.suspense)}
             onPress={() => navigation.navigate('OperatorSuspense')}
           />
           <ListRow
             icon="arrow-undo-outline"
-            title={t('sellers.operator.rows.reversals')}
+            title={t('bank.reversals.title')}
+            trailing={waiting(bank?.openReversals)}
             onPress={() => navigation.navigate('OperatorReversals')}
           />
           <ListRow
             icon="wallet-outline"
-            title={t('sellers.operator.rows.payouts')}
+            title={t('payouts.operator.title')}
             trailing={waiting(outgoing && outgoing.readyCount + outgoing.approvalCount)}
             onPress={() => navigation.navigate('OperatorPayouts')}
           />
           <ListRow
             icon="stats-chart-outline"
-            title={t('sellers.operator.rows.finance')}
+            title={t('payouts.finance.title')}
             onPress={() => navigation.navigate('OperatorFinance')}
           />
         </Panel>

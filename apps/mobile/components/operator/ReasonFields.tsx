@@ -1,7 +1,8 @@
 import { REASON_LENGTH } from '@marketplace/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField, RadioGroup } from '@/components/ui';
+import { FoldingRadioGroup } from '@/components/sellers/FoldingRadioGroup';
+import { FormField } from '@/components/ui';
 import { OWN_WORDS, type useExplanationForm } from '@/hooks/sellers/useExplanationForm';
 import { useReasonText } from '@/hooks/sellers/useReasonText';
 
@@ -18,7 +19,7 @@ export function ReasonFields({ control, presets }: ReasonFieldsProps) {
   return (
     <>
       {presets && (
-        <RadioGroup
+        <FoldingRadioGroup
           hideLabel
           label={t('common.reason')}
           options={[

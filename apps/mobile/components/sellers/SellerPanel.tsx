@@ -54,7 +54,7 @@ export function SellerPanel({ seller }: { seller: SellerPage }) {
         {languages.length > 0 && (
           <Fact
             icon="chatbubbles-outline"
-            text={t('sellers.page.speaks', { languages: languages.join(' · ') })}
+            text={t('sellers.page.speaks', { languages: languages.join(t('sell.listSeparator')) })}
           />
         )}
         <Fact

@@ -1,14 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Screen, Steps, Text } from '@/components/ui';
-import type { ComponentProps } from 'react';
 
 type StepScreenProps = ComponentProps<typeof Screen> & ComponentProps<typeof Steps>;
 
 /** A screen under numbered step circles. */
 export function StepScreen({ labels, current, ...screen }: StepScreenProps) {
   const top = (
-    <View className="px-2 pb-1 pt-3">
+    <View className="border-b border-line px-2 pb-2 pt-3">
       <Steps labels={labels} current={current} />
     </View>
   );

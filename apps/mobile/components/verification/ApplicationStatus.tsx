@@ -57,6 +57,7 @@ function NextSteps({ user, onApply }: Omit<ApplicationStatusProps, 'last'>) {
 export function ApplicationStatus({ user, last, onApply }: ApplicationStatusProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const reasonText = useReasonText();
   const status = last?.status ?? 'approved';
   const reason = explanationText({ reason: last?.rejectReason, note: last?.rejectNote });
@@ -81,6 +82,16 @@ export function ApplicationStatus({ user, last, onApply }: ApplicationStatusProp
       {status === 'approved' && <NextSteps user={user} onApply={onApply} />}
       {status !== 'approved' && last?.type === 'business' && user.sellerType === 'individual' && (
         <Notice message={t('sellers.verification.keepsSelling')} />
+      )}
+      {status === 'pending' && (
+        <Panel padded={false}>
+          <ListRow
+            icon="person-circle-outline"
+            title={t('sellers.verification.meanwhile')}
+            subtitle={user.displayName}
+            onPress={() => navigation.navigate('Profile')}
+          />
+        </Panel>
       )}
       {last && (
         <Panel>

@@ -2,7 +2,8 @@ import { idDocuments, type IdDocument } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotosField } from '@/components/photos/PhotosField';
-import { Button, Notice, RadioGroup } from '@/components/ui';
+import { FoldingRadioGroup } from '@/components/sellers/FoldingRadioGroup';
+import { Button, ErrorText, Notice } from '@/components/ui';
 import { FramingGuide } from './FramingGuide';
 import { photoLabelKey } from './photoLabels';
 import { StepFrame, type StepProps } from './StepFrame';
@@ -21,20 +22,24 @@ export function IdStep({ flow }: StepProps) {
     setTried(false);
   }
 
-  function next() {
-    const failed = sides.some((side) => flow.photos[side].items[0]?.status === 'failed');
-    if (idDocument && !sides.some(missing) && !failed) flow.next();
-    else setTried(true);
-  }
+  const failed = sides.some((side) => flow.photos[side].items[0]?.status === 'failed');
+  const complete = idDocument && !sides.some(missing) && !failed;
 
   return (
     <StepFrame
       flow={flow}
       heading={t('sellers.verification.idHeading')}
       intro={t('sellers.verification.idIntro')}
-      footer={<Button label={t('common.next')} onPress={next} />}
+      footer={
+        <>
+          <ErrorText
+            error={tried && idDocument && !complete && t('sellers.verification.bothPhotos')}
+          />
+          <Button label={t('common.next')} onPress={complete ? flow.next : () => setTried(true)} />
+        </>
+      }
     >
-      <RadioGroup
+      <FoldingRadioGroup
         label={t('sellers.verification.document')}
         options={idDocuments.map((value) => ({
           value,

@@ -3,6 +3,7 @@ import {
   importRejections,
   isPreset,
   reportReasons,
+  transferFailures,
   verificationRejections,
 } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,8 @@ const presets = [
 export function useReasonText(): (reason: string) => string {
   const { t } = useTranslation();
   return (reason) =>
-    reason.replace(/^\w+$/m, (code) =>
-      isPreset(presets, code) ? t(`sellers.reasons.${code}`) : code,
-    );
+    reason.replace(/^\w+$/m, (code) => {
+      if (isPreset(transferFailures, code)) return t(`payouts.failures.${code}`);
+      return isPreset(presets, code) ? t(`sellers.reasons.${code}`) : code;
+    });
 }

@@ -51,6 +51,8 @@ export const sellers: Translation<typeof en> = {
     myNumberWarning: 'マイナンバーが記載されている裏面は撮影しないでください。',
     mergedCardHint:
       'マイナンバーカードと一体になったカードは「マイナンバーカード」を選んでください。',
+    bothPhotos: '写真を2枚とも追加してください。',
+    meanwhile: '購入者に表示される名前を設定する',
     selfieHeading: '顔写真の撮影',
     selfieIntro: '明るい場所で正面を向き、帽子・マスク・サングラスを外して撮影してください。',
     privacy: '写真は暗号化して保管され、ご本人と運営だけが閲覧できます。',
@@ -75,6 +77,7 @@ export const sellers: Translation<typeof en> = {
     applyAsBusiness: '事業者として申請する',
     viewPage: '自分の出品者ページ',
   },
+  chooseAnother: '選び直す',
   disclosure: {
     title: '特定商取引法に基づく表記',
     intro: '特定商取引法に基づき、出品者ページに公開されます。',

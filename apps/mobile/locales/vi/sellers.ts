@@ -50,6 +50,8 @@ export const sellers: Translation<typeof en> = {
     },
     myNumberWarning: 'Tuyệt đối không chụp mặt sau của thẻ, vì mặt sau có số My Number của bạn.',
     mergedCardHint: 'Nếu thẻ của bạn đã tích hợp My Number, hãy chọn Thẻ My Number.',
+    bothPhotos: 'Hãy thêm đủ hai ảnh để tiếp tục.',
+    meanwhile: 'Chọn tên hiển thị với người mua',
     selfieHeading: 'Chụp ảnh chân dung',
     selfieIntro: 'Nhìn thẳng vào máy ảnh ở nơi đủ sáng, không đội mũ, đeo khẩu trang hay kính râm.',
     privacy: 'Ảnh được mã hóa khi lưu trữ. Chỉ bạn và quản trị viên xem được.',
@@ -74,6 +76,7 @@ export const sellers: Translation<typeof en> = {
     applyAsBusiness: 'Đăng ký doanh nghiệp',
     viewPage: 'Trang người bán của tôi',
   },
+  chooseAnother: 'Chọn lại',
   disclosure: {
     title: 'Thông tin pháp lý',
     intro:

@@ -1,0 +1,276 @@
+import { accountCalls, languages, reviewCalls, sellerCalls } from '@marketplace/contract';
+import type { Page } from '@playwright/test';
+import { expect, freshEmail, jpeg, screenshot, test, type Shop } from './support';
+
+const press = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).last().click();
+const fill = (page: Page, label: string, text: string) =>
+  page.getByRole('textbox', { name: label, exact: true }).fill(text);
+
+async function choosePhoto(page: Page, field = 0) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose photos' }).nth(field).click();
+  await (await chooser).setFiles(await jpeg());
+}
+
+async function signIn(page: Page, shop: Shop, email: string) {
+  await page.getByLabel('Email address').fill(email);
+  await press(page, 'Send code');
+  await page.getByLabel('6-digit code').fill(await shop.code(email));
+}
+
+async function giveDetails(page: Page, legalName: string) {
+  await fill(page, 'Legal name', legalName);
+  await fill(page, 'Date of birth', '8/3/1995');
+  await expect(page.getByText('8 March 1995')).toBeVisible();
+}
+
+async function photographId(page: Page) {
+  await choosePhoto(page, 0);
+  await expect(page.getByRole('button', { name: 'Remove photo 1' })).toHaveCount(1);
+  await choosePhoto(page, 1);
+  await expect(page.getByRole('button', { name: 'Remove photo 1' })).toHaveCount(2);
+}
+
+async function submitApplication(page: Page) {
+  await press(page, 'Submit for review');
+  await expect(page.getByRole('heading', { name: 'We’re checking your details' })).toBeVisible();
+}
+
+/** The queue is oldest first, and other tests leave cases in it. */
+async function openNewestCase(desk: Page, name: RegExp) {
+  await desk.goto('/console');
+  await desk.getByRole('button', { name: /^Verifications/ }).click();
+  await desk.getByRole('button', { name }).last().click();
+}
+
+async function approve(desk: Page) {
+  await press(desk, 'Approve');
+  await desk.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
+  await expect(desk).toHaveURL('/console/verifications');
+}
+
+async function describeListing(page: Page, title: string, category: string) {
+  await choosePhoto(page);
+  await page.getByRole('radio', { name: category }).click();
+  await press(page, 'Next');
+  await fill(page, 'Title', title);
+  await page.getByRole('radio', { name: /^New/ }).click();
+  await fill(page, 'Price', '2500');
+  await fill(page, 'Shipping fee', '500');
+  await page.getByRole('button', { name: /^Ships from/ }).click();
+  await page.getByRole('radio', { name: 'Hokkaido' }).click();
+}
+
+test('an individual goes from a new account, through one rejection, to a published listing', async ({
+  shop,
+  open,
+}) => {
+  const page = await open('/sell');
+  await signIn(page, shop, freshEmail('individual'));
+  await expect(page.getByText(/Some residence statuses/)).toBeVisible();
+  await screenshot(page, 'verification-1-kind');
+  await press(page, 'Next');
+
+  await fill(page, 'Date of birth', '2020/1/1');
+  await press(page, 'Next');
+  await expect(page.getByRole('alert')).toHaveText([/required/, /18 or older/]);
+  await giveDetails(page, 'Trần Văn Minh');
+  await screenshot(page, 'verification-2-details');
+  await press(page, 'Next');
+
+  await page.getByRole('radio', { name: 'My Number card' }).click();
+  await expect(page.getByText('Front again, at an angle')).toBeVisible();
+  await expect(page.getByText('Back', { exact: true })).toHaveCount(0);
+  await screenshot(page, 'verification-3-id');
+  await photographId(page);
+  await press(page, 'Next');
+  await choosePhoto(page);
+  await expect(page.getByRole('button', { name: 'Submit for review' })).toBeEnabled();
+  await screenshot(page, 'verification-4-selfie');
+
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: 'Submit for review' })).toBeDisabled();
+  await expect(page.getByText("You're offline", { exact: true })).toBeVisible();
+  await page.context().setOffline(false);
+  await submitApplication(page);
+  await screenshot(page, 'verification-5-pending');
+
+  const desk = await open('/console', { as: await shop.user('operator') });
+  await openNewestCase(desk, /Individual/);
+  await expect(desk.getByText('Trần Văn Minh')).toBeVisible();
+  await screenshot(desk, 'case-identity-phone');
+  await desk.getByRole('button', { name: 'Selfie' }).click();
+  await press(desk, 'Close');
+  await press(desk, 'Reject');
+  await desk.getByRole('radio', { name: /The selfie is unclear/ }).click();
+  await screenshot(desk, 'case-identity-reject');
+  await desk.getByRole('dialog').getByRole('button', { name: 'Reject' }).click();
+  await expect(desk).toHaveURL('/console/verifications');
+
+  await page.reload();
+  await expect(page.getByText(/The selfie is unclear/)).toBeVisible();
+  await screenshot(page, 'verification-6-rejected');
+  await press(page, 'Fix and resubmit');
+  await press(page, 'Next');
+  await expect(page.getByLabel('Legal name')).toHaveValue('Trần Văn Minh');
+  await press(page, 'Next');
+  await expect(page.getByRole('button', { name: 'Remove photo 1' })).toHaveCount(2);
+  await press(page, 'Next');
+  await expect(page.getByRole('button', { name: 'Remove photo 1' })).toHaveCount(0);
+  await choosePhoto(page);
+  await expect(page.getByRole('button', { name: 'Remove photo 1' })).toHaveCount(1);
+  await submitApplication(page);
+
+  await openNewestCase(desk, /Individual/);
+  await expect(desk.getByText('Earlier applications')).toBeVisible();
+  await approve(desk);
+
+  // The waiting screen learns of the approval by itself.
+  await expect(page.getByRole('heading', { name: 'List an item' })).toBeVisible({
+    timeout: 40_000,
+  });
+  await describeListing(page, 'Nón lá Huế', 'Handicrafts');
+  await press(page, 'Next');
+  await press(page, 'Publish');
+  await expect(page).toHaveURL(/\/listings\//);
+  const guest = await open(page.url());
+  await expect(guest.getByRole('button', { name: 'Buy now' })).toBeEnabled();
+});
+
+test('a business goes from a new account to a listing with an approved badge', async ({
+  shop,
+  open,
+}) => {
+  const page = await open('/sell');
+  await signIn(page, shop, freshEmail('business'));
+  await page.getByRole('radio', { name: /^Business/ }).click();
+  await press(page, 'Next');
+  await giveDetails(page, 'Lê Thu Hà');
+  await press(page, 'Next');
+
+  await fill(page, 'Company or trade name', '株式会社サイゴン商事');
+  await fill(page, 'Registration number', '1234 5678 9012');
+  await fill(page, 'Business address', '大阪府大阪市中央区本町1-2-3');
+  await fill(page, 'Business phone', '06-1234-5678');
+  await fill(page, 'Person in charge', 'Lê Thu Hà');
+  await fill(page, 'Returns terms', '未開封なら到着後8日以内');
+  await press(page, 'Next');
+  await expect(page.getByRole('alert')).toHaveText(/could be a My Number/);
+  await screenshot(page, 'verification-business');
+
+  // A restart keeps what was typed, but for the twelve digits.
+  await page.reload();
+  await press(page, 'Next');
+  await press(page, 'Next');
+  await expect(page.getByLabel('Returns terms')).toHaveValue('未開封なら到着後8日以内');
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/1234 ?5678 ?9012/);
+  await fill(page, 'Registration number', '７０００－０１２０－５０００２');
+  await press(page, 'Next');
+  await page.getByRole('radio', { name: 'Residence card' }).click();
+  await photographId(page);
+  await press(page, 'Next');
+  await choosePhoto(page);
+  await expect(page.getByRole('button', { name: 'Remove photo 1' })).toHaveCount(1);
+  await submitApplication(page);
+
+  const desk = await open('/console', {
+    as: await shop.user('operator'),
+    viewport: { width: 1280, height: 800 },
+  });
+  await screenshot(desk, 'wide-console');
+  await openNewestCase(desk, /Business/);
+  await expect(desk.getByText('7000012050002')).toBeVisible();
+  await screenshot(desk, 'wide-case-identity');
+  await approve(desk);
+
+  await page.reload();
+  await describeListing(page, 'Cà phê Buôn Ma Thuột', 'Farm produce');
+  await page.getByRole('switch', { name: /^Official import/ }).click();
+  await press(page, 'Next');
+  await press(page, 'Publish');
+  await expect(page.getByRole('checkbox', { name: /Cà phê Buôn Ma Thuột/ })).toBeChecked();
+  const listingLink = `/listings/${new URL(page.url()).searchParams.get('listingId')}`;
+  await screenshot(page, 'import-1-listings');
+  await press(page, 'Next');
+  await fill(page, 'Importer’s name', 'サイゴン商事');
+  await fill(page, 'Customs permit number', '123 4567 8900');
+  await fill(page, 'Permit date', '令和6年11月25日');
+  await choosePhoto(page);
+  await expect(page.getByRole('button', { name: 'Remove photo 1' })).toHaveCount(1);
+  await press(page, 'Ask for the badge');
+  await expect(page.getByRole('alert')).toHaveText(/required/);
+  await screenshot(page, 'import-2-papers');
+  await fill(page, 'Food import notification number', '24001234560');
+  await press(page, 'Ask for the badge');
+  await expect(page.getByText('Your papers are with an operator')).toBeVisible();
+
+  const guest = await open(listingLink);
+  const badge = guest.getByRole('button', { name: /Official import/ });
+  await expect(guest.getByRole('button', { name: 'Buy now' })).toBeEnabled();
+  await expect(badge).toHaveCount(0);
+
+  await openNewestCase(desk, /Official import/);
+  await expect(desk.getByText('12345678900')).toBeVisible();
+  await screenshot(desk, 'wide-case-import');
+  await approve(desk);
+
+  await guest.reload();
+  await badge.first().click();
+  await expect(guest.getByText('サイゴン商事', { exact: true })).toBeVisible();
+});
+
+test('a business edits its disclosure, and anyone reads it on its page', async ({ shop, open }) => {
+  const seller = await shop.user('business');
+  await seller.api(accountCalls.updateProfile, {
+    body: { displayName: 'Sài Gòn Mart', spokenLanguages: ['vi', 'ja'] },
+  });
+  const { buyer, order } = await shop.sale('completed', { seller });
+  await buyer.api(reviewCalls.leave, {
+    params: { id: order.id },
+    body: { stars: 5, comment: 'Đóng gói cẩn thận' },
+  });
+  const link = `/sellers/${seller.user.id}`;
+
+  const own = await open(link, { as: seller });
+  await own.getByRole('tab', { name: 'Disclosure' }).click();
+  await press(own, 'Edit disclosure');
+  await fill(own, 'Returns terms', 'No returns on food');
+  await press(own, 'Save');
+  await expect(own.getByText('Saved', { exact: true })).toBeVisible();
+
+  for (const language of languages) {
+    const page = await open(link, { language });
+    await expect(page.getByText('Bình gốm Bát Tràng')).toBeVisible();
+    await screenshot(page, `seller-${language}`);
+    await page.getByRole('tab').nth(1).click();
+    await expect(page.getByText('Đóng gói cẩn thận')).toBeVisible();
+    await page.getByRole('tab').nth(2).click();
+    await expect(page.getByText('No returns on food')).toBeVisible();
+  }
+});
+
+test('a seller reads a preset rejection in their own language', async ({ shop, open }) => {
+  const operator = await shop.user('operator');
+  for (const [language, reason] of [
+    ['vi', 'Họ tên hoặc ngày sinh không khớp với giấy tờ'],
+    ['ja', '氏名または生年月日が書類と一致しません'],
+  ] as const) {
+    const user = await shop.user('buyer', { language });
+    const photo = await shop.upload(user, 'identity');
+    const { id } = await user.api(sellerCalls.apply, {
+      body: {
+        type: 'individual',
+        legalName: 'Võ Thị Mai',
+        birthDate: '1999-01-02',
+        idFrontUrl: photo,
+        idBackUrl: photo,
+        selfieUrl: photo,
+      },
+    });
+    await operator.api(sellerCalls.reject, { params: { id }, body: { reason: 'details_differ' } });
+    const page = await open('/verification', { as: user });
+    await expect(page.getByText(reason)).toBeVisible();
+    await screenshot(page, `verification-rejected-${language}`);
+  }
+});
