@@ -8,6 +8,7 @@ import {
   reportCalls,
   searchCalls,
   sellerCalls,
+  statementCalls,
 } from '@marketplace/contract';
 import { expect, test } from 'vitest';
 import { users } from '../../accounts/tables';
@@ -84,6 +85,7 @@ test('each one-tap account has something to do', async () => {
     'import',
     'individual',
   ]);
+  expect(await operator.call(statementCalls.overview)).toMatchObject({ suspense: 1 });
   expect((await operator.call(reportCalls.queue)).items).toHaveLength(1);
   expect((await operator.call(disputeCalls.queue)).items).toHaveLength(1);
 });
