@@ -58,6 +58,7 @@ export const categoryWords = vocabulary<Category>({
     'Daily essentials',
     '生活必需品',
     '生活用品',
+    'thiết yếu',
     'nhu yếu phẩm',
     'đồ dùng hằng ngày',
     'đồ dùng hàng ngày',
@@ -77,7 +78,7 @@ export const categoryWords = vocabulary<Category>({
     'crafts',
     'traditional handicrafts',
   ],
-  fashion: ['Thời trang', 'ファッション', 'Fashion', '衣類', 'fashion items'],
+  fashion: ['Thời trang', 'ファッション', 'Fashion', '衣類', '衣料品', 'fashion items'],
   regional: [
     'Đặc sản vùng miền',
     'ご当地名産品',
