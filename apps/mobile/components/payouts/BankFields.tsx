@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField, Labelled, SegmentedTabs, SubmitButton } from '@/components/ui';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { HolderField } from './HolderField';
 import { BankSelect, BranchSelect } from './OfficeSelect';
@@ -15,11 +16,12 @@ import { BankSelect, BranchSelect } from './OfficeSelect';
 export function BankFields({ onReview }: { onReview: (account: BankAccount) => void }) {
   const { t } = useTranslation();
   const [{ bank, branch }, setOffices] = useState<{ bank?: BankOffice; branch?: BankOffice }>({});
-  const { control, submit } = useSchemaForm(bankAccountInput, {
+  const { control, submit, formState } = useSchemaForm(bankAccountInput, {
     type: 'ordinary',
     number: '',
     holderKana: '',
   });
+  useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
   const bankCode = useController({ control, name: 'bankCode' });
   const branchCode = useController({ control, name: 'branchCode' });
   const type = useController({ control, name: 'type' });

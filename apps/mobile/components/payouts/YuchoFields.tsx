@@ -2,17 +2,19 @@ import { payoutCalls, yuchoAccountInput, type BankAccount } from '@marketplace/c
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormField, SubmitButton, Text } from '@/components/ui';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { api } from '@/lib/api';
 import { HolderField } from './HolderField';
 
 export function YuchoFields({ onReview }: { onReview: (account: BankAccount) => void }) {
   const { t } = useTranslation();
-  const { control, submit, setError } = useSchemaForm(yuchoAccountInput, {
+  const { control, submit, setError, formState } = useSchemaForm(yuchoAccountInput, {
     symbol: '',
     number: '',
     holderKana: '',
   });
+  useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
 
   const review = submit(async (account) => {
     const { items } = await api(payoutCalls.branches, {
@@ -34,7 +36,6 @@ export function YuchoFields({ onReview }: { onReview: (account: BankAccount) => 
           control={control}
           name="symbol"
           label={t('payouts.form.yuchoSymbol')}
-          placeholder="1xxx0"
           inputMode="numeric"
           className="flex-1"
         />
@@ -42,7 +43,6 @@ export function YuchoFields({ onReview }: { onReview: (account: BankAccount) => 
           control={control}
           name="number"
           label={t('payouts.form.yuchoNumber')}
-          placeholder="xxxxxxx1"
           inputMode="numeric"
           className="flex-1"
         />

@@ -132,3 +132,23 @@ test.each([
 ])('the audit fails after: %s', async (statement) => {
   expect(await failuresAfter(statement)).not.toEqual([]);
 });
+
+test('a hold that is released after its payout is paid by itself, and the audit passes', async () => {
+  const operator = await shop.operator();
+  const { seller, order } = await shop.sale('completed');
+  await money.setAccount(seller);
+  const body = { orderNumber: order.number, amountJpy: 1500 };
+  await operator.call(statementCalls.recordChargeback, { body });
+  await money.nextWeek();
+  await operator.call(statementCalls.decideReversal, {
+    params: (await operator.call(statementCalls.reversals)).items.at(-1),
+    body: { borneBy: 'marketplace', reason: 'Not the seller’s fault' },
+  });
+  await money.nextWeek();
+
+  expect((await seller.call(payoutCalls.list)).items).toMatchObject([
+    { amountJpy: 1500, adjustmentJpy: 1500, orderCount: 0 },
+    { amountJpy: 1700, adjustmentJpy: -1500, orderCount: 1 },
+  ]);
+  expect((await audit(shop.context)).failures).toEqual([]);
+});

@@ -179,6 +179,7 @@ const transferChecks: AuditCheck[] = [
         or count(o.id) <> p.order_count
         or bool_or(o.status <> 'completed' or o.seller_id <> t.payee_id
           or (o.payout_id is not distinct from t.id) = (t.status = 'failed'))
+          filter (where o.id is not null)
       union all
       select 'order ' || number from orders o where payout_id is not null and not exists (
         select from payout_orders where payout_id = o.payout_id and order_id = o.id)`,

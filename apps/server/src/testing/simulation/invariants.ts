@@ -147,6 +147,13 @@ export function createBooks({ rows }: Mirror, provider: UnreliableProvider) {
         throw new Violation('once', `${order?.status} order ${order?.number} was refunded`);
       }
     }
+    if (change.table === 'refunds' && change.after?.route === 'transfer') {
+      const { attemptId, status } = change.after;
+      const outcomes = [...(provider.payments.get(attemptId ?? '')?.refunds.values() ?? [])];
+      if (status !== 'sent' && outcomes.includes('sent')) {
+        throw new Violation('money', 'a refund that the provider has paid is to be paid again');
+      }
+    }
     if (change.table === 'orders' && change.before?.payoutId !== change.after?.payoutId) {
       const left = rows.transfers.get(change.before?.payoutId ?? '');
       const joinedUnfinished = change.after?.payoutId && change.after.status !== 'completed';

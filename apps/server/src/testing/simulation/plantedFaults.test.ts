@@ -46,7 +46,7 @@ const faults: [name: string, broken: string, plant: () => unknown][] = [
     () => changePostings((posting) => (posting.cause.includes('bounced') ? undefined : posting)),
   ],
   [
-    'a retried refund has a new id, so the provider pays it twice',
+    'a retried refund has a new id, so it is paid twice',
     invariants.money,
     () =>
       vi.spyOn(providers, 'providerNamed').mockImplementation((context, name) => {
