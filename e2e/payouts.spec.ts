@@ -56,7 +56,9 @@ test('from a Yucho account to a payout, with one failure on the way', async ({ s
   await expect(line).toContainText('Verified as Nguyễn Thị Lan');
   await screenshot(desk, 'operator-payouts-wide');
   const exportFile = () =>
-    downloaded(desk, () => withCode(shop, operator, desk, 'Export bank file', 'Freeze and download'));
+    downloaded(desk, () =>
+      withCode(shop, operator, desk, 'Export bank file', 'Freeze and download'),
+    );
   const file = await exportFile();
   expect(new TextDecoder('shift_jis').decode(file)).toMatch(/11234567ｸﾞｴﾝ ｳﾞｱﾝ ｱﾝ +0000001850/);
 

@@ -1,13 +1,16 @@
 import type { Finance } from '@marketplace/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PausedNotice } from '@/components/payouts/PauseSwitch';
-import { DetailRow, Divider, Panel, Text } from '@/components/ui';
+import { Button, DetailRow, Divider, Panel, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { MovementSheet } from './MovementSheet';
 
 export function MoneyPanels({ finance }: { finance: Finance }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const [recording, setRecording] = useState(false);
   const total = (
     <>
       <Divider />
@@ -31,9 +34,16 @@ export function MoneyPanels({ finance }: { finance: Finance }) {
               value={format.yen(amountJpy)}
             />
           ))}
-          <Text variant="small" tone="muted" className="grow">
+          <Text variant="small" tone="muted">
             {t('payouts.finance.whereHint')}
           </Text>
+          <Button
+            size="small"
+            variant="neutral"
+            className="grow"
+            label={t('payouts.movement.record')}
+            onPress={() => setRecording(true)}
+          />
           {total}
         </Panel>
         <Panel title={t('payouts.finance.whose')} className="md:flex-1">
@@ -47,6 +57,7 @@ export function MoneyPanels({ finance }: { finance: Finance }) {
           {total}
         </Panel>
       </View>
+      {recording && <MovementSheet onClose={() => setRecording(false)} />}
     </View>
   );
 }

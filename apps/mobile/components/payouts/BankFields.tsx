@@ -7,7 +7,7 @@ import {
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField, Labelled, SegmentedTabs, SubmitButton } from '@/components/ui';
+import { FormField, Select, SubmitButton } from '@/components/ui';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { HolderField } from './HolderField';
@@ -50,13 +50,12 @@ export function BankFields({ onReview }: { onReview: (account: BankAccount) => v
         onChange={(chosen) => choose({ bank, branch: chosen })}
         error={branchCode.fieldState.error?.message}
       />
-      <Labelled label={t('payouts.form.type')}>
-        <SegmentedTabs
-          options={bankAccountTypes.map((value) => ({ value, label: t(`payouts.types.${value}`) }))}
-          value={type.field.value}
-          onChange={type.field.onChange}
-        />
-      </Labelled>
+      <Select
+        label={t('payouts.form.type')}
+        options={bankAccountTypes.map((value) => ({ value, label: t(`payouts.types.${value}`) }))}
+        value={type.field.value}
+        onChange={type.field.onChange}
+      />
       <FormField
         control={control}
         name="number"

@@ -137,7 +137,7 @@ export const payouts = {
     title: 'Payouts',
     ready_one: '{{count}} transfer ready',
     ready_other: '{{count}} transfers ready',
-    open: 'Awaiting the bank’s result',
+    open: 'Awaiting result',
     held: 'On hold',
     transferDay: 'Transfer day',
     export: 'Export bank file',
@@ -194,7 +194,7 @@ export const payouts = {
     title: 'Finance',
     where: 'Where the money should be',
     whereHint:
-      'Providers’ settlements to the bank and their charges are not recorded here, so compare the total with the bank and the providers together.',
+      'These match the real balances once providers’ settlements, charges and the marketplace’s own spending are recorded.',
     whose: 'Whose it is',
     total: 'Total',
     places: {
@@ -228,6 +228,18 @@ export const payouts = {
       approval: 'Needs approval',
       decision: 'Needs a decision',
     },
+  },
+  movement: {
+    record: 'Record a movement',
+    kinds: {
+      settlement: 'A provider paid into the bank',
+      provider_charge: 'A provider kept a charge',
+      bank_outgoing: 'Bank charges, or our own spending',
+      bank_incoming: 'Interest, or our own deposit',
+    },
+    amount: 'Amount',
+    amountHint: 'To correct a mistake, record the difference with a minus sign.',
+    note: 'Note for the log',
   },
   errors: {
     unknown_bank: 'Choose a bank from the list.',

@@ -136,7 +136,7 @@ export const payouts: Translation<typeof en> = {
   operator: {
     title: '振込',
     ready_other: '出力待ち {{count}} 件',
-    open: '銀行の結果待ち',
+    open: '結果待ち',
     held: '保留中',
     transferDay: '振込指定日',
     export: '振込ファイルを出力',
@@ -188,7 +188,7 @@ export const payouts: Translation<typeof en> = {
     title: '資金管理',
     where: '資金の所在',
     whereHint:
-      '決済事業者から銀行への入金と決済手数料は記録されません。合計額を、銀行と決済事業者の残高の合計と照合してください。',
+      '決済事業者からの入金、各種手数料、運営の入出金を記録すると、実際の残高と一致します。',
     whose: '資金の内訳',
     total: '合計',
     places: {
@@ -222,6 +222,18 @@ export const payouts: Translation<typeof en> = {
       approval: '承認待ち',
       decision: '判断待ち',
     },
+  },
+  movement: {
+    record: '入出金を記録',
+    kinds: {
+      settlement: '決済事業者から銀行への入金',
+      provider_charge: '決済事業者の手数料',
+      bank_outgoing: '振込手数料・運営の支出',
+      bank_incoming: '利息・運営の入金',
+    },
+    amount: '金額',
+    amountHint: '誤りを訂正するには、差額をマイナスで記録してください。',
+    note: 'ログに残すメモ',
   },
   errors: {
     unknown_bank: '一覧から金融機関を選んでください。',

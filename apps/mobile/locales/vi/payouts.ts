@@ -144,7 +144,7 @@ export const payouts: Translation<typeof en> = {
   operator: {
     title: 'Chuyển tiền',
     ready_other: '{{count}} khoản sẵn sàng',
-    open: 'Chờ kết quả ngân hàng',
+    open: 'Chờ kết quả',
     held: 'Đang tạm giữ',
     transferDay: 'Ngày chuyển',
     export: 'Xuất tệp ngân hàng',
@@ -198,7 +198,7 @@ export const payouts: Translation<typeof en> = {
     title: 'Tài chính',
     where: 'Tiền phải đang ở đâu',
     whereHint:
-      'Tiền cổng thanh toán chuyển về ngân hàng và phí của họ không được ghi ở đây, nên hãy so tổng số với ngân hàng và các cổng cộng lại.',
+      'Các số này khớp với số dư thực khi đã ghi lại tiền cổng thanh toán chuyển về, các loại phí và thu chi riêng của Chợ Việt.',
     whose: 'Tiền thuộc về ai',
     total: 'Tổng',
     places: {
@@ -232,6 +232,18 @@ export const payouts: Translation<typeof en> = {
       approval: 'Chờ phê duyệt',
       decision: 'Chờ quyết định',
     },
+  },
+  movement: {
+    record: 'Ghi một khoản thu chi',
+    kinds: {
+      settlement: 'Cổng thanh toán chuyển tiền về ngân hàng',
+      provider_charge: 'Cổng thanh toán trừ phí',
+      bank_outgoing: 'Phí ngân hàng hoặc khoản chi riêng',
+      bank_incoming: 'Tiền lãi hoặc khoản nộp riêng',
+    },
+    amount: 'Số tiền',
+    amountHint: 'Để sửa sai sót, hãy ghi phần chênh lệch với dấu trừ.',
+    note: 'Ghi chú cho nhật ký',
   },
   errors: {
     unknown_bank: 'Hãy chọn ngân hàng trong danh sách.',

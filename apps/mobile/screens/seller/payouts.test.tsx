@@ -41,7 +41,10 @@ test('Earnings says when the next cut-off is, and why a small sum waits', async 
 
 test('a Yucho account is converted and confirmed, and a wrong code loses nothing', async () => {
   fakeApi.answer(payoutCalls.account, { bankAccount: null, problem: null });
-  fakeApi.answer(payoutCalls.branches, pageOf({ code: '408', name: '四〇八', kana: '', romaji: '' }));
+  fakeApi.answer(
+    payoutCalls.branches,
+    pageOf({ code: '408', name: '四〇八', kana: '', romaji: '' }),
+  );
   fakeApi.answer(accountCalls.sendConfirmationCode, { expiresInSeconds: 600 });
   fakeApi.refuse(payoutCalls.setAccount, 'wrong_code');
   await renderApp('/payout-account', { user: seller });

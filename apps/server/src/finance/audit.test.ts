@@ -34,14 +34,23 @@ beforeAll(async () => {
   await shop.sale('completed', {}, { seller: paidOut });
   await money.nextWeek();
   await shop.sale('shipped', { paymentMethod: 'bank_transfer' });
+
+  const record = (idempotencyKey, kind, amountJpy) =>
+    operator.call(payoutCalls.recordMovement, {
+      idempotencyKey,
+      body: { kind, amountJpy, note: 'January' },
+    });
+  await Promise.all([record('a', 'settlement', 9000), record('a', 'settlement', 9000)]);
+  await record('b', 'provider_charge', 500);
+  await record('c', 'provider_charge', '-450');
 });
 
 test('Finance shows where the money is and whose it is, and the two agree', async () => {
   expect(await (await shop.operator()).call(payoutCalls.finance)).toEqual({
-    totalJpy: 14_077,
+    totalJpy: 14_027,
     places: [
-      { place: 'bank', amountJpy: 777 + 3500 - 3200 },
-      { place: 'providers', amountJpy: 4 * 3500 - 1000 },
+      { place: 'bank', amountJpy: 777 + 3500 - 3200 + 9000 },
+      { place: 'providers', amountJpy: 4 * 3500 - 1000 - 9000 - 50 },
     ],
     owners: [
       { owner: 'open_orders', amountJpy: 3500 },
@@ -50,7 +59,7 @@ test('Finance shows where the money is and whose it is, and the two agree', asyn
       { owner: 'refunds', amountJpy: 3500 },
       { owner: 'suspense', amountJpy: 777 },
       { owner: 'reversals', amountJpy: 1000 },
-      { owner: 'marketplace', amountJpy: 3 * 300 - 1000 },
+      { owner: 'marketplace', amountJpy: 3 * 300 - 1000 - 50 },
     ],
     pause: null,
   });
@@ -126,6 +135,7 @@ test.each([
   `update transfers set payee_id = (select min(buyer_id::text)::uuid from orders)`,
   `update seller_balances set balance_jpy = balance_jpy + 1`,
   `update ledger_checkpoints set net_credit_jpy = 0`,
+  `update movements set kind = 'bank_incoming'`,
   `update batches set total_jpy = 1`,
   `update reversals set held_jpy = 0`,
   `update statement_lines set amount_jpy = 1`,

@@ -1,6 +1,7 @@
 import { FEE_PERCENT, orderTable } from '@marketplace/contract';
 import { type SQL, sql } from 'drizzle-orm';
 import { isAdjustment, type LedgerAccount, ledgerAccounts } from '../ledger/tables';
+import { movementAccounts } from './movements';
 
 /** `faults` selects one column, which names each thing that breaks the rule. */
 export interface AuditCheck {
@@ -19,6 +20,15 @@ const UNSETTLED = `status in ('waiting', 'exported')`;
 
 const legalMoves = orderTable.map(({ from, to }) => `${from}>${to}`);
 
+const isMovement = sql`starts_with(cause, 'movement:')`;
+
+const movementSides = sql.join(
+  Object.entries(movementAccounts).map(
+    ([kind, [debit, credit]]) => sql`(${kind}, ${debit}, ${credit})`,
+  ),
+  sql`, `,
+);
+
 const ledgerChecks: AuditCheck[] = [
   {
     rule: 'Each posting moves a positive sum between two accounts, for an order that exists',
@@ -29,7 +39,8 @@ const ledgerChecks: AuditCheck[] = [
         or (p.order_id is not null and o.id is null)
         or ('seller_balance' in (debit, credit)) <> (p.seller_id is not null)
         or p.seller_id <> o.seller_id
-        or (p.order_id is null
+        or ('owner' in (debit, credit) and not ${isMovement})
+        or (p.order_id is null and not ${isMovement}
           and array[debit, credit] && array['provider', 'held', 'fees', 'reversal_holds', 'losses'])`,
   },
   {
@@ -53,13 +64,23 @@ const ledgerChecks: AuditCheck[] = [
   {
     rule: 'The bank holds the imported credits less the transfers sent',
     faults: sql`
-      select 'account bank' from postings
+      select 'account bank' from postings where not ${isMovement}
       having -${net('bank')} - ${total('amount_jpy', `debit = 'bank' and credit = 'held'`)} <>
         (select ${total('amount_jpy', `outcome not in ('corrected', 'no_sale')`)}
           from statement_lines where kind = 'credit')
         + (select ${total('amount_jpy', `kind = 'bank_correction' and borne_by = 'nobody'`)}
           from reversals)
         - (select ${total('amount_jpy', `status = 'sent'`)} from transfers)`,
+  },
+  {
+    rule: "Each of the marketplace's own movements is posted as it was recorded",
+    faults: sql`
+      select 'posting ' || cause from (
+        select 'movement:' || id as cause, amount_jpy, debit, credit
+        from movements join (values ${movementSides}) side (kind, debit, credit) using (kind)
+      ) m full join (select * from postings where ${isMovement}) p using (cause)
+      where (p.debit, p.credit, p.amount_jpy) is distinct from (m.debit, m.credit, m.amount_jpy)
+        and (p.credit, p.debit, -p.amount_jpy) is distinct from (m.debit, m.credit, m.amount_jpy)`,
   },
   {
     rule: 'Suspense holds the credits that belong to no order yet',

@@ -14,6 +14,7 @@ const headings: Record<LedgerAccount, MoneyPlace | MoneyOwner> = {
   reversal_holds: 'reversals',
   fees: 'marketplace',
   losses: 'marketplace',
+  owner: 'marketplace',
 };
 
 export async function moneyTotals(context: Context) {

@@ -1,7 +1,9 @@
 import { payoutCalls } from '@marketplace/contract';
 import { checkpointWorker } from '../ledger/totals';
 import { currentPause } from '../pause/pause';
+import { transact } from '../platform/context';
 import { type Module, route } from '../platform/route';
+import { recordMovement } from './movements';
 import { moneyTotals } from './overview';
 import { listWaitingMoney } from './waitingMoney';
 
@@ -11,6 +13,9 @@ export const financeModule: Module = {
       ...(await moneyTotals(context)),
       pause: await currentPause(context.db),
     })),
+    route(payoutCalls.recordMovement, (context, { viewer, idempotencyKey, body }) =>
+      transact(context, (tx) => recordMovement(tx, viewer, idempotencyKey, body)),
+    ),
     route(payoutCalls.waitingMoney, (context, { query }) => listWaitingMoney(context, query)),
   ],
   workers: [checkpointWorker],

@@ -15,6 +15,7 @@ export const ledgerAccounts = [
   'fees',
   'reversal_holds',
   'losses',
+  'owner',
 ] as const;
 export type LedgerAccount = (typeof ledgerAccounts)[number];
 

@@ -1,5 +1,5 @@
 import { toBankSpelling, YUCHO_BANK_CODE, type BankOffice } from '@marketplace/contract';
-import type { ListedOffice } from 'zengin-code';
+import type { default as listedBanks, ListedOffice } from 'zengin-code';
 
 const MAX_MATCHES = 30;
 
@@ -20,7 +20,8 @@ const commonBanks = new Map([
 ]);
 
 // The list is 5 MB, and most processes never need it.
-const loadBanks = async () => (await import('zengin-code')).default;
+let bankList: typeof listedBanks | undefined;
+const loadBanks = async () => (bankList ??= (await import('zengin-code')).default);
 
 /** The list leaves out 銀行 and shortens the other kinds of bank, so a query does the same. */
 const shortenings = [
@@ -76,7 +77,7 @@ function bestMatches(offices: ListedOffice[], query: string): ListedOffice[] {
 
 /** In the list's romaji small kana are large. This restores the usual `sho`, `kyo` and so on. */
 function readableRomaji(roma: string): string {
-  const romaji = roma.replace(/(sh|ch|j)iy(?=[ou]u)/g, '$1').replace(/iy(?=[ou]u)/g, 'y');
+  const romaji = roma.replace(/(sh|ch|j)iy(?=[ou]u|uku)/g, '$1').replace(/iy(?=[ou]u)/g, 'y');
   return romaji.charAt(0).toUpperCase() + romaji.slice(1).replaceAll('-', '');
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant } from '../common';
+import { id, instant, line, wholeNumber } from '../common';
 import { outgoingPause, transferKinds } from './batch';
 import { payoutWaits } from './payout';
 
@@ -25,6 +25,26 @@ export const finance = z.object({
   pause: outgoingPause.nullable(),
 });
 export type Finance = z.output<typeof finance>;
+
+/** A `settlement` is a provider paying what it holds into the bank. */
+export const movementKinds = [
+  'settlement',
+  'provider_charge',
+  'bank_outgoing',
+  'bank_incoming',
+] as const;
+export type MovementKind = (typeof movementKinds)[number];
+
+const MAX_MOVEMENT_JPY = 999_999_999_999;
+
+export const newMovement = z.object({
+  kind: z.enum(movementKinds, 'required'),
+  amountJpy: wholeNumber(-MAX_MOVEMENT_JPY, MAX_MOVEMENT_JPY)
+    .refine((amountJpy) => amountJpy !== 0, 'out_of_range')
+    .describe('Negative to correct an earlier one'),
+  note: line(1, 200),
+});
+export type NewMovement = z.output<typeof newMovement>;
 
 export const waitingKinds = [...transferKinds, 'balance', 'suspense', 'reversal'] as const;
 export type WaitingKind = (typeof waitingKinds)[number];

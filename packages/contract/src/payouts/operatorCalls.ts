@@ -3,7 +3,7 @@ import { emailCode } from '../accounts';
 import { defineCall, id, idParams, line, pageOf, pageQuery } from '../common';
 import { bankAccountInput } from './bankAccountInput';
 import { batch, batchFile, outgoing, refundApproval, transfer } from './batch';
-import { finance, waitingMoney } from './finance';
+import { finance, newMovement, waitingMoney } from './finance';
 import { bankFailures, payoutAccount } from './payout';
 
 const reading = { method: 'GET', access: 'operator' } as const;
@@ -118,6 +118,14 @@ export const operatorPayoutCalls = {
     path: '/operator/finance',
     summary: 'What the bank and the providers should hold, and to whom it belongs',
     answer: finance,
+  }),
+  recordMovement: defineCall({
+    method: 'POST',
+    path: '/operator/finance/movements',
+    summary: "Record a provider's settlement or charge, or the marketplace's own use of the bank",
+    access: 'operator',
+    idempotencyKey: 'required',
+    body: newMovement,
   }),
   waitingMoney: defineCall({
     ...reading,

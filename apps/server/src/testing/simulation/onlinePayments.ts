@@ -1,4 +1,4 @@
-import { reversalBearers, statementCalls } from '@marketplace/contract';
+import { payoutCalls, reversalBearers, statementCalls } from '@marketplace/contract';
 import type { Payment } from './provider';
 import type { Action, World } from './world';
 
@@ -60,7 +60,16 @@ export function providerActions(world: World) {
     else world.books.bankMoved(reversal.amountJpy);
   }
 
+  async function settleToBank() {
+    const amountJpy = random.between(1, 50_000);
+    const body = { kind: 'settlement', amountJpy, note: 'Simulated' } as const;
+    state.unbookedJpy.push(-amountJpy);
+    world.books.bankMoved(amountJpy);
+    await world.ask(world.operator, payoutCalls.recordMovement, { body });
+  }
+
   const actions: Action[] = [
+    [2, settleToBank],
     [150, pay],
     [130, () => deliver(random.between(0, Math.max(0, state.events.length - 1)))],
     [10, async () => (state.down = !state.down && random.chance(0.15))],
