@@ -90,6 +90,8 @@ export function Screen(props: ScreenProps) {
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          // So that a page of text alone can be scrolled from a keyboard.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
         >
