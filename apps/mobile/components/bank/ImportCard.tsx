@@ -60,6 +60,7 @@ export function ImportCard({ statement, onOpen }: ImportCardProps) {
             size="small"
             className="flex-1"
             label={t('bank.statements.lines')}
+            accessibilityLabel={`${t('bank.statements.lines')}: ${statement.fileName}`}
             onPress={onOpen}
           />
           <DecisionButton
@@ -67,6 +68,7 @@ export function ImportCard({ statement, onOpen }: ImportCardProps) {
             size="small"
             className="flex-1"
             label={t('bank.statements.undo')}
+            accessibilityLabel={`${t('bank.statements.undo')}: ${statement.fileName}`}
             title={t('bank.statements.undoTitle')}
             message={t('bank.statements.undoHint')}
             onSubmit={(body) => undo.mutateAsync({ params: { id: statement.id }, body })}

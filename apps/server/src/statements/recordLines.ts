@@ -1,5 +1,5 @@
 import type { SuspenseReason } from '@marketplace/contract';
-import { and, inArray, ne, sql } from 'drizzle-orm';
+import { inArray, type SQL, sql } from 'drizzle-orm';
 import { createHash } from 'node:crypto';
 import { orders } from '../orders/tables';
 import { newId } from '../platform/columns';
@@ -30,23 +30,36 @@ export function identifier(fileLayout: string): (line: StatementLine) => Identif
   };
 }
 
-async function withoutDuplicates({ db }: Transaction, chunk: Identified[]) {
-  const fingerprints = chunk.map(({ fingerprint }) => fingerprint);
+/**
+ * The keys for which `test` holds. A subquery for each key always goes by index, whereas with a
+ * long `in` list the planner scans a table that has just grown.
+ */
+async function keysWhere({ db }: Transaction, keys: string[], test: SQL): Promise<Set<string>> {
+  const json = JSON.stringify([...new Set(keys)]);
   const rows = await db
-    .select({ fingerprint: lines.fingerprint })
-    .from(lines)
-    .where(inArray(lines.fingerprint, fingerprints));
-  const known = new Set(rows.map(({ fingerprint }) => fingerprint));
+    .select({ key: sql<string>`key` })
+    .from(sql`json_array_elements_text(${json}::text::json) as key`)
+    .where(test);
+  return new Set(rows.map(({ key }) => key));
+}
+
+async function withoutDuplicates(tx: Transaction, chunk: Identified[]) {
+  const known = await keysWhere(
+    tx,
+    chunk.map(({ fingerprint }) => fingerprint),
+    sql`(select true from ${lines} where fingerprint = key)`,
+  );
   return chunk.filter(({ fingerprint }) => !known.has(fingerprint));
 }
 
-async function seenInOtherLayouts({ db }: Transaction, fresh: Identified[], layout: string) {
-  const likenesses = [...new Set(fresh.map(({ likeness }) => likeness))];
-  const rows = await db
-    .selectDistinct({ likeness: lines.likeness })
-    .from(lines)
-    .where(and(inArray(lines.likeness, likenesses), ne(lines.layout, layout)));
-  return new Set(rows.map(({ likeness }) => likeness));
+function seenInOtherLayouts(tx: Transaction, fresh: Identified[], layout: string) {
+  const isOther = (order: SQL) =>
+    sql`(select layout from ${lines} where likeness = key order by layout ${order} limit 1) <> ${layout}`;
+  return keysWhere(
+    tx,
+    fresh.map(({ likeness }) => likeness),
+    sql`${isOther(sql`asc`)} or ${isOther(sql`desc`)}`,
+  );
 }
 
 async function ordersByReference({ db }: Transaction, fresh: Identified[]) {

@@ -47,7 +47,7 @@ export const statementLines = pgTable(
   },
   (table) => [
     index().on(table.importId, table.row),
-    index().on(table.likeness),
+    index().on(table.likeness, table.layout),
     index().on(table.amountJpy, table.day),
     index()
       .on(table.importId, table.kind, table.day, table.row)

@@ -1,5 +1,7 @@
 import { japanDay, orderCalls, statementCalls } from '@marketplace/contract';
 import { sql } from 'drizzle-orm';
+import { afterEach, expect } from 'vitest';
+import { audit } from '../finance/audit';
 import { type LedgerAccount, postings } from '../ledger/tables';
 import { only } from '../platform/database';
 import type { useShop } from './shop';
@@ -8,9 +10,11 @@ import { fileOf } from './statementFiles';
 /** A negative amount is a debit. Without a day, it is dated today. */
 export type Row = [text: string, amountJpy: number, day?: string];
 
-/** The steps by which transfers reach the shop. */
+/** The steps by which transfers reach the shop. The books are audited after each test. */
 export function bankOf(shop: ReturnType<typeof useShop>) {
   let balanceJpy = 0;
+
+  afterEach(async () => expect((await audit(shop.context)).failures).toEqual([]));
 
   /** The bank's next CSV. Its balance runs on from the last one's. */
   function csv(...rows: Row[]): Buffer {

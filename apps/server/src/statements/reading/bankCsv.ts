@@ -33,8 +33,7 @@ function findHeader(text: string) {
       const columns = findColumns(cells);
       if (!columns) continue;
       // Title rows are left out of the parsing, since their quotes need not pair up.
-      const body = '\n'.repeat(above) + text.slice(text.indexOf(line) + line.length);
-      return { columns, cells, delimiter, body };
+      return { columns, cells, delimiter, above, table: text.slice(text.indexOf(line)) };
     }
   }
   throw new UnreadableStatement('statement_no_header');
@@ -98,8 +97,8 @@ export async function readBankCsv(text: string): Promise<Statement> {
   const lines: StatementLine[] = [];
   let firstWidth: number | undefined;
   let count = 0;
-  for await (const { row, cells } of rowsOf(header.body, header.delimiter)) {
-    if (isAside(cells, columns) || cells.join() === headerText) continue;
+  for await (const { row, cells } of rowsOf(header.table, header.delimiter, header.above)) {
+    if (cells.join() === headerText || isAside(cells, columns)) continue;
     checkRowCount(++count);
     firstWidth ??= cells.length;
     // An unquoted `3,500` shifts the cells after it, and would otherwise be read as ¥3.

@@ -2,13 +2,15 @@ import { readAmount } from '@marketplace/contract';
 import { unreadable } from './statement';
 
 /** One spelling for half-width and full-width text. NFKC alone puts a space before a separate ゛. */
-export const plainText = (text: string): string =>
-  text
+export function plainText(text: string): string {
+  if (/^[!-~]*$/.test(text)) return text;
+  return text
     .replaceAll('゛', '\u3099')
     .replaceAll('゜', '\u309a')
     .normalize('NFKC')
     .replace(/[\s\p{Cc}\p{Cf}]+/gu, ' ')
     .trim();
+}
 
 const ERA_STARTS: Record<string, number> = { R: 2018, 令和: 2018, H: 1988, 平成: 1988 };
 
@@ -52,6 +54,7 @@ export const isBlank = (cell: string): boolean => BLANK.test(plainText(cell));
 
 /** A signed amount of yen, or `undefined` for a cell that holds something else. */
 export function amountOf(cell: string): number | undefined {
+  if (/^\d{0,12}$/.test(cell)) return Number(cell);
   const text = plainText(cell);
   if (BLANK.test(text)) return 0;
   const negative = SIGNED.exec(text)?.slice(1).find(Boolean);

@@ -3,12 +3,12 @@ import { delimitedRows } from '../../platform/delimitedRows';
 import { UnreadableStatement } from './statement';
 
 /** Each row of delimited text with its number, counted as a spreadsheet counts them. */
-export async function* rowsOf(text: string, delimiter: string) {
-  let row = 0;
+export async function* rowsOf(text: string, delimiter: string, rowsAbove = 0) {
+  let row = rowsAbove;
   try {
     for await (const cells of delimitedRows(text, delimiter)) yield { row: ++row, cells };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new UnreadableStatement('statement_bad_row', { row: Number(error.records) + 1 });
+    throw new UnreadableStatement('statement_bad_row', { row: rowsAbove + Number(error.records) + 1 });
   }
 }
