@@ -16,7 +16,9 @@ const WIDE = { width: 1280, height: 800 };
 
 async function statementOf(shop: Shop, ...credits: [payer: string, amount: number | string][]) {
   const day = japanDay(new Date((await shop.api(sandboxCalls.clock)).now));
-  const rows = credits.map(([payer, amount]) => `${day},振込 ${payer},${amount},,${randomInt(1e7)}`);
+  const rows = credits.map(
+    ([payer, amount]) => `${day},振込 ${payer},${amount},,${randomInt(1e7)}`,
+  );
   const buffer = Buffer.from(['日付,摘要,入金金額,出金金額,残高', ...rows].join('\r\n'));
   return { name: `meisai-${randomInt(1e6)}.csv`, mimeType: 'text/csv', buffer };
 }
@@ -132,7 +134,12 @@ test('the three screens show their cases in each language, narrow and wide', asy
   });
   const { order } = await transferOrder(shop);
   await operator.api(statementCalls.upload, {
-    file: await statementOf(shop, [payerOf(order), 1000], ['ｶ)ﾍﾞﾄﾅﾑｼﾖｸﾋﾝ', 128_000], ['ﾚ ﾃｲ', 2500]),
+    file: await statementOf(
+      shop,
+      [payerOf(order), 1000],
+      ['ｶ)ﾍﾞﾄﾅﾑｼﾖｸﾋﾝ', 128_000],
+      ['ﾚ ﾃｲ', 2500],
+    ),
   });
   await shop.advanceClock(4 * DAY + HOUR);
 

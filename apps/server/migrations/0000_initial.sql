@@ -674,7 +674,7 @@ CREATE UNIQUE INDEX "one_pending_verification" ON "verifications" USING btree ("
 CREATE INDEX "verified_identities_digest_index" ON "verified_identities" USING btree ("digest");--> statement-breakpoint
 CREATE INDEX "named_photos_seller_id_key_index" ON "named_photos" USING btree ("seller_id","key");--> statement-breakpoint
 CREATE INDEX "statement_lines_import_id_row_index" ON "statement_lines" USING btree ("import_id","row");--> statement-breakpoint
-CREATE INDEX "statement_lines_likeness_index" ON "statement_lines" USING btree ("likeness");--> statement-breakpoint
+CREATE INDEX "statement_lines_likeness_layout_index" ON "statement_lines" USING btree ("likeness","layout");--> statement-breakpoint
 CREATE INDEX "statement_lines_amount_jpy_day_index" ON "statement_lines" USING btree ("amount_jpy","day");--> statement-breakpoint
 CREATE INDEX "statement_lines_import_id_kind_day_row_index" ON "statement_lines" USING btree ("import_id","kind","day","row") WHERE outcome = 'pending';--> statement-breakpoint
 CREATE INDEX "statement_lines_day_id_index" ON "statement_lines" USING btree ("day","id") WHERE outcome = 'suspense';--> statement-breakpoint

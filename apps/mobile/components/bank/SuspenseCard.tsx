@@ -31,7 +31,7 @@ export function SuspenseCard({ line, onAssign, onReturn }: SuspenseCardProps) {
             <Button
               variant="neutral"
               size="small"
-              className="flex-1"
+              className="shrink grow"
               label={t('bank.suspense.return')}
               onPress={onReturn}
             />
@@ -39,7 +39,7 @@ export function SuspenseCard({ line, onAssign, onReturn }: SuspenseCardProps) {
           <DecisionButton
             variant="neutral"
             size="small"
-            className="flex-1"
+            className="shrink grow"
             label={t('bank.suspense.noSale')}
             title={t('bank.suspense.noSaleTitle')}
             message={t('bank.suspense.noSaleHint')}

@@ -25,7 +25,7 @@ export const bank: Translation<typeof en> = {
     corrected: 'Ngân hàng đã thu hồi',
   },
   overview: {
-    waiting: 'Đơn chờ chuyển khoản',
+    waiting: 'Chờ chuyển khoản',
     lastImport: 'Nhập lần cuối {{at}}',
     openSuspense: 'Mở danh sách',
     importNow: 'Hãy nhập sao kê mới nhất',

@@ -20,6 +20,7 @@ import { reports } from '../reports/tables';
 import { eraseReviewTextOf } from '../reviews/departure';
 import { clearHistory } from '../search/history';
 import { sealIdentity } from '../sellers/departure';
+import { erasePayerNames } from '../statements/departure';
 import { farewell } from './farewell';
 import { findOpenOrders } from './openOrders';
 
@@ -73,6 +74,7 @@ const erasers = [
   eraseReviewTextOf,
   eraseFavourites,
   clearHistory,
+  erasePayerNames,
   eraseUnsoldPhotos,
   eraseRecords,
 ];

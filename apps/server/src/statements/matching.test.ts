@@ -12,6 +12,7 @@ import { describe, expect, it } from 'vitest';
 import { bankOf } from '../testing/bank';
 import { placeOrder, useShop } from '../testing/shop';
 import { fileOf, movementRecords, noticeRecords } from '../testing/statementFiles';
+import { importStatement } from './importStatement';
 
 const shop = useShop();
 const bank = bankOf(shop);
@@ -207,5 +208,20 @@ it("pays the waiting transfers with the sandbox's sample statement", async () =>
   const { reread } = await bank.transferOrder();
   const { rawPayload } = await (await shop.operator()).send(sandboxCalls.statement);
   expect(await bank.upload(rawPayload)).toMatchObject({ matched: 1, unmatched: 1 });
+  expect((await reread()).status).toBe('paid');
+});
+
+it('finishes by itself an import that was cut off after its lines were stored', async () => {
+  const { payer, reread } = await bank.transferOrder();
+  const { context } = shop;
+  let stepsLeft = 2;
+  const transaction: typeof context.database.transaction = (work) =>
+    stepsLeft-- > 0 ? context.database.transaction(work) : Promise.reject(new Error('It stopped'));
+  const dying = { ...context, database: { ...context.database, transaction } };
+  const file = { name: 'cut.csv', data: bank.csv([payer, 3500]) };
+  await expect(importStatement(dying, file, null)).rejects.toThrow('stopped');
+  expect((await reread()).status).toBe('pending_payment');
+
+  await shop.advance(HOUR);
   expect((await reread()).status).toBe('paid');
 });

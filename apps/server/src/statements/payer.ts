@@ -9,12 +9,16 @@ export function numbersIn(text: string): string[] {
   return (text.match(/\d+(?:[ .\-ー−]\d+)*/g) ?? []).flatMap((chain) => {
     const runs = chain.split(/\D/);
     const joined = runs.slice(1).map((run, before) => runs[before] + run);
-    return [...runs, ...joined, runs.join('')].map((digits) => digits.replace(/^0+/, ''));
+    return [...runs, ...joined, runs.join('')];
   });
 }
 
 export const referencesIn = (text: string): string[] => [
-  ...new Set(numbersIn(text).filter(isReferenceCode)),
+  ...new Set(
+    numbersIn(text)
+      .map((digits) => digits.replace(/^0+/, ''))
+      .filter(isReferenceCode),
+  ),
 ];
 
 const BANK_WORDS =

@@ -1,8 +1,8 @@
-import { orderCalls, payoutCalls, statementCalls } from '@marketplace/contract';
+import { accountCalls, orderCalls, payoutCalls, statementCalls } from '@marketplace/contract';
 import { expect, it } from 'vitest';
 import { bankOf } from '../testing/bank';
 import { ACCOUNT, moneyOf } from '../testing/money';
-import { placeOrder, useShop } from '../testing/shop';
+import { placeOrder, SHIPMENT, useShop } from '../testing/shop';
 import { isSimilarName, isSimilarReference } from './similarity';
 
 const shop = useShop();
@@ -114,4 +114,17 @@ it('pages through suspense without a repeat or a gap', async () => {
   const rest = await list({ limit: 100, page: first.nextPage });
   expect([...first.items, ...rest.items]).toEqual((await list({ limit: 100 })).items);
   expect([first.items[0]?.text, rest.items[0]?.text]).toEqual(['ア', 'ウ']);
+});
+
+it("forgets a departed buyer's name, and keeps their later transfer in suspense", async () => {
+  const { payer, buyer, seller, params } = await bank.transferOrder();
+  const paid = await bank.receive([payer, 3500]);
+  await seller.call(orderCalls.ship, { params, body: SHIPMENT });
+  await buyer.call(orderCalls.confirm, { params });
+  const code = await moneyOf(shop).freshCode(buyer);
+  await buyer.call(accountCalls.deleteAccount, { body: { code } });
+
+  expect(await paid.lines()).toMatchObject([{ text: '', amountJpy: 3500 }]);
+  const { isListed } = await unmatched(payer, 3500);
+  expect(await isListed()).toMatchObject({ suspenseReason: 'buyer_gone' });
 });

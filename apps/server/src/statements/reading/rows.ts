@@ -9,6 +9,8 @@ export async function* rowsOf(text: string, delimiter: string, rowsAbove = 0) {
     for await (const cells of delimitedRows(text, delimiter)) yield { row: ++row, cells };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new UnreadableStatement('statement_bad_row', { row: rowsAbove + Number(error.records) + 1 });
+    throw new UnreadableStatement('statement_bad_row', {
+      row: rowsAbove + Number(error.records) + 1,
+    });
   }
 }
