@@ -14,7 +14,8 @@ const smallVersion = (url: string) => serverUrl(url.startsWith('/') ? cardPhotoU
 
 export function Gallery({ urls }: { urls: string[] }) {
   const { t } = useTranslation();
-  const width = Math.min(useWindowDimensions().width, columnWidths.column);
+  const windowWidth = useWindowDimensions().width;
+  const [width, setWidth] = useState(Math.min(windowWidth, columnWidths.column));
   const size = { width, height: Math.min(width, TALLEST) };
   const pager = useRef<ScrollView>(null);
   const [index, setIndex] = useState(0);
@@ -27,6 +28,8 @@ export function Gallery({ urls }: { urls: string[] }) {
     <View>
       <View
         className="bg-fill"
+        // A covered screen measures 0 in a browser.
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
         onTouchStart={({ nativeEvent }) => nativeEvent.touches.length > 1 && setZoomed(true)}
       >
         <ScrollView

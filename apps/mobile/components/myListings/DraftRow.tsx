@@ -24,6 +24,7 @@ export function DraftRow({ draft, onDiscard }: { draft: Draft; onDiscard: () => 
     <RowFrame
       cover={cover && serverUrl(cover)}
       title={title}
+      language={draft.values.language}
       onPress={() =>
         draft.id === TAB_DRAFT
           ? navigation.navigate('Tabs', { screen: 'Sell' }, { pop: true })

@@ -25,6 +25,7 @@ export function ListingRow({ listing, onActions }: { listing: Listing; onActions
     <RowFrame
       cover={cover && serverUrl(cardPhotoUrl(cover))}
       title={title}
+      language={listing.language}
       onPress={() =>
         status === 'draft'
           ? navigation.navigate('ListingForm', { editId: id })

@@ -1,3 +1,4 @@
+import type { Language } from '@marketplace/contract';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, Image, Panel, Text } from '@/components/ui';
@@ -5,6 +6,7 @@ import { Icon, Image, Panel, Text } from '@/components/ui';
 interface Props {
   cover: string | undefined;
   title: string;
+  language: Language;
   /** Under the title. */
   facts: ReactNode;
   /** A button at the row's end. */
@@ -14,7 +16,7 @@ interface Props {
 }
 
 /** The shape that a listing and a draft share in My listings. */
-export function RowFrame({ cover, title, facts, action, onPress, children }: Props) {
+export function RowFrame({ cover, title, language, facts, action, onPress, children }: Props) {
   return (
     <Panel padded={false} className="gap-2 p-3">
       <View className="flex-row items-start">
@@ -31,7 +33,7 @@ export function RowFrame({ cover, title, facts, action, onPress, children }: Pro
             )}
           </View>
           <View className="flex-1 gap-1">
-            <Text variant="label" numberOfLines={2}>
+            <Text variant="label" lang={language} numberOfLines={2}>
               {title}
             </Text>
             {facts}

@@ -30,7 +30,7 @@ export function PrivatePhoto(props: Props) {
 function Fetched({ url, label, ...image }: Props & Pick<ImageProps, 'onError'>) {
   // A browser fetches again for every new `source`, and each view of an ID photo is logged.
   const source = useMemo(() => ({ uri: serverUrl(url), headers: authHeaders() }), [url]);
-  return <Image {...image} alt={label} source={source} cachePolicy="none" />;
+  return <Image {...image} accessibilityLabel={label} source={source} cachePolicy="none" />;
 }
 
 function Unavailable({ className }: { className: string }) {

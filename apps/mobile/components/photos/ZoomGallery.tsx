@@ -29,7 +29,7 @@ function FittedPhoto({ url, label, frame, isPrivate }: FittedProps) {
       {isPrivate ? (
         <PrivatePhoto {...image} url={url} label={label} />
       ) : (
-        <Image {...image} source={serverUrl(url)} alt={label} />
+        <Image {...image} source={serverUrl(url)} accessibilityLabel={label} />
       )}
     </View>
   );

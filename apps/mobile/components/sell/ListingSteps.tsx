@@ -57,7 +57,7 @@ export function ListingSteps({
         <>
           {hasWork(draft) && (
             <IconButton
-              icon="trash-outline"
+              icon={draft.editing ? 'arrow-undo-outline' : 'trash-outline'}
               tone={isTab ? 'inverse' : 'ink'}
               label={t('sell.form.discard.confirm')}
               onPress={discard}
