@@ -62,7 +62,7 @@ export function start(program: string, args: string[], env: Env = {}) {
     );
   }
 
-  return { ended, stop, origin, output: () => output };
+  return { pid: child.pid, ended, stop, origin, output: () => output };
 }
 
 /** The command as it ships. */

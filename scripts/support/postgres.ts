@@ -1,6 +1,14 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, realpathSync, rmSync } from 'node:fs';
+import {
+  chownSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  realpathSync,
+  rmSync,
+} from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
@@ -38,9 +46,13 @@ export async function freePort(): Promise<number> {
 
 const idOfNobody = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
 
-/** Starts a throwaway server on loopback, which ends with this process. `settings` are `name=value`. */
-export async function startPostgres(programs: string, settings: string[] = []) {
-  const folder = mkdtempSync(join(tmpdir(), 'marketplace-postgres-'));
+/**
+ * Starts a server on loopback, which ends with this process. `settings` are `name=value`. Its data
+ * is thrown away, unless it is given a folder to keep.
+ */
+export async function startPostgres(programs: string, settings: string[] = [], kept?: string) {
+  const folder = kept ?? mkdtempSync(join(tmpdir(), 'marketplace-postgres-'));
+  mkdirSync(folder, { recursive: true });
   // PostgreSQL refuses to run as root.
   const owner = isRoot ? { uid: idOfNobody('-u'), gid: idOfNobody('-g') } : undefined;
   if (owner) chownSync(folder, owner.uid, owner.gid);
@@ -69,11 +81,12 @@ export async function startPostgres(programs: string, settings: string[] = []) {
   /** With no checkpoint, as in a crash. */
   const stop = () => exec('pg_ctl', 'stop', '-w', '-m', 'immediate');
 
-  exec('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
+  if (!existsSync(data))
+    exec('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
   start();
   function remove() {
     if (existsSync(join(data, 'postmaster.pid'))) stop();
-    rmSync(folder, { recursive: true, force: true });
+    if (!kept) rmSync(folder, { recursive: true, force: true });
   }
   process.once('exit', remove);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
