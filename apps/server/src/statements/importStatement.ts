@@ -1,5 +1,5 @@
 import { japanDay, later, matchedOutcomes, MINUTE } from '@marketplace/contract';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
 import { setImmediate } from 'node:timers/promises';
 import { logDecision } from '../decisions/decisions';
 import type { Context, Transaction } from '../platform/context';
@@ -80,6 +80,13 @@ async function step<T>(context: Context, work: (tx: Transaction) => Promise<T>):
   return withStatements(context, work);
 }
 
+async function settleAll(context: Context, id: string): Promise<ImportRow> {
+  for (;;) {
+    const finished = await step(context, (tx) => settleNext(tx, id));
+    if (finished) return finished;
+  }
+}
+
 /** Reads the whole file before it stores anything. `operatorId` is null on the command line. */
 export async function importStatement(
   context: Context,
@@ -109,10 +116,14 @@ export async function importStatement(
     const identified = chunk.map(identify);
     await step(context, (tx) => recordChunk(tx, id, identified));
   }
-  for (;;) {
-    const finished = await step(context, (tx) => settleNext(tx, id));
-    if (finished) return finished;
-  }
+  // After a crash the operator uploads the file again, and its lines are then all duplicates.
+  const cutOff = await context.db
+    .selectDistinct({ importId: lines.importId })
+    .from(lines)
+    .where(and(isPending, lt(lines.importId, id)))
+    .orderBy(lines.importId);
+  for (const { importId } of cutOff) await settleAll(context, importId);
+  return settleAll(context, id);
 }
 
 export const finishImportWorker = worker(finishJob, async (context, { key }) => {

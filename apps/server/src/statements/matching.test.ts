@@ -211,7 +211,7 @@ it("pays the waiting transfers with the sandbox's sample statement", async () =>
   expect((await reread()).status).toBe('paid');
 });
 
-it('finishes by itself an import that was cut off after its lines were stored', async () => {
+it.each(['due work', 'the next upload'])('has %s finish an import that was cut off', async (by) => {
   const { payer, reread } = await bank.transferOrder();
   const { context } = shop;
   let stepsLeft = 2;
@@ -222,6 +222,6 @@ it('finishes by itself an import that was cut off after its lines were stored', 
   await expect(importStatement(dying, file, null)).rejects.toThrow('stopped');
   expect((await reread()).status).toBe('pending_payment');
 
-  await shop.advance(HOUR);
+  await (by === 'due work' ? shop.advance(HOUR) : bank.upload(file.data));
   expect((await reread()).status).toBe('paid');
 });
