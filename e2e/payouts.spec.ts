@@ -130,6 +130,15 @@ test('a konbini refund goes to a bank found by search, and Finance shows it wait
   const desk = await open('/console/finance', { as: operator, ...WIDE });
   const waiting = button(desk, `Refund · ${buyer.user.displayName}`);
   await expect(waiting).toContainText('Waits for export');
+  const bankJpy = async () => (await operator.api(payoutCalls.finance)).places[0]?.amountJpy ?? 0;
+  const before = await bankJpy();
+  await button(desk, 'Record a movement').click();
+  await field(desk, 'Amount').fill('4,000');
+  await field(desk, 'Note for the log').fill('January’s card sales');
+  await screenshot(desk, 'operator-movement');
+  await button(desk, 'Save').click();
+  await expect(desk.getByRole('dialog')).toBeHidden();
+  expect(await bankJpy()).toBe(before + 4000);
   await screenshot(desk, 'operator-finance-wide');
   await waiting.click();
   await button(desk, 'Pause outgoing money').click();

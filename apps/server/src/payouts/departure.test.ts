@@ -1,4 +1,4 @@
-import { accountCalls, orderCalls, payoutCalls } from '@marketplace/contract';
+import { accountCalls, orderCalls, payoutCalls, statementCalls } from '@marketplace/contract';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { ACCOUNT, moneyOf, readTransfers } from '../testing/money';
@@ -82,5 +82,23 @@ test("an operator can correct a departed seller's account, and nobody else's", a
   const batch = await money.exportBatch();
   expect(readTransfers(batch.file)).toMatchObject([{ number: '7654321', amountJpy: 270 }]);
   await batch.send();
+  expect(await accountsKept(seller)).toBe(0);
+});
+
+test('details wait for an undecided reversal, and go if it takes all that was owed', async () => {
+  const { seller, order } = await shop.sale('completed');
+  const operator = await shop.operator();
+  const body = { orderNumber: order.number, amountJpy: 3500 };
+  await operator.call(statementCalls.recordChargeback, { body });
+  await money.setAccount(seller);
+  await leave(seller);
+  await money.nextWeek();
+  expect(await accountsKept(seller)).toBe(1);
+
+  await operator.call(statementCalls.decideReversal, {
+    params: (await operator.call(statementCalls.reversals)).items[0],
+    body: { borneBy: 'seller', reason: 'The goods were never sent' },
+  });
+  await money.nextWeek();
   expect(await accountsKept(seller)).toBe(0);
 });

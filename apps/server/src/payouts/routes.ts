@@ -6,6 +6,7 @@ import { type Module, route } from '../platform/route';
 import { searchBanks, searchBranches } from './bankDirectory';
 import { downloadBatch, exportBatch } from './batchExport';
 import { listBatches, listTransfers, loadBatch, outgoingOverview } from './batchList';
+import { departedSweeper } from './departure';
 import {
   earningsOf,
   listHeldOrders,
@@ -102,5 +103,5 @@ const operatorRoutes = [
 
 export const payoutsModule: Module = {
   routes: [...userRoutes, ...operatorRoutes],
-  workers: [weeklyRunWorker],
+  workers: [weeklyRunWorker, departedSweeper],
 };

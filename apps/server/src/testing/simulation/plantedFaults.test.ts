@@ -113,12 +113,7 @@ test.runIf(onPostgres).each(faults)(
   async (_, broken, plant) => {
     plant();
     const run = simulate(await openTestDatabase(), { seed: 2, steps: 2000 });
-    await expect(
-      run.catch((e) => {
-        console.log(_, e.message.slice(0, 200));
-        throw e;
-      }),
-    ).rejects.toThrow(broken);
+    await expect(run).rejects.toThrow(broken);
   },
   10 * MINUTE,
 );
