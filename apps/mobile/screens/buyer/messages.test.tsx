@@ -1,0 +1,133 @@
+import { disputeCalls, messageCalls, orderCalls, reviewCalls } from '@marketplace/contract';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { aUser, fakeApi, renderApp, setOnline } from '@/testing';
+import { anOrder } from '@/testing/orders';
+
+const order = anOrder({ id: '00000000-0000-4000-8000-000000000001', status: 'disputed' });
+const at = order.createdAt;
+const message = {
+  id: 'm',
+  authorId: 'seller',
+  authorRole: 'seller',
+  text: '',
+  phrase: 'agree_refund',
+  photoUrls: [],
+  erased: false,
+  at,
+};
+const conversation = {
+  id: 'c',
+  kind: 'order',
+  subjectId: order.id,
+  title: 'Cà phê',
+  coverUrl: null,
+  role: 'buyer',
+  other: { ...order.seller, spokenLanguages: ['vi'] },
+  unread: 2,
+  blockedByMe: false,
+  canWrite: true,
+};
+const summary = {
+  id: 'd',
+  orderId: order.id,
+  openedBy: order.buyerId,
+  reason: 'damaged',
+  status: 'open',
+  openedAt: at,
+  returnRequestedAt: null,
+};
+const dispute = {
+  ...summary,
+  order,
+  conversationId: 'c',
+  messages: [message],
+  returnShipment: null,
+  resolution: null,
+  forOperator: null,
+};
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+test("a phrase shows in its reader's language, in the list and in the thread", async () => {
+  fakeApi.answer(messageCalls.list, {
+    items: [{ ...conversation, lastMessage: message }],
+    nextPage: null,
+  });
+  fakeApi.answer(messageCalls.get, conversation);
+  fakeApi.answer(messageCalls.read, { items: [message], nextPage: null });
+  await renderApp('/messages', { language: 'ja' });
+  await press(/返金に同意します。/);
+  expect(await screen.findByText('対応言語：ベトナム語')).toBeOnTheScreen();
+  expect(await screen.findByText(/アプリ外での支払いは保護されません/)).toBeOnTheScreen();
+});
+
+test('a message that fails stays typed, and its retry carries the same key', async () => {
+  fakeApi.answer(messageCalls.aboutOrder, conversation);
+  fakeApi.answer(messageCalls.read, { items: [], nextPage: null });
+  fakeApi.refuse(messageCalls.send, 'server_error');
+  await renderApp(`/orders/${order.id}/messages`);
+  const box = await screen.findByLabelText('Write a message');
+  fireEvent.changeText(box, 'Xin chào');
+  await press('Send');
+  await screen.findByRole('alert');
+  expect(box).toHaveDisplayValue('Xin chào');
+
+  fakeApi.answer(messageCalls.send, message);
+  await press('Send');
+  await waitFor(() => expect(box).toHaveDisplayValue(''));
+  const [first, second] = fakeApi
+    .requests(messageCalls.send)
+    .map(({ headers }) => headers['Idempotency-Key']);
+  expect([first, second]).toEqual([expect.any(String), first]);
+});
+
+test('a dispute needs a reason, a description and a connection', async () => {
+  fakeApi.answer(disputeCalls.open, dispute);
+  fakeApi.answer(disputeCalls.get, dispute);
+  await renderApp(`/orders/${order.id}/dispute`);
+  await press('Open dispute');
+  expect(await screen.findAllByRole('alert')).toHaveLength(2);
+  fireEvent.press(screen.getByRole('radio', { name: 'It arrived damaged' }));
+  fireEvent.changeText(screen.getByLabelText('Description'), 'The lid is cracked');
+  setOnline(false);
+  expect(screen.getByRole('button', { name: 'Open dispute' })).toBeDisabled();
+  setOnline(true);
+  await press('Open dispute');
+  expect(await screen.findByText('Under review')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Refund the buyer' })).toBeNull();
+});
+
+test('an operator opens a silent case from the queue, with its history', async () => {
+  const forOperator = {
+    silent: true,
+    orderMessages: [],
+    buyersDisputes: [{ ...summary, id: 'e', reason: 'other' }],
+    sellersDisputes: [],
+  };
+  fakeApi.answer(disputeCalls.queue, {
+    items: [{ ...order, ...summary, silent: true }],
+    nextPage: null,
+  });
+  fakeApi.answer(disputeCalls.get, {
+    ...dispute,
+    order: { ...order, role: 'operator' },
+    forOperator,
+  });
+  await renderApp('/console/disputes', { user: aUser({ role: 'operator' }) });
+  await press(/Silent for 7 days/);
+  expect(await screen.findByRole('button', { name: 'Refund the buyer' })).toBeOnTheScreen();
+  expect(screen.getByText('Something else')).toBeOnTheScreen();
+});
+
+test('a review sends its stars', async () => {
+  fakeApi.answer(orderCalls.get, order);
+  fakeApi.answer(reviewCalls.leave, { stars: 3 });
+  await renderApp(`/orders/${order.id}/review`, { language: 'vi' });
+  fireEvent.press(await screen.findByRole('radio', { name: '3 trên 5 sao' }));
+  await press('Gửi đánh giá');
+  await waitFor(() =>
+    expect(fakeApi.requests(reviewCalls.leave)).toMatchObject([
+      { body: { stars: 3, comment: '' } },
+    ]),
+  );
+});
