@@ -1,7 +1,0 @@
-import { Image } from 'expo-image';
-import { cssInterop } from 'nativewind';
-
-cssInterop(Image, { className: 'style' });
-
-/** expo-image's component, taking `className`. */
-export { Image };
