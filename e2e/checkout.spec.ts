@@ -94,7 +94,8 @@ test('a first-time buyer adds an address by its postal code, and types the phone
   await expect(page.getByLabel('City, ward or town')).toHaveValue('札幌市中央区');
   await expect(button(page, 'Prefecture: Hokkaido (北海道)')).toBeVisible();
   await expect(page.getByLabel('Postal code')).toHaveValue('０６０－０００１');
-  await page.getByLabel('Area and street number').pressSequentially('2-1');
+  await expect(page.getByLabel('Area and street number')).toHaveValue('北一条西');
+  await page.getByLabel('Area and street number').fill('北一条西2-1');
   await button(page, 'Save address').click();
   await expect(page.getByRole('alert')).toContainText('This is required.');
   await screenshot(page, 'address-form-en');
@@ -136,6 +137,7 @@ test('the address book changes its default and deletes, and checkout can pick an
   await button(page, 'Save address').click();
   await button(page, 'Delete: Shop').click();
   await button(page, 'Delete').click();
+  await expect(button(page, 'Edit: Shop')).toBeHidden();
   await expect(page.getByRole('button', { name: /^Edit/ })).toHaveAccessibleName(
     `Edit: ${home.name}`,
   );

@@ -2,17 +2,17 @@ import { phone as phoneField, type Listing } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountRows } from '@/components/orders/AmountRows';
-import { Button, DetailRow, ErrorText, Field, Panel, Screen } from '@/components/ui';
+import { Button, ErrorText, Field, Panel, Screen } from '@/components/ui';
 import type { CheckoutAttempt } from '@/hooks/orders/useCheckoutAttempt';
 import { useCheckoutChoices } from '@/hooks/orders/useCheckoutChoices';
 import type { PlaceOrder } from '@/hooks/orders/usePlaceOrder';
-import { useFormat } from '@/hooks/useFormat';
 import { useSignedInUser } from '@/hooks/useSession';
 import { AddressChoice } from './AddressChoice';
 import { FinalTerms } from './FinalTerms';
 import { ItemCard } from './ItemCard';
 import { MethodChoice } from './MethodChoice';
 import { PlacingNotice } from './PlacingNotice';
+import { TotalLine } from './TotalLine';
 
 interface CheckoutFormProps {
   listing: Listing;
@@ -23,7 +23,6 @@ interface CheckoutFormProps {
 
 export function CheckoutForm({ listing, addressId, attempt, placing }: CheckoutFormProps) {
   const { t } = useTranslation();
-  const format = useFormat();
   const needsPhone = useSignedInUser().phone === null;
   const choices = useCheckoutChoices(listing, addressId, attempt.sent);
   const { quantity, totalJpy, address, paymentMethod, konbiniChain } = choices;
@@ -62,12 +61,7 @@ export function CheckoutForm({ listing, addressId, attempt, placing }: CheckoutF
         <>
           <PlacingNotice placing={placing} choices={choices} />
           <ErrorText error={tried && missing} />
-          <DetailRow
-            strong
-            tone="brand"
-            label={t('orders.amounts.total')}
-            value={format.yen(totalJpy)}
-          />
+          <TotalLine totalJpy={totalJpy} paymentMethod={paymentMethod} />
           <Button
             needsNetwork
             label={t('orders.checkout.place')}

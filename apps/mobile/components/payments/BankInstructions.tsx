@@ -40,7 +40,11 @@ export function BankInstructions({ account, referenceCode, payment }: BankInstru
         label={`${t('bank.number')} · ${t(`bank.types.${account.type}`)}`}
         value={account.number}
       />
-      <CopyRow label={t('bank.holder')} value={account.holderKana} />
+      <CopyRow
+        label={t('bank.holder')}
+        value={account.holderKana.normalize('NFKC')}
+        copyText={account.holderKana}
+      />
       <Divider />
       <Text variant="label">{t('bank.whereTitle')}</Text>
       <CopyRow label={t('bank.reference')} value={referenceCode} />

@@ -12,6 +12,7 @@ export const checkout = {
   phone: 'Your phone number',
   phoneHint: 'Asked once, in case there is a problem with an order. It is never public.',
   payWith: 'Payment method',
+  payingBy: 'Payment: {{method}}',
   methodNeeded: 'Choose a payment method.',
   noMethods: 'No payment method can take this order.',
   chain: 'Where will you pay?',

@@ -80,7 +80,7 @@ export const orders = {
     cancel: 'Cancel order',
     ship: 'Ship',
     correct_tracking: 'Correct tracking number',
-    deliver: 'It has arrived',
+    deliver: 'It has arrived, not checked yet',
     confirm: 'Confirm receipt',
     dispute: 'Open dispute',
     decide: 'Decide the dispute',

@@ -15,6 +15,7 @@ export const checkout: Translation<typeof en> = {
   phone: 'ご連絡先の電話番号',
   phoneHint: '注文に問題があったときのため、初回のみ伺います。公開されません。',
   payWith: '支払い方法',
+  payingBy: '支払い方法：{{method}}',
   methodNeeded: '支払い方法を選んでください。',
   noMethods: 'この注文に使える支払い方法がありません。',
   chain: 'お支払いになるコンビニ',

@@ -33,7 +33,7 @@ export const orders: Translation<typeof en> = {
     },
     seller: {
       pending_payment: '支払い待ちです。まだ発送しないでください',
-      paid: '支払いが済みました。発送してください',
+      paid: '商品を発送してください',
       shipped: '購入者の受取確認をお待ちください',
       delivered: '商品が届き、購入者が確認しています',
       completed: '取引が完了しました',
@@ -81,7 +81,7 @@ export const orders: Translation<typeof en> = {
     cancel: '注文をキャンセル',
     ship: '発送する',
     correct_tracking: '追跡番号を修正',
-    deliver: '商品が届いた',
+    deliver: '届いた（中身は未確認）',
     confirm: '受取確認をする',
     dispute: '問題を申し立てる',
     decide: '申し立てを判断する',

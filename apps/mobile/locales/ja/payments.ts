@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const payments: Translation<typeof en> = {
   payInCash: '{{days}}日以内に現金でお支払い',
-  payByTransfer: '{{days}}日以内にATMや銀行アプリでお支払い',
+  payByTransfer: '{{days}}日以内にATMやアプリで振込',
   chains: {
     seven_eleven: 'セブン-イレブン',
     lawson: 'ローソン',

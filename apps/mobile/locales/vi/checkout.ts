@@ -15,6 +15,7 @@ export const checkout: Translation<typeof en> = {
   phone: 'Số điện thoại của bạn',
   phoneHint: 'Chỉ hỏi một lần, để liên hệ khi đơn hàng có vấn đề. Số này không công khai.',
   payWith: 'Cách thanh toán',
+  payingBy: 'Thanh toán: {{method}}',
   methodNeeded: 'Hãy chọn cách thanh toán.',
   noMethods: 'Không có cách thanh toán nào dùng được cho đơn hàng này.',
   chain: 'Bạn sẽ trả tiền ở đâu?',

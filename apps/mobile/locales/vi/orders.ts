@@ -81,7 +81,7 @@ export const orders: Translation<typeof en> = {
     cancel: 'Hủy đơn hàng',
     ship: 'Gửi hàng',
     correct_tracking: 'Sửa mã vận đơn',
-    deliver: 'Hàng đã đến',
+    deliver: 'Hàng đã đến, chưa kiểm tra',
     confirm: 'Xác nhận đã nhận hàng',
     dispute: 'Khiếu nại',
     decide: 'Xử lý khiếu nại',

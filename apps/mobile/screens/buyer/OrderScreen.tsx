@@ -31,13 +31,13 @@ export default function OrderScreen({ route }: StaticScreenProps<{ id: string }>
               <OrderActions order={order} />
             </View>
             <Refunds order={order} />
+            <Section title={t('sections.progress')}>
+              <Timeline order={order} />
+            </Section>
             <Section title={t('sections.item')}>
               <Snapshot order={order} />
             </Section>
             <DeliverySection order={order} />
-            <Section title={t('sections.progress')}>
-              <Timeline order={order} />
-            </Section>
             <PaymentSection order={order} />
             <OrderLinks order={order} />
           </View>

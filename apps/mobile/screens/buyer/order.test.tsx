@@ -20,7 +20,7 @@ const buttons: Partial<Record<OrderAction, string>> = {
   cancel: 'Cancel order',
   ship: 'Ship',
   correct_tracking: 'Correct tracking number',
-  deliver: 'It has arrived',
+  deliver: 'It has arrived, not checked yet',
   confirm: 'Confirm receipt',
   dispute: 'Open dispute',
   review: 'Leave review',
