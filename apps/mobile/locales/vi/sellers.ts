@@ -9,7 +9,7 @@ export const sellers: Translation<typeof en> = {
     steps: {
       kind: 'Loại hình',
       details: 'Thông tin',
-      business: 'Doanh nghiệp',
+      business: 'Công ty',
       id: 'Giấy tờ',
       selfie: 'Chân dung',
     },

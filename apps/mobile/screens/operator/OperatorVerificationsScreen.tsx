@@ -15,7 +15,7 @@ function Case({ id, kind, applicant, listingCount, submittedAt }: VerificationQu
   const navigation = useNavigation();
   const isImport = kind === 'import';
   const count = isImport
-    ? ` · ${t('sellers.operator.verifications.listingCount', { number: listingCount })}`
+    ? `\n${t('sellers.operator.verifications.listingCount', { number: listingCount })}`
     : '';
   return (
     <Panel padded={false}>
