@@ -1,7 +1,7 @@
 import { DAY, later } from '@marketplace/contract';
 import { and, eq, gt, isNull, lte, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
-import { prepared } from '../platform/database';
+import { lookUp } from '../platform/database';
 import { recurring } from '../platform/jobs';
 import type { Authenticate } from '../platform/route';
 import { newToken } from '../platform/vault';
@@ -20,7 +20,7 @@ export async function openSession({ db, clock, vault }: Context, user: UserRow) 
   return { token, user: asOwnAccount(user) };
 }
 
-const selectViewer = prepared((db) =>
+const selectViewer = lookUp((db) =>
   db
     .select({
       id: users.id,

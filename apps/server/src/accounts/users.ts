@@ -2,12 +2,12 @@ import type { Language, Person } from '@marketplace/contract';
 import { eq, sql } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
 import type { Context, Transaction } from '../platform/context';
-import { only, prepared } from '../platform/database';
+import { lookUp, only, prepared } from '../platform/database';
 import { refuse } from '../platform/errors';
 import { type UserRow, users } from './tables';
 
 const byId = eq(users.id, sql.placeholder('id'));
-const selectUser = prepared((db) => db.select().from(users).where(byId));
+const selectUser = lookUp((db) => db.select().from(users).where(byId));
 const selectUserLocked = prepared((db) => db.select().from(users).where(byId).for('no key update'));
 
 export async function loadUser(context: Context, id: string): Promise<UserRow> {

@@ -25,8 +25,9 @@ import { actionsOf } from '../orders/timing';
 import { attemptsOf, closeAttempts, openAttempt } from '../payments/attempts';
 import { offeredMethods } from '../payments/providers';
 import { newReferenceCode } from '../payments/referenceCode';
+import { newId } from '../platform/columns';
 import type { Context, Transaction, Viewer } from '../platform/context';
-import { prepared } from '../platform/database';
+import { prepared, preparedForFields } from '../platform/database';
 import { refuse, refuseField } from '../platform/errors';
 import { unpaidLimitsOf } from './unpaidLimits';
 
@@ -45,11 +46,18 @@ type Terms = Pick<
   | 'paymentMethod'
 >;
 
+const insertOrder = preparedForFields(orders, (db, fields) =>
+  db
+    .insert(orders)
+    .values(fields)
+    .onConflictDoNothing({ target: orders.referenceCode, where: sql`reference_code is not null` })
+    .returning(),
+);
+
 /** Writes an order on these terms and takes its stock. Its listing must be locked and on sale. */
 export async function createOrder(tx: Transaction, terms: Terms): Promise<OrderRow> {
-  const [order] = await tx.db
-    .insert(orders)
-    .values({
+  const [order] = await insertOrder(tx, {
+ id: newId(),
       ...terms,
       ...orderAmounts(terms.unitPriceJpy, terms.quantity, terms.shippingFeeJpy),
       referenceCode: terms.paymentMethod === 'bank_transfer' ? newReferenceCode() : null,
@@ -58,9 +66,7 @@ export async function createOrder(tx: Transaction, terms: Terms): Promise<OrderR
       statusAt: tx.now,
       timeline: [{ status: 'pending_payment', by: 'buyer', at: tx.now.toISOString() }],
       createdAt: tx.now,
-    })
-    .onConflictDoNothing({ target: orders.referenceCode, where: sql`reference_code is not null` })
-    .returning();
+});
   // The random reference code had been used before.
   if (!order) return createOrder(tx, terms);
   await moveStock(tx, order.listingId, -order.quantity);
@@ -121,18 +127,22 @@ export async function placeOrder(
   input: NewOrder,
 ): Promise<OrderRow> {
   const { listingId, quantity, paymentMethod } = input;
-  // The buyer's lock makes twin requests, and the counting of unpaid orders, take turns.
-  const buyer = await lockUser(tx, buyerId);
-  const original = await findByKey(tx, buyerId, idempotencyKey);
+  // The buyer's lock, which is taken first, makes twin requests and the counting of unpaid orders
+  // take turns.
+  const [buyer, original, addresses, limits] = await Promise.all([
+    lockUser(tx, buyerId),
+    findByKey(tx, buyerId, idempotencyKey),
+    addressesOf(tx, buyerId),
+    unpaidLimitsOf(tx, buyerId),
+  ]);
   if (original) return original;
 
   if (!buyer.phone) refuseField('phone', 'phone_required');
   if (!offeredMethods(tx).includes(paymentMethod))
     refuseField('paymentMethod', 'method_unavailable');
   const address =
-    (await addressesOf(tx, buyerId)).find(({ id }) => id === input.addressId) ??
+    addresses.find(({ id }) => id === input.addressId) ??
     refuseField('addressId', 'not_found');
-  const limits = await unpaidLimitsOf(tx, buyerId);
   limits.requireRoom();
 
   const listing = await lockListing(tx, listingId);

@@ -1,13 +1,13 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Context, Transaction } from '../platform/context';
-import { inChunks, prepared } from '../platform/database';
+import { inChunks, preparedWrite } from '../platform/database';
 import { postings, sellerBalances } from './tables';
 
 export type Posting = Omit<typeof postings.$inferInsert, 'at'>;
 
 const { placeholder } = sql;
 
-const insertPosting = prepared((db) =>
+const insertPosting = preparedWrite((db) =>
   db.insert(postings).values({
     cause: placeholder('cause'),
     debit: placeholder('debit'),

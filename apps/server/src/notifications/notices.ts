@@ -3,8 +3,8 @@ import { eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { newId } from '../platform/columns';
 import type { Transaction } from '../platform/context';
-import { prepared } from '../platform/database';
-import { defineJob, schedule, worker } from '../platform/jobs';
+import { lookUp, preparedWrite } from '../platform/database';
+import { defineJob, scheduleEach, worker } from '../platform/jobs';
 import { type NoticeRow, notices } from './tables';
 
 type Wording<Params> = Record<Language, (params: Params) => [title: string, text: string]>;
@@ -16,21 +16,24 @@ const noticeMail = defineJob('notice.mail', 'mail');
 
 const { placeholder } = sql;
 
-const insertNotice = prepared((db) =>
-  db
-    .insert(notices)
-    .values({
-      id: placeholder('id'),
-      userId: placeholder('userId'),
-      kind: placeholder('kind'),
-      cause: placeholder('cause'),
-      params: placeholder('params'),
-      link: placeholder('link'),
-      at: placeholder('at'),
-    })
-    .onConflictDoNothing()
-    .returning({ id: notices.id }),
-);
+const insertNotice = preparedWrite((db) => {
+  const written = db.$with('written').as(
+    db
+      .insert(notices)
+      .values({
+        id: placeholder('id'),
+        userId: placeholder('userId'),
+        kind: placeholder('kind'),
+        cause: placeholder('cause'),
+        params: placeholder('params'),
+        link: placeholder('link'),
+        at: placeholder('at'),
+      })
+      .onConflictDoNothing()
+      .returning({ key: notices.id, dueAt: notices.at }),
+  );
+  return scheduleEach(db, noticeMail, written);
+});
 
 /**
  * Declares a kind of notice, and answers the function that writes one in the transaction of its
@@ -46,8 +49,7 @@ export function defineNotice<Params extends object>(
     tx: Transaction,
     notice: { userId: string; cause: string; link: string; params: Params },
   ) => {
-    const [written] = await insertNotice(tx, { ...notice, id: newId(), kind, at: tx.now });
-    if (written) await schedule(tx, noticeMail, { key: written.id, dueAt: tx.now });
+    await insertNotice(tx, { id: newId(), kind, at: tx.now, ...notice });
   };
 }
 
@@ -58,7 +60,7 @@ export function wordNotice({ kind, params }: NoticeRow, language: Language) {
   return { topic: definition.topic, title, text };
 }
 
-const selectWithReader = prepared((db) =>
+const selectWithReader = lookUp((db) =>
   db
     .select({
       notice: notices,

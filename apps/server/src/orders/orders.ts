@@ -1,15 +1,16 @@
 import type { OrderRole } from '@marketplace/contract';
 import { eq, sql } from 'drizzle-orm';
 import type { Context, Transaction, Viewer } from '../platform/context';
-import { only, prepared } from '../platform/database';
+import { lookUp, only, prepared, preparedForFields } from '../platform/database';
 import { refuse } from '../platform/errors';
 import { type OrderRow, orders } from './tables';
 
 export type OrderChanges = Partial<typeof orders.$inferInsert>;
 
 const byId = eq(orders.id, sql.placeholder('id'));
-const selectOrder = prepared((db) => db.select().from(orders).where(byId));
+const selectOrder = lookUp((db) => db.select().from(orders).where(byId));
 const selectLocked = prepared((db) => db.select().from(orders).where(byId).for('no key update'));
+const update = preparedForFields(orders, (db, fields) => db.update(orders).set(fields).where(byId).returning());
 
 export async function loadOrder(context: Context, id: string): Promise<OrderRow> {
   return (await selectOrder(context, { id }))[0] ?? refuse('not_found');
@@ -26,7 +27,7 @@ export async function updateOrder(
   id: string,
   changes: OrderChanges,
 ): Promise<OrderRow> {
-  return only(await tx.db.update(orders).set(changes).where(eq(orders.id, id)).returning());
+  return only(await update(tx, changes, { id }));
 }
 
 /** An operator who is a party is only that party. To a stranger the order does not exist. */

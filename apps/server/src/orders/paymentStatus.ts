@@ -28,8 +28,8 @@ export async function applyPaymentStatus(
 ): Promise<void> {
   if (status.state === 'pending') return;
   await transact(context, async (tx) => {
-    const order = await lockOrder(tx, orderId);
-    const attempt = await findAttempt(tx, id);
+    // Statements run in the order given, so the attempt is read under the lock.
+    const [order, attempt] = await Promise.all([lockOrder(tx, orderId), findAttempt(tx, id)]);
     if (!attempt || attempt.state === 'paid') return;
     if (status.state === 'paid') {
       await setAttemptState(tx, id, 'paid');

@@ -13,11 +13,11 @@ export const asOrderSummary = (
   now: Date,
   needsAccount = false,
 ) => ({
-  ...order,
   coverUrl: order.listingSnapshot.photoUrls[0] ?? null,
   role,
   actions: actionsOf(order, role, now).concat(needsAccount ? ['give_refund_account'] : []),
   nextDeadline: nextDeadline(order, now),
+  ...order,
 });
 
 function paymentOf({ settings }: Context, order: OrderRow, attempt: AttemptRow | undefined) {
@@ -36,13 +36,17 @@ function paymentOf({ settings }: Context, order: OrderRow, attempt: AttemptRow |
 export async function asOrder(context: Context, order: OrderRow, role: OrderRole) {
   const now = context.clock.now();
   const forSeller = role === 'seller';
-  const [attempt] = await attemptsOf(context, order.id);
-  const refunds = forSeller ? [] : await refundsOf(context, order.id);
+  const [[attempt], refunds, buyer, seller] = await Promise.all([
+    attemptsOf(context, order.id),
+    forSeller ? [] : refundsOf(context, order.id),
+    loadUser(context, order.buyerId),
+    loadUser(context, order.sellerId),
+  ]);
   const needsAccount = role === 'buyer' && refunds.some(waitsForAccount);
   return {
     ...asOrderSummary(order, role, now, needsAccount),
-    buyer: asPerson(await loadUser(context, order.buyerId)),
-    seller: asPerson(await loadUser(context, order.sellerId)),
+    buyer: asPerson(buyer),
+    seller: asPerson(seller),
     addressSnapshot: forSeller && !order.paidAt ? null : order.addressSnapshot,
     // With the reference code, a seller could put their own name on the buyer's payment.
     paymentRef:

@@ -1,11 +1,11 @@
-import { isOnline } from '@marketplace/contract';
+import { HOUR, isOnline, later, type PaymentMethod, SECOND } from '@marketplace/contract';
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { loadUser } from '../accounts/users';
 import { newId } from '../platform/columns';
 import { type Context, transact, type Transaction } from '../platform/context';
-import { only, prepared } from '../platform/database';
+import { lookUp, only, prepared, preparedForFields, preparedWrite } from '../platform/database';
 import { refuseField } from '../platform/errors';
-import { defineJob, schedule } from '../platform/jobs';
+import { defineJob, schedule, unschedule } from '../platform/jobs';
 import type { KnownPayment } from '../platform/paymentProvider';
 import { newToken } from '../platform/vault';
 import { providerFor, providerNamed } from './providers';
@@ -13,6 +13,8 @@ import { type AttemptRow, paymentAttempts as attempts } from './tables';
 
 /** Keeps asking the provider about one attempt until it has ended there, since events get lost. */
 export const followAttemptJob = defineJob('payment.follow', 'provider');
+
+export const pauseBetweenAsks = (method: PaymentMethod) => (isOnline(method) ? 5 * SECOND : HOUR);
 
 export const pagePath = ({ pageToken }: AttemptRow): string => `/pay/${pageToken}`;
 
@@ -24,7 +26,7 @@ const { placeholder } = sql;
 const byId = eq(attempts.id, placeholder('id'));
 const byOrder = eq(attempts.orderId, placeholder('orderId'));
 
-const insertAttempt = prepared((db) =>
+const insertAttempt = preparedWrite((db) =>
   db
     .insert(attempts)
     .values({
@@ -40,8 +42,7 @@ const insertAttempt = prepared((db) =>
       pageToken: placeholder('pageToken'),
       expiresAt: placeholder('expiresAt'),
       state: 'open',
-    })
-    .returning(),
+    }),
 );
 
 type NewAttempt = Pick<
@@ -57,23 +58,16 @@ type NewAttempt = Pick<
 >;
 
 /** An online attempt starts at the provider when its page is opened; a konbini one at once. */
-export async function openAttempt(tx: Transaction, attempt: NewAttempt): Promise<AttemptRow> {
+export async function openAttempt(tx: Transaction, attempt: NewAttempt): Promise<void> {
   const provider =
     providerFor(tx, attempt.method) ?? refuseField('paymentMethod', 'method_unavailable');
-  const row = only(
-    await insertAttempt(tx, {
-      ...attempt,
-      id: newId(),
-      provider: provider.name,
-      pageToken: newToken(),
-    }),
-  );
-  if (!isOnline(row.method)) await schedule(tx, followAttemptJob, { key: row.id, dueAt: tx.now });
-  return row;
+  const id = newId();
+  await insertAttempt(tx, { ...attempt, id, provider: provider.name, pageToken: newToken() });
+  if (!isOnline(attempt.method)) await schedule(tx, followAttemptJob, { key: id, dueAt: tx.now });
 }
 
-const selectAttempt = prepared((db) => db.select().from(attempts).where(byId));
-const selectOfOrder = prepared((db) =>
+const selectAttempt = lookUp((db) => db.select().from(attempts).where(byId));
+const selectOfOrder = lookUp((db) =>
   db.select().from(attempts).where(byOrder).orderBy(desc(attempts.id)),
 );
 
@@ -90,6 +84,10 @@ export async function findAttemptByPage(
 ): Promise<AttemptRow | undefined> {
   return (await db.select().from(attempts).where(eq(attempts.pageToken, pageToken)))[0];
 }
+
+const recordStart = preparedForFields(attempts, (db, fields) =>
+  db.update(attempts).set(fields).where(and(byId, isNull(attempts.reference))),
+);
 
 /** Starts an open attempt at its provider, unless that is done. Calls the network. */
 export async function startAttempt(context: Context, attempt: AttemptRow): Promise<AttemptRow> {
@@ -109,16 +107,16 @@ export async function startAttempt(context: Context, attempt: AttemptRow): Promi
     phone: phone ?? '',
   });
   return transact(context, async (tx) => {
-    await tx.db
-      .update(attempts)
-      .set({ reference, handle, url, konbini })
-      .where(and(eq(attempts.id, id), isNull(attempts.reference)));
-    await schedule(tx, followAttemptJob, { key: id, dueAt: tx.now });
-    return only(await selectAttempt(tx, { id }));
+    const [, , started] = await Promise.all([
+      recordStart(tx, { reference, handle, url, konbini }, { id }),
+      schedule(tx, followAttemptJob, { key: id, dueAt: later(tx.now, pauseBetweenAsks(method)) }),
+      selectAttempt(tx, { id }),
+    ]);
+    return only(started);
   });
 }
 
-const updateState = prepared((db) =>
+const updateState = preparedWrite((db) =>
   db
     .update(attempts)
     .set({ state: sql`${placeholder('state')}` })
@@ -132,6 +130,7 @@ export async function setAttemptState(
   state: AttemptRow['state'],
 ): Promise<void> {
   await updateState(tx, { id, state });
+  if (state === 'paid') await unschedule(tx, followAttemptJob, id);
 }
 
 const closeOpen = prepared((db) =>

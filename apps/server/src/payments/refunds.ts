@@ -4,7 +4,7 @@ import { post } from '../ledger/ledger';
 import { defineNotice } from '../notifications/notices';
 import { isOutgoingPaused } from '../pause/pause';
 import { type Context, transact, type Transaction } from '../platform/context';
-import { only, prepared } from '../platform/database';
+import { lookUp, only } from '../platform/database';
 import { defineJob, schedule, worker } from '../platform/jobs';
 import { findAttempt, knownPayment } from './attempts';
 import { providerNamed } from './providers';
@@ -84,7 +84,7 @@ export async function openRefund(tx: Transaction, input: NewRefund): Promise<voi
   else await notifyNeedsAccount(tx, refundNotice(owed));
 }
 
-const selectOfOrder = prepared((db) =>
+const selectOfOrder = lookUp((db) =>
   db
     .select()
     .from(refunds)

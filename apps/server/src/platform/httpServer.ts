@@ -1,8 +1,8 @@
 import formBody from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import type { Call } from '@marketplace/contract';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
+import helmet from 'helmet';
 import type { Context } from './context';
 import { Refusal } from './errors';
 import { openApiDocument } from './openApi';
@@ -43,7 +43,8 @@ export async function createHttpServer(
   });
 
   const https = context.settings.publicUrl.startsWith('https:');
-  await app.register(helmet, {
+  // Not @fastify/helmet, which works the headers out again for every request.
+  const addHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -62,6 +63,7 @@ export async function createHttpServer(
     // The app keeps a handle on the payment window, to close it once the order is paid.
     crossOriginOpenerPolicy: false,
   });
+  app.addHook('onRequest', (request, reply, done) => addHeaders(request.raw, reply.raw, () => done()));
   await app.register(multipart);
   await app.register(formBody);
 

@@ -51,7 +51,16 @@ const stillLeased = and(
   eq(dueWork.lease, placeholder('lease')),
 );
 
-const finish = prepared((db) => db.delete(dueWork).where(stillLeased));
+/** A task that was postponed or replaced has lost its lease, and stays. */
+const finish = prepared((db) =>
+  db.delete(dueWork).where(
+    and(
+      sql`${dueWork.job} = any(${placeholder('jobs')})`,
+      sql`${dueWork.key} = any(${placeholder('keys')})`,
+      eq(dueWork.lease, placeholder('lease')),
+    ),
+  ),
+);
 
 const postpone = prepared((db) =>
   db
@@ -83,9 +92,7 @@ export async function createJobRunner(context: Context, workers: Worker[]) {
       const worker = byName.get(task.job);
       if (!worker) throw new Error('No worker has this name');
       const again = await worker.run(context, task);
-      await (again
-        ? postpone(context, { ...leased, dueAt: again, failures: 0 })
-        : finish(context, leased));
+      if (again) await postpone(context, { ...leased, dueAt: again, failures: 0 });
     } catch (err) {
       log.error(
         { err, job: task.job, failures: task.failures + 1 },
@@ -103,8 +110,11 @@ export async function createJobRunner(context: Context, workers: Worker[]) {
   async function runBatch(lane: Lane): Promise<boolean> {
     const lease = randomUUID();
     const tasks = await claim(context, { lane, lease, now: clock.now() });
+    if (tasks.length === 0) return false;
     await Promise.all(tasks.map((task) => runTask(task, lease)));
-    return tasks.length > 0;
+    const jobs = [...new Set(tasks.map(({ job }) => job))];
+    await finish(context, { jobs, keys: tasks.map(({ key }) => key), lease });
+    return true;
   }
 
   const stopping = new AbortController();

@@ -1,6 +1,6 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQLWrapper, type WithSubquery } from 'drizzle-orm';
 import type { Context } from './context';
-import { inChunks, prepared } from './database';
+import { type Db, inChunks, preparedWrite } from './database';
 import { dueWork } from './tables';
 
 /** Lanes run side by side, so a mail server that hangs does not delay a deadline. */
@@ -57,7 +57,7 @@ const replaceTask = {
 
 const { placeholder } = sql;
 
-const upsertTask = prepared((db) =>
+const upsertTask = preparedWrite((db) =>
   db
     .insert(dueWork)
     .values({
@@ -75,6 +75,14 @@ export async function schedule(context: Context, job: Job, task: Task): Promise<
   await upsertTask(context, { ...job, payload: null, ...task });
 }
 
+/** A statement that runs `rows`, and schedules a new task for each that it gives. */
+export const scheduleEach = (db: Db, job: Job, rows: WithSubquery & Record<'key' | 'dueAt', SQLWrapper>) =>
+  db
+    .with(rows)
+    .insert(dueWork)
+    // In the order of the table's columns.
+    .select(sql`select ${job.name}, ${rows.key}, ${job.lane}, null, ${rows.dueAt}, 0, null, null from ${rows}`);
+
 export async function scheduleAll({ db }: Context, job: Job, tasks: Task[]): Promise<void> {
   for (const chunk of inChunks(tasks)) {
     const rows = chunk.map((task) => ({ ...task, job: job.name, lane: job.lane }));
@@ -82,6 +90,9 @@ export async function scheduleAll({ db }: Context, job: Job, tasks: Task[]): Pro
   }
 }
 
-export async function unschedule({ db }: Context, job: Job, key: string): Promise<void> {
-  await db.delete(dueWork).where(and(eq(dueWork.job, job.name), eq(dueWork.key, key)));
-}
+const deleteTask = preparedWrite((db) =>
+  db.delete(dueWork).where(and(eq(dueWork.job, placeholder('name')), eq(dueWork.key, placeholder('key')))),
+);
+
+export const unschedule = (context: Context, { name }: Job, key: string): Promise<void> =>
+  deleteTask(context, { name, key });

@@ -1,6 +1,6 @@
 import { type Call, type ErrorCode, fieldErrors, type Received } from '@marketplace/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Context, Viewer } from './context';
 import { refuse } from './errors';
 import type { Worker } from './jobs';
@@ -64,6 +64,7 @@ export function route<C extends Call>(
   uploadLimit = DEFAULT_UPLOAD_LIMIT,
 ): Route {
   return (app, context, authenticate) => {
+    let answer: z.ZodType | undefined;
     const viewers = new WeakMap<FastifyRequest, Viewer>();
 
     async function findViewer({ headers }: FastifyRequest) {
@@ -99,7 +100,8 @@ export function route<C extends Call>(
         reply.header('cache-control', 'no-store');
         if (call.download) return sendDownload(reply, result as Download);
         if (!call.answer) return reply.code(204).send();
-        return reply.code(call.status ?? 200).send(call.answer.parse(result));
+        answer ??= z.compile(call.answer);
+        return reply.code(call.status ?? 200).send(answer.parse(result));
       },
     });
   };

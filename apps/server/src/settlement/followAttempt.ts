@@ -1,6 +1,6 @@
-import { HOUR, isOnline, later, SECOND } from '@marketplace/contract';
+import { later } from '@marketplace/contract';
 import { askProvider } from '../orders/paymentStatus';
-import { findAttempt, followAttemptJob, knownPayment, startAttempt } from '../payments/attempts';
+import { findAttempt, followAttemptJob, knownPayment, pauseBetweenAsks, startAttempt } from '../payments/attempts';
 import { providerNamed } from '../payments/providers';
 import { worker } from '../platform/jobs';
 
@@ -16,5 +16,5 @@ export const followAttemptWorker = worker(followAttemptJob, async (context, { ke
   const pending = (await askProvider(context, attempt)) === 'pending';
   const now = context.clock.now();
   if (pending && state === 'open' && now < expiresAt)
-    return later(now, isOnline(method) ? 5 * SECOND : HOUR);
+    return later(now, pauseBetweenAsks(method));
 });

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { logDecision } from '../../decisions/decisions';
 import { newId } from '../../platform/columns';
 import type { Context, Transaction } from '../../platform/context';
-import { type Database, only, prepared } from '../../platform/database';
+import { type Database, lookUp, only } from '../../platform/database';
 import { refuse } from '../../platform/errors';
 import { writeFact } from '../../platform/facts';
 import { readCursor, toPage } from '../../platform/paging';
@@ -40,7 +40,7 @@ async function loadGlossary({ db }: Context): Promise<Glossary> {
   return new Glossary([...builtInGlossary.terms, ...additions.flatMap(addedTerms)]);
 }
 
-const selectRevision = prepared((db) =>
+const selectRevision = lookUp((db) =>
   db.select({ value: facts.value }).from(facts).where(eq(facts.name, REVISION)),
 );
 
