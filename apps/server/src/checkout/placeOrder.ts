@@ -57,16 +57,16 @@ const insertOrder = preparedForFields(orders, (db, fields) =>
 /** Writes an order on these terms and takes its stock. Its listing must be locked and on sale. */
 export async function createOrder(tx: Transaction, terms: Terms): Promise<OrderRow> {
   const [order] = await insertOrder(tx, {
- id: newId(),
-      ...terms,
-      ...orderAmounts(terms.unitPriceJpy, terms.quantity, terms.shippingFeeJpy),
-      referenceCode: terms.paymentMethod === 'bank_transfer' ? newReferenceCode() : null,
-      paymentDeadline: later(tx.now, paymentTerms[terms.paymentMethod].window),
-      status: 'pending_payment',
-      statusAt: tx.now,
-      timeline: [{ status: 'pending_payment', by: 'buyer', at: tx.now.toISOString() }],
-      createdAt: tx.now,
-});
+    id: newId(),
+    ...terms,
+    ...orderAmounts(terms.unitPriceJpy, terms.quantity, terms.shippingFeeJpy),
+    referenceCode: terms.paymentMethod === 'bank_transfer' ? newReferenceCode() : null,
+    paymentDeadline: later(tx.now, paymentTerms[terms.paymentMethod].window),
+    status: 'pending_payment',
+    statusAt: tx.now,
+    timeline: [{ status: 'pending_payment', by: 'buyer', at: tx.now.toISOString() }],
+    createdAt: tx.now,
+  });
   // The random reference code had been used before.
   if (!order) return createOrder(tx, terms);
   await moveStock(tx, order.listingId, -order.quantity);
@@ -141,8 +141,7 @@ export async function placeOrder(
   if (!offeredMethods(tx).includes(paymentMethod))
     refuseField('paymentMethod', 'method_unavailable');
   const address =
-    addresses.find(({ id }) => id === input.addressId) ??
-    refuseField('addressId', 'not_found');
+    addresses.find(({ id }) => id === input.addressId) ?? refuseField('addressId', 'not_found');
   limits.requireRoom();
 
   const listing = await lockListing(tx, listingId);

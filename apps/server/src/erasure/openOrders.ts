@@ -1,4 +1,5 @@
-import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
+import { and, eq, ne, or, type SQL, sql } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
 import { isOpen, orders } from '../orders/tables';
 import { refunds } from '../payments/tables';
 import type { Context } from '../platform/context';
@@ -7,19 +8,25 @@ const MOST_SHOWN = 20;
 
 /** The purchases and sales that block deletion. One with an unsent refund is still open. */
 export function findOpenOrders({ db }: Context, userId: string) {
+  const { id, number, titleSnapshot: title } = orders;
+  const firstOf = (condition: SQL | undefined) =>
+    db
+      .select({ id, number, title })
+      .from(orders)
+      .where(condition)
+      .orderBy(number)
+      .limit(MOST_SHOWN);
   const awaitingRefund = db
     .select({ id: refunds.orderId })
     .from(refunds)
     .where(ne(refunds.status, 'sent'));
-  return db
-    .select({ id: orders.id, title: orders.titleSnapshot })
-    .from(orders)
-    .where(
-      and(
-        or(eq(orders.buyerId, userId), eq(orders.sellerId, userId)),
-        or(sql`(${isOpen})`, inArray(orders.id, awaitingRefund)),
-      ),
-    )
-    .orderBy(orders.number)
+  const [bought, sold] = [eq(orders.buyerId, userId), eq(orders.sellerId, userId)];
+  // Each part has an index of its own. Joined by `or`, they would read all of a seller's sales.
+  return union(
+    firstOf(and(bought, isOpen)),
+    firstOf(and(sold, isOpen)),
+    firstOf(and(sql`${id} = any(array(${awaitingRefund}))`, or(bought, sold))),
+  )
+    .orderBy(number)
     .limit(MOST_SHOWN);
 }

@@ -1,5 +1,6 @@
-import { withoutSeparators } from '@marketplace/contract';
-import { desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { listingStatuses, withoutSeparators } from '@marketplace/contract';
+import { desc, eq, or, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { type UserRow, users } from '../accounts/tables';
 import { asPerson } from '../accounts/users';
 import { logDecision } from '../decisions/decisions';
@@ -10,6 +11,18 @@ import { verifiedNames } from '../sellers/identity';
 
 const MOST_FOUND = 20;
 const ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/i;
+
+/** The last rows of each of the users' stretches of an index on (`owner`, `part`, `order`). */
+const latestOf = (
+  userIds: string[],
+  [owner, part, order]: [PgColumn, PgColumn, PgColumn],
+  parts: readonly unknown[],
+) =>
+  sql`${order} = any(array(
+    select latest.* from unnest(${sql.param(userIds)}::uuid[]) found (id),
+      unnest(${sql.param(parts)}::${sql.raw(part.getSQLType())}[]) parts (part),
+      lateral (select ${order} from ${order.table} where ${owner} = found.id and ${part} = parts.part
+        order by ${order} desc limit ${MOST_FOUND}) latest))`;
 
 async function describeUsers(context: Context, operator: Viewer, found: UserRow[]) {
   const identities = await verifiedNames(
@@ -59,7 +72,7 @@ export async function lookUp(context: Context, operator: Viewer, text: string) {
     .where(
       or(
         ifId((id) => eq(listings.id, id)),
-        inArray(listings.sellerId, userIds),
+        latestOf(userIds, [listings.sellerId, listings.status, listings.serial], listingStatuses),
       ),
     )
     .orderBy(desc(listings.createdAt), desc(listings.serial))
@@ -73,8 +86,8 @@ export async function lookUp(context: Context, operator: Viewer, text: string) {
         digits
           ? or(eq(orders.number, Number(digits)), eq(orders.referenceCode, digits))
           : undefined,
-        inArray(orders.buyerId, userIds),
-        inArray(orders.sellerId, userIds),
+        latestOf(userIds, [orders.buyerId, orders.buyersTurn, orders.number], [true, false]),
+        latestOf(userIds, [orders.sellerId, orders.sellersTurn, orders.number], [true, false]),
       ),
     )
     .orderBy(desc(orders.createdAt), desc(orders.number))

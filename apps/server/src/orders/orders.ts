@@ -10,7 +10,9 @@ export type OrderChanges = Partial<typeof orders.$inferInsert>;
 const byId = eq(orders.id, sql.placeholder('id'));
 const selectOrder = lookUp((db) => db.select().from(orders).where(byId));
 const selectLocked = prepared((db) => db.select().from(orders).where(byId).for('no key update'));
-const update = preparedForFields(orders, (db, fields) => db.update(orders).set(fields).where(byId).returning());
+const update = preparedForFields(orders, (db, fields) =>
+  db.update(orders).set(fields).where(byId).returning(),
+);
 
 export async function loadOrder(context: Context, id: string): Promise<OrderRow> {
   return (await selectOrder(context, { id }))[0] ?? refuse('not_found');

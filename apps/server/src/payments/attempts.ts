@@ -27,22 +27,20 @@ const byId = eq(attempts.id, placeholder('id'));
 const byOrder = eq(attempts.orderId, placeholder('orderId'));
 
 const insertAttempt = preparedWrite((db) =>
-  db
-    .insert(attempts)
-    .values({
-      id: placeholder('id'),
-      orderId: placeholder('orderId'),
-      buyerId: placeholder('buyerId'),
-      provider: placeholder('provider'),
-      method: placeholder('method'),
-      konbiniChain: placeholder('konbiniChain'),
-      amountJpy: placeholder('amountJpy'),
-      description: placeholder('description'),
-      language: placeholder('language'),
-      pageToken: placeholder('pageToken'),
-      expiresAt: placeholder('expiresAt'),
-      state: 'open',
-    }),
+  db.insert(attempts).values({
+    id: placeholder('id'),
+    orderId: placeholder('orderId'),
+    buyerId: placeholder('buyerId'),
+    provider: placeholder('provider'),
+    method: placeholder('method'),
+    konbiniChain: placeholder('konbiniChain'),
+    amountJpy: placeholder('amountJpy'),
+    description: placeholder('description'),
+    language: placeholder('language'),
+    pageToken: placeholder('pageToken'),
+    expiresAt: placeholder('expiresAt'),
+    state: 'open',
+  }),
 );
 
 type NewAttempt = Pick<
@@ -86,7 +84,10 @@ export async function findAttemptByPage(
 }
 
 const recordStart = preparedForFields(attempts, (db, fields) =>
-  db.update(attempts).set(fields).where(and(byId, isNull(attempts.reference))),
+  db
+    .update(attempts)
+    .set(fields)
+    .where(and(byId, isNull(attempts.reference))),
 );
 
 /** Starts an open attempt at its provider, unless that is done. Calls the network. */

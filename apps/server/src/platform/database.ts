@@ -95,7 +95,9 @@ export function preparedForFields<Table extends PgTable, T>(
     const shape = given.map(([name]) => name).join();
     let run = statements.get(shape);
     if (!run) {
-      const fields = Object.fromEntries(given.map(([name]) => [name, sql`${sql.placeholder(name)}`]));
+      const fields = Object.fromEntries(
+        given.map(([name]) => [name, sql`${sql.placeholder(name)}`]),
+      );
       statements.set(shape, (run = prepared((db) => build(db, Object(fields)))));
     }
     // Drizzle would encode a placeholder's null too, as the JSON value or as a date.

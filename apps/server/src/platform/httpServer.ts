@@ -63,7 +63,9 @@ export async function createHttpServer(
     // The app keeps a handle on the payment window, to close it once the order is paid.
     crossOriginOpenerPolicy: false,
   });
-  app.addHook('onRequest', (request, reply, done) => addHeaders(request.raw, reply.raw, () => done()));
+  app.addHook('onRequest', (request, reply, done) =>
+    addHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(multipart);
   await app.register(formBody);
 

@@ -53,13 +53,15 @@ const stillLeased = and(
 
 /** A task that was postponed or replaced has lost its lease, and stays. */
 const finish = prepared((db) =>
-  db.delete(dueWork).where(
-    and(
-      sql`${dueWork.job} = any(${placeholder('jobs')})`,
-      sql`${dueWork.key} = any(${placeholder('keys')})`,
-      eq(dueWork.lease, placeholder('lease')),
+  db
+    .delete(dueWork)
+    .where(
+      and(
+        sql`${dueWork.job} = any(${placeholder('jobs')})`,
+        sql`${dueWork.key} = any(${placeholder('keys')})`,
+        eq(dueWork.lease, placeholder('lease')),
+      ),
     ),
-  ),
 );
 
 const postpone = prepared((db) =>
@@ -111,6 +113,8 @@ export async function createJobRunner(context: Context, workers: Worker[]) {
     const lease = randomUUID();
     const tasks = await claim(context, { lane, lease, now: clock.now() });
     if (tasks.length === 0) return false;
+    // So that mail leaves in the order in which it was written.
+    tasks.sort((a, b) => a.dueAt.getTime() - b.dueAt.getTime() || (a.key < b.key ? -1 : 1));
     await Promise.all(tasks.map((task) => runTask(task, lease)));
     const jobs = [...new Set(tasks.map(({ job }) => job))];
     await finish(context, { jobs, keys: tasks.map(({ key }) => key), lease });

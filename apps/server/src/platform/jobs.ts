@@ -76,12 +76,18 @@ export async function schedule(context: Context, job: Job, task: Task): Promise<
 }
 
 /** A statement that runs `rows`, and schedules a new task for each that it gives. */
-export const scheduleEach = (db: Db, job: Job, rows: WithSubquery & Record<'key' | 'dueAt', SQLWrapper>) =>
+export const scheduleEach = (
+  db: Db,
+  job: Job,
+  rows: WithSubquery & Record<'key' | 'dueAt', SQLWrapper>,
+) =>
   db
     .with(rows)
     .insert(dueWork)
     // In the order of the table's columns.
-    .select(sql`select ${job.name}, ${rows.key}, ${job.lane}, null, ${rows.dueAt}, 0, null, null from ${rows}`);
+    .select(
+      sql`select ${job.name}, ${rows.key}, ${job.lane}, null, ${rows.dueAt}, 0, null, null from ${rows}`,
+    );
 
 export async function scheduleAll({ db }: Context, job: Job, tasks: Task[]): Promise<void> {
   for (const chunk of inChunks(tasks)) {
@@ -91,7 +97,9 @@ export async function scheduleAll({ db }: Context, job: Job, tasks: Task[]): Pro
 }
 
 const deleteTask = preparedWrite((db) =>
-  db.delete(dueWork).where(and(eq(dueWork.job, placeholder('name')), eq(dueWork.key, placeholder('key')))),
+  db
+    .delete(dueWork)
+    .where(and(eq(dueWork.job, placeholder('name')), eq(dueWork.key, placeholder('key')))),
 );
 
 export const unschedule = (context: Context, { name }: Job, key: string): Promise<void> =>

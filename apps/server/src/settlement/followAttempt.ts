@@ -1,6 +1,12 @@
 import { later } from '@marketplace/contract';
 import { askProvider } from '../orders/paymentStatus';
-import { findAttempt, followAttemptJob, knownPayment, pauseBetweenAsks, startAttempt } from '../payments/attempts';
+import {
+  findAttempt,
+  followAttemptJob,
+  knownPayment,
+  pauseBetweenAsks,
+  startAttempt,
+} from '../payments/attempts';
 import { providerNamed } from '../payments/providers';
 import { worker } from '../platform/jobs';
 
@@ -15,6 +21,5 @@ export const followAttemptWorker = worker(followAttemptJob, async (context, { ke
   if (state === 'closed') await providerNamed(context, attempt.provider).cancel(payment);
   const pending = (await askProvider(context, attempt)) === 'pending';
   const now = context.clock.now();
-  if (pending && state === 'open' && now < expiresAt)
-    return later(now, pauseBetweenAsks(method));
+  if (pending && state === 'open' && now < expiresAt) return later(now, pauseBetweenAsks(method));
 });

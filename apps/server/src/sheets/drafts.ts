@@ -15,13 +15,14 @@ const hasPhoto = sql`${listings.photoUrls} <> '[]'`;
 
 export async function progressOf({ db }: Context, sellerId: string): Promise<SheetProgress> {
   const counts = await db
-    .select({
-      listings: count(),
-      drafts: count(sql`case when ${listings.draft} then 1 end`),
-      ready: count(sql`case when ${listings.draft} and ${hasPhoto} then 1 end`),
-    })
+    .select({ drafts: count(), ready: count(sql`case when ${hasPhoto} then 1 end`) })
     .from(listings)
-    .where(and(eq(listings.sellerId, sellerId), ne(listings.status, 'deleted')));
+    .where(draftsOf(sellerId));
+  // Apart, because the index alone can count these.
+  const own = await db.$count(
+    listings,
+    and(eq(listings.sellerId, sellerId), ne(listings.status, 'deleted')),
+  );
   const photos = await db
     .select({
       name: min(namedPhotos.name).mapWith(String),
@@ -32,7 +33,7 @@ export async function progressOf({ db }: Context, sellerId: string): Promise<She
     .where(draftsOf(sellerId))
     .groupBy(namedPhotos.key)
     .orderBy(namedPhotos.key);
-  return { ...only(counts), photos };
+  return { ...only(counts), listings: own, photos };
 }
 
 /** Publishes the next drafts that have a photo. */

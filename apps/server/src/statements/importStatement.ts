@@ -21,6 +21,8 @@ import {
 } from './tables';
 
 const LINES_PER_STEP = 500;
+/** Few, since their buyers and orders stay locked until the step ends. */
+const MATCHES_PER_STEP = 10;
 
 /** Finishes an import whose process stopped halfway. */
 const finishJob = defineJob('statement.finish');
@@ -59,18 +61,24 @@ async function countMatches(tx: Transaction, id: string): Promise<ImportRow> {
   );
 }
 
-/** Settles one pending line. With none left, it answers the finished import. */
+/** Settles the next pending lines. With none left, it answers the finished import. */
 async function settleNext(tx: Transaction, id: string): Promise<ImportRow | undefined> {
-  const [line] = await tx.db
+  const pending = await tx.db
     .select()
     .from(lines)
     .where(and(eq(lines.importId, id), isPending))
     // Corrections sort first, so a credit that the same file takes back never pays its order.
     .orderBy(lines.kind, lines.day, lines.row)
-    .limit(1);
-  if (!line) return countMatches(tx, id);
-  if (line.kind === 'credit' && line.orderId) await matchCredit(tx, line, line.orderId);
-  else await applyCorrection(tx, line);
+    .limit(MATCHES_PER_STEP);
+  if (pending.length === 0) return countMatches(tx, id);
+  for (const line of pending) {
+    if (line.kind === 'credit' && line.orderId) await matchCredit(tx, line, line.orderId);
+    else {
+      // It may change the lines after it, so those are read again.
+      await applyCorrection(tx, line);
+      break;
+    }
+  }
   return undefined;
 }
 

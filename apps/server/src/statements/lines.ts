@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { post } from '../ledger/ledger';
 import type { Context, Transaction } from '../platform/context';
 import { transact } from '../platform/context';
-import { only } from '../platform/database';
+import { only, preparedForFields } from '../platform/database';
 import { refuse } from '../platform/errors';
 import { type LineRow, statementLines as lines } from './tables';
 
@@ -19,12 +19,20 @@ export async function loadLine({ db }: Context, id: string): Promise<LineRow> {
   return (await db.select().from(lines).where(eq(lines.id, id)))[0] ?? refuse('not_found');
 }
 
+const update = preparedForFields(lines, (db, fields) =>
+  db
+    .update(lines)
+    .set(fields)
+    .where(eq(lines.id, sql.placeholder('id')))
+    .returning(),
+);
+
 export async function updateLine(
-  { db }: Transaction,
+  tx: Transaction,
   id: string,
   changes: Partial<LineRow>,
 ): Promise<LineRow> {
-  return only(await db.update(lines).set(changes).where(eq(lines.id, id)).returning());
+  return only(await update(tx, changes, { id }));
 }
 
 export const causeOf = (event: string, { id, round }: LineRow): string => `${event}:${id}:${round}`;

@@ -1,14 +1,15 @@
 import { type MatchedOutcome, startOfJapanDay } from '@marketplace/contract';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { createOrder } from '../checkout/placeOrder';
 import { isPastBestBefore } from '../listings/bestBefore';
 import { lockListing } from '../listings/listings';
-import { loadOrder, lockOrder, updateOrder } from '../orders/orders';
+import { lockOrder, updateOrder } from '../orders/orders';
 import { receiveMoney } from '../orders/receiveMoney';
-import type { OrderRow } from '../orders/tables';
+import { type OrderRow, orders } from '../orders/tables';
 import type { Transaction } from '../platform/context';
-import { only } from '../platform/database';
+import { prepared } from '../platform/database';
+import { refuse } from '../platform/errors';
 import { causeOf, updateLine } from './lines';
 import { notifyReordered } from './notices';
 import { payerName } from './payer';
@@ -57,17 +58,19 @@ async function lockCurrentOrder(tx: Transaction, id: string): Promise<OrderRow> 
   return order.replacedBy ? lockCurrentOrder(tx, order.replacedBy) : order;
 }
 
+const lockBuyer = prepared((db) =>
+  db
+    .select({ deletedAt: users.deletedAt })
+    .from(users)
+    .innerJoin(orders, eq(orders.buyerId, users.id))
+    .where(eq(orders.id, sql.placeholder('orderId')))
+    .for('share', { of: users }),
+);
+
 /** The lock keeps the account from being deleted while money is put in its name. */
 async function isBuyerGone(tx: Transaction, orderId: string): Promise<boolean> {
-  const { buyerId } = await loadOrder(tx, orderId);
-  const { deletedAt } = only(
-    await tx.db
-      .select({ deletedAt: users.deletedAt })
-      .from(users)
-      .where(eq(users.id, buyerId))
-      .for('share'),
-  );
-  return deletedAt !== null;
+  const [buyer = refuse('not_found')] = await lockBuyer(tx, { orderId });
+  return buyer.deletedAt !== null;
 }
 
 function outcomeOf(before: OrderRow, after: OrderRow, amountJpy: number): MatchedOutcome {
