@@ -1,0 +1,75 @@
+import { eq, sql } from 'drizzle-orm';
+import { afterAll, expect, test, vi } from 'vitest';
+import { onPostgres, openTestDatabase } from '../testing/databases';
+import { databaseError, type Db, lookUp, preparedForFields, preparedWrite } from './database';
+import { dueWork, facts } from './tables';
+
+const database = await openTestDatabase();
+afterAll(() => database.close());
+
+const { placeholder } = sql;
+const on = (db: Db) => ({ db, database });
+const outside = on(database.db);
+
+const write = preparedWrite((db) =>
+  db.insert(facts).values({ name: placeholder('name'), value: placeholder('value') }),
+);
+const read = lookUp((db) =>
+  db
+    .select()
+    .from(facts)
+    .where(eq(facts.name, placeholder('name'))),
+);
+
+test('a write that nobody waits for is seen by the next statement, and by everyone after the commit', async () => {
+  const fact = { name: 'seen', value: '1' };
+  await database.transaction(async (db) => {
+    await write(on(db), fact);
+    expect(await read(on(db), fact)).toEqual([fact]);
+  });
+  expect(await read(outside, fact)).toEqual([fact]);
+});
+
+test.each([
+  ['last', async () => {}],
+  ['followed by a read', (db: Db) => read(on(db), { name: 'other' })],
+])('a write that fails, %s, undoes its transaction with its own error', async (name, more) => {
+  const error = await database
+    .transaction(async (db) => {
+      await write(on(db), { name, value: '1' });
+      await write(on(db), { name, value: '2' });
+      await more(db);
+    })
+    .catch(databaseError);
+  expect(error).toMatchObject({ code: '23505' });
+  expect(await read(outside, { name })).toEqual([]);
+});
+
+test('a write that never reaches the database undoes its transaction too', async () => {
+  const work = database.transaction(async (db) => {
+    await write(on(db), { name: 'first', value: '1' });
+    await write(on(db), { name: 'without a value' });
+  });
+  await expect(work).rejects.toThrow('No value for placeholder');
+  expect(await read(outside, { name: 'first' })).toEqual([]);
+});
+
+test('a statement for some fields sets a null, and leaves out what is undefined', async () => {
+  const insert = preparedForFields(dueWork, (db, fields) =>
+    db.insert(dueWork).values(fields).returning(),
+  );
+  const task = { job: 'job', lane: 'mail', dueAt: new Date(0), leasedUntil: null } as const;
+  expect(await insert(outside, { ...task, key: 'a', failures: 3 })).toMatchObject([
+    { ...task, failures: 3 },
+  ]);
+  expect(await insert(outside, { ...task, key: 'b', failures: undefined })).toMatchObject([
+    { failures: 0 },
+  ]);
+});
+
+test.runIf(onPostgres)('look-ups go on after their connection is lost', async () => {
+  const backend = lookUp((db) => db.select({ pid: sql`pg_backend_pid()` }).from(sql`(select) one`));
+  const [before] = await backend(outside);
+  await database.db.execute(sql`select pg_terminate_backend(${before!.pid})`);
+  await vi.waitFor(async () => expect(await backend(outside)).not.toEqual([before]), 30_000);
+});
