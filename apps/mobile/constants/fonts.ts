@@ -3,6 +3,7 @@ import { BeVietnamPro_600SemiBold } from '@expo-google-fonts/be-vietnam-pro/600S
 import { BeVietnamPro_700Bold } from '@expo-google-fonts/be-vietnam-pro/700Bold';
 import type { Language } from '@marketplace/contract';
 import { Platform, type TextStyle } from 'react-native';
+import { tones } from './theme';
 
 export const fontFiles = {
   BeVietnamPro_400Regular,
@@ -31,3 +32,10 @@ export function fontFor(language: Language, weight: FontWeight): TextStyle {
   }
   return { fontFamily: Platform.select({ web: `${family}, ${JAPANESE_FONTS}`, default: family }) };
 }
+
+/** For typed text. Below 16 pixels, Safari on a phone zooms in on the field. */
+export const inputFont = (language: Language): TextStyle => ({
+  ...fontFor(language, 'regular'),
+  fontSize: 16,
+  color: tones.ink,
+});

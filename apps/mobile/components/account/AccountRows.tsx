@@ -24,17 +24,17 @@ export function BuyingRows() {
       />
       <ListRow
         icon="heart-outline"
-        title={t('account.rows.favourites')}
+        title={t('browse.favourites.title')}
         onPress={() => navigate('Favourites')}
       />
       <ListRow
         icon="chatbubbles-outline"
-        title={t('account.rows.messages')}
+        title={t('messages.title')}
         onPress={() => navigate('Conversations')}
       />
       <ListRow
         icon="location-outline"
-        title={t('account.rows.addresses')}
+        title={t('orders.addresses.title')}
         onPress={() => navigate('Addresses')}
       />
     </Panel>
@@ -62,17 +62,17 @@ export function SellingRows({ user }: { user: User }) {
         <>
           <ListRow
             icon="pricetags-outline"
-            title={t('account.rows.myListings')}
+            title={t('sell.mine.title')}
             onPress={() => navigate('MyListings')}
           />
           <ListRow
             icon="wallet-outline"
-            title={t('account.rows.earnings')}
+            title={t('payouts.earnings.title')}
             onPress={() => navigate('Earnings')}
           />
           <ListRow
             icon="card-outline"
-            title={t('account.rows.payoutAccount')}
+            title={t('payouts.account.title')}
             onPress={() => navigate('PayoutAccount')}
           />
           <ListRow
@@ -86,7 +86,7 @@ export function SellingRows({ user }: { user: User }) {
         <>
           <ListRow
             icon="grid-outline"
-            title={t('account.rows.sheet')}
+            title={t('sheets.title')}
             onPress={() => navigate('ListingSheet')}
           />
           <ListRow

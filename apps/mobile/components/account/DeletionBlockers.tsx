@@ -31,7 +31,7 @@ export function DeletionBlockers({
           <Button
             variant="neutral"
             size="small"
-            label={t('account.rows.payoutAccount')}
+            label={t('payouts.account.title')}
             onPress={() => navigate('PayoutAccount')}
           />
         </Notice>

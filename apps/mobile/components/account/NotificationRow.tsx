@@ -1,7 +1,7 @@
 import type { NoticeTopic, Notification } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { RoundIcon, StatusChip, Text, type IconName } from '@/components/ui';
+import { View } from 'react-native';
+import { PressablePanel, RoundIcon, StatusChip, Text, type IconName } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
 const topicIcons: Record<NoticeTopic, IconName> = {
@@ -23,11 +23,7 @@ export function NotificationRow({
   const format = useFormat();
   const { topic, title, text, at, read } = notification;
   return (
-    <Pressable
-      role="link"
-      onPress={onPress}
-      className="flex-row gap-3 rounded-panel border border-line bg-surface p-3.5 active:bg-fill"
-    >
+    <PressablePanel role="link" onPress={onPress} className="flex-row gap-3 p-3.5">
       <RoundIcon name={topicIcons[topic]} tone={read ? 'muted' : 'brand'} />
       <View className="flex-1 gap-1">
         <Text weight={read ? 'regular' : 'semibold'}>{title}</Text>
@@ -41,6 +37,6 @@ export function NotificationRow({
           {!read && <StatusChip tone="brand" label={t('account.inbox.unread')} />}
         </View>
       </View>
-    </Pressable>
+    </PressablePanel>
   );
 }

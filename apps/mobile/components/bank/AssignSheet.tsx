@@ -94,7 +94,7 @@ export function AssignSheet({ line, onClose }: { line: StatementLine; onClose: (
               onChange={setOrderId}
               options={items.map((order) => ({
                 value: order.id,
-                label: `${t('bank.order', { number: order.number })} · ${order.buyerName}`,
+                label: `${t('orders.number', { number: order.number })} · ${order.buyerName}`,
                 description: describe(order),
               }))}
             />

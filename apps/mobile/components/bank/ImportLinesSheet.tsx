@@ -2,7 +2,7 @@ import { statementCalls, type LineOutcome, type StatementImport } from '@marketp
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Chip, QueryState, Sheet, StatusChip } from '@/components/ui';
+import { Chip, MoreButton, QueryState, Sheet, StatusChip } from '@/components/ui';
 import type { Tint } from '@/constants/theme';
 import { usePagedCall } from '@/hooks/useCall';
 import { LineSummary } from './LineSummary';
@@ -53,7 +53,7 @@ export function ImportLinesSheet({ statement, onClose }: ImportLinesSheetProps) 
                   </View>
                   {order && (
                     <Chip
-                      label={t('bank.order', { number: order.number })}
+                      label={t('orders.number', { number: order.number })}
                       trailingIcon="chevron-forward"
                       onPress={() => openOrder(order.id)}
                     />
@@ -64,14 +64,7 @@ export function ImportLinesSheet({ statement, onClose }: ImportLinesSheetProps) 
           })
         }
       </QueryState>
-      {lines.hasNextPage && (
-        <Button
-          variant="ghost"
-          label={t('bank.statements.more')}
-          loading={lines.isFetchingNextPage}
-          onPress={lines.fetchNextPage}
-        />
-      )}
+      <MoreButton query={lines} />
     </Sheet>
   );
 }

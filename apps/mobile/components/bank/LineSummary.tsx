@@ -1,4 +1,4 @@
-import { startOfJapanDay, type StatementLine } from '@marketplace/contract';
+import type { StatementLine } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
@@ -15,7 +15,7 @@ export function LineSummary({ line }: { line: StatementLine }) {
           {line.text || t('bank.noPayer')}
         </Text>
         <Text variant="small" tone="muted">
-          {format.day(startOfJapanDay(line.day))} · {t('bank.row', { row: line.row })}
+          {format.day(line.day)} · {t('bank.row', { row: line.row })}
         </Text>
       </View>
       <Text variant="heading" tone={isCorrection ? 'danger' : 'ink'}>

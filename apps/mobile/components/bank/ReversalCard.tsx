@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, DetailRow, ListRow, Notice, Panel, SectionBand, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { usePersonName } from '@/hooks/usePersonName';
 
 export function ReversalCard({ reversal, onDecide }: { reversal: Reversal; onDecide: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const nameOf = usePersonName();
   const { order, seller, borneBy } = reversal;
   return (
     <Panel padded={false} className="grow">
@@ -19,7 +21,7 @@ export function ReversalCard({ reversal, onDecide }: { reversal: Reversal; onDec
       </SectionBand>
       <ListRow
         title={order.titleSnapshot}
-        subtitle={`${t('bank.order', { number: order.number })} · ${t(`common.orderStatus.${order.status}`)}`}
+        subtitle={`${t('orders.number', { number: order.number })} · ${t(`common.orderStatus.${order.status}`)}`}
         onPress={() => navigation.navigate('Order', { id: order.id })}
       />
       <View className="gap-2 px-4 pb-4">
@@ -28,10 +30,7 @@ export function ReversalCard({ reversal, onDecide }: { reversal: Reversal; onDec
           label={t('bank.reversals.taken')}
           value={format.yen(reversal.amountJpy)}
         />
-        <DetailRow
-          label={t('bank.reversals.seller')}
-          value={seller.deleted ? t('common.deletedUser') : seller.displayName}
-        />
+        <DetailRow label={t('common.role.seller')} value={nameOf(seller)} />
         {borneBy ? (
           <Notice
             tone="muted"

@@ -3,11 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MessageList } from '@/components/messages/MessageList';
-import { Section } from '@/components/orders/Section';
 import { Snapshot } from '@/components/orders/Snapshot';
 import { Timeline } from '@/components/orders/Timeline';
 import { Tracking } from '@/components/orders/Tracking';
-import { ListRow, Panel, Text } from '@/components/ui';
+import { ListRow, Panel, Section, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
 type Facts = NonNullable<Dispute['forOperator']>;

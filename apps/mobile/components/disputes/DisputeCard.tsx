@@ -1,9 +1,9 @@
 import type { QueuedDispute } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { ItemSummary } from '@/components/orders/ItemSummary';
-import { StatusChip, Text } from '@/components/ui';
+import { PressablePanel, StatusChip, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
 export function DisputeCard({ dispute }: { dispute: QueuedDispute }) {
@@ -11,10 +11,9 @@ export function DisputeCard({ dispute }: { dispute: QueuedDispute }) {
   const format = useFormat();
   const navigation = useNavigation();
   return (
-    <Pressable
-      role="button"
+    <PressablePanel
       onPress={() => navigation.navigate('Dispute', { id: dispute.id })}
-      className="rounded-card border border-line bg-surface p-3 active:bg-fill"
+      className="p-3"
     >
       <ItemSummary title={dispute.titleSnapshot} coverUrl={dispute.coverUrl} titleLines={1}>
         <Text variant="small" tone="muted">
@@ -28,6 +27,6 @@ export function DisputeCard({ dispute }: { dispute: QueuedDispute }) {
           {dispute.silent && <StatusChip tone="warning" label={t('messages.dispute.silent')} />}
         </View>
       </ItemSummary>
-    </Pressable>
+    </PressablePanel>
   );
 }

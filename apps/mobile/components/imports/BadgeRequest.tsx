@@ -3,8 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StepScreen } from '@/components/sellers/StepScreen';
-import { Button, EmptyState, ErrorText, FadeIn, Screen, SubmitButton } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  ErrorText,
+  FadeIn,
+  Screen,
+  StepScreen,
+  SubmitButton,
+} from '@/components/ui';
 import { NEW_PAPERS, usePapersForm } from '@/hooks/sellers/usePapersForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { ChooseListings } from './ChooseListings';

@@ -1,8 +1,7 @@
 import { importLimits, sellerCalls, type ImportListing } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StepHeading } from '@/components/sellers/StepScreen';
-import { Button, EmptyState, PagedList, Text } from '@/components/ui';
+import { Button, EmptyState, PagedList, StepHeading, Text } from '@/components/ui';
 import { usePagedCall } from '@/hooks/useCall';
 import { ListingChoice } from './ListingChoice';
 

@@ -1,8 +1,7 @@
 import { explanationText, type ImportListing } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Cover } from '@/components/sellers/Cover';
-import { Icon, StatusChip, Text } from '@/components/ui';
+import { Icon, StatusChip, Text, Thumbnail } from '@/components/ui';
 import { useReasonText } from '@/hooks/sellers/useReasonText';
 
 const tones = {
@@ -33,7 +32,7 @@ export function ListingChoice({ listing, chosen, onToggle }: ListingChoiceProps)
       onPress={onToggle}
       className={`flex-row items-center gap-3 rounded-card border p-3 active:opacity-70 ${chosen ? 'border-brand bg-brand-soft' : 'border-line bg-surface'}`}
     >
-      <Cover url={listing.coverUrl} />
+      <Thumbnail url={listing.coverUrl} size={56} />
       <View className="flex-1 gap-1">
         <Text numberOfLines={2}>{listing.title}</Text>
         <StatusChip

@@ -1,11 +1,9 @@
-import { sellerCalls, startOfJapanDay } from '@marketplace/contract';
+import { sellerCalls } from '@marketplace/contract';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PhotosField } from '@/components/photos/PhotosField';
-import { DayField } from '@/components/sellers/DayField';
-import { StepHeading } from '@/components/sellers/StepScreen';
-import { FormField, RadioGroup } from '@/components/ui';
+import { DayField, FormField, RadioGroup, StepHeading } from '@/components/ui';
 import { NEW_PAPERS, type PapersForm } from '@/hooks/sellers/usePapersForm';
 import { useCall } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
@@ -75,7 +73,7 @@ export function PapersFields({ form }: { form: PapersForm }) {
             ...earlier.map(({ id, permitNo, importerName, permitDate }) => ({
               value: id,
               label: permitNo,
-              description: `${importerName} · ${format.day(startOfJapanDay(permitDate))}`,
+              description: `${importerName} · ${format.day(permitDate)}`,
             })),
           ]}
           value={form.papersId}

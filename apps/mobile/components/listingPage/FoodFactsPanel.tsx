@@ -1,4 +1,4 @@
-import { startOfJapanDay, type FoodFacts } from '@marketplace/contract';
+import type { FoodFacts } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { DetailRow, Panel } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
@@ -9,16 +9,13 @@ export function FoodFactsPanel({ facts }: { facts: FoodFacts }) {
   const { bestBefore, storage, netAmount, originProvince } = facts;
   const named = facts.allergens?.map((name) => t(`sell.food.allergenNames.${name}`));
   const allergens = named
-    ? named.join(t('sell.listSeparator')) || t('sell.food.noAllergens')
+    ? named.join(t('common.listSeparator')) || t('sell.food.noAllergens')
     : t('sell.food.notStated');
 
   return (
     <Panel title={t('sell.form.fields.foodFacts')}>
       {bestBefore ? (
-        <DetailRow
-          label={t('sell.food.bestBefore')}
-          value={format.day(startOfJapanDay(bestBefore))}
-        />
+        <DetailRow label={t('sell.food.bestBefore')} value={format.day(bestBefore)} />
       ) : null}
       {storage && (
         <DetailRow label={t('sell.food.storage')} value={t(`sell.food.storages.${storage}`)} />

@@ -1,16 +1,12 @@
-import { cardPhotoUrl } from '@marketplace/contract';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { Image, Text } from '@/components/ui';
 import { columnWidths } from '@/constants/theme';
-import { serverUrl } from '@/lib/api';
+import { serverUrl, thumbnailUrl } from '@/lib/api';
 
 const TALLEST = 440;
-
-/** A preview's photos are still on the device, where there is no small version. */
-const smallVersion = (url: string) => serverUrl(url.startsWith('/') ? cardPhotoUrl(url) : url);
 
 export function Gallery({ urls }: { urls: string[] }) {
   const { t } = useTranslation();
@@ -52,7 +48,7 @@ export function Gallery({ urls }: { urls: string[] }) {
                 <Image
                   alt=""
                   source={serverUrl(url)}
-                  placeholder={smallVersion(url)}
+                  placeholder={thumbnailUrl(url)}
                   contentFit="contain"
                   placeholderContentFit="contain"
                   style={size}
@@ -86,7 +82,7 @@ export function Gallery({ urls }: { urls: string[] }) {
               onPress={() => pager.current?.scrollTo({ x: at * width })}
               className={`overflow-hidden rounded-lg border-2 active:opacity-70 ${at === index ? 'border-brand' : 'border-transparent'}`}
             >
-              <Image alt="" source={smallVersion(url)} className="h-11 w-11 bg-fill" />
+              <Image alt="" source={thumbnailUrl(url)} className="h-11 w-11 bg-fill" />
             </Pressable>
           ))}
         </ScrollView>

@@ -2,7 +2,8 @@ import type { Listing } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { DetailRow, Sheet, StatusChip, Text } from '@/components/ui';
+import { OfficialImportChip } from '@/components/listings/OfficialImportChip';
+import { DetailRow, Sheet, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
 export function ImportBadge({ check }: { check?: Listing['importCheck'] }) {
@@ -17,7 +18,7 @@ export function ImportBadge({ check }: { check?: Listing['importCheck'] }) {
         className="min-h-11 justify-center self-start active:opacity-70"
       >
         <View className="flex-row flex-wrap items-center gap-2">
-          <StatusChip tone="gold" icon="ribbon" label={t('common.officialImport')} />
+          <OfficialImportChip />
           <Text variant="small" tone="muted" className="underline">
             {t('sell.page.badge.whatItMeans')}
           </Text>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DetailRow, ListRow, Panel, Text } from '@/components/ui';
+import { useShippingText } from '@/hooks/listings/useShippingText';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage } from '@/hooks/useLanguage';
 import { FoodFactsPanel } from './FoodFactsPanel';
@@ -29,6 +30,7 @@ type ShownListing = Pick<Listing, Known> & Partial<Listing>;
 function Headline({ listing }: { listing: ShownListing }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const shipping = useShippingText(listing.shippingFeeJpy);
   const reader = useLanguage();
   const translated = listing.translations?.[reader]?.title ?? listing.translatedTitles?.[reader];
   return (
@@ -45,9 +47,7 @@ function Headline({ listing }: { listing: ShownListing }) {
           {t('common.taxIncluded')}
         </Text>
         <Text variant="small" tone={listing.shippingFeeJpy === 0 ? 'success' : 'muted'}>
-          {listing.shippingFeeJpy === 0
-            ? t('browse.card.freeShipping')
-            : t('browse.card.shipping', { fee: format.yen(listing.shippingFeeJpy) })}
+          {shipping}
         </Text>
       </View>
       {listing.officialImport && <ImportBadge check={listing.importCheck} />}

@@ -2,15 +2,15 @@ import type { SellerCard } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Avatar, Icon, Panel, StatusChip, Text } from '@/components/ui';
+import { SellerChips } from '@/components/sellers/SellerChips';
+import { Avatar, Icon, Panel, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
-import { useFormat } from '@/hooks/useFormat';
+import { useRatingText } from '@/hooks/sellers/useRatingText';
 
 export function SellerCardPanel({ seller, linked }: { seller: SellerCard; linked: boolean }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
-  const rated = seller.ratingCount > 0;
+  const rating = useRatingText(seller);
   return (
     <Panel padded={false}>
       <Pressable
@@ -22,27 +22,11 @@ export function SellerCardPanel({ seller, linked }: { seller: SellerCard; linked
         <Avatar person={seller} size={52} />
         <View className="flex-1 gap-1">
           <Text variant="heading">{seller.displayName}</Text>
-          <View className="flex-row flex-wrap gap-1.5">
-            {seller.verified && (
-              <StatusChip
-                tone="success"
-                icon="shield-checkmark"
-                label={t('sellers.page.verified')}
-              />
-            )}
-            {seller.sellerType && (
-              <StatusChip label={t(`common.sellerType.${seller.sellerType}`)} />
-            )}
-          </View>
+          <SellerChips seller={seller} />
           <View className="flex-row items-center gap-1">
-            <Icon name={rated ? 'star' : 'star-outline'} size={14} color={colors.gold.DEFAULT} />
+            <Icon name={rating ? 'star' : 'star-outline'} size={14} color={colors.gold.DEFAULT} />
             <Text variant="small" tone="muted" className="flex-1">
-              {rated
-                ? t('sellers.page.rating', {
-                    average: seller.ratingAvg.toFixed(1),
-                    number: format.count(seller.ratingCount),
-                  })
-                : t('sell.page.noReviews')}
+              {rating ?? t('sellers.page.noReviews')}
             </Text>
           </View>
         </View>

@@ -1,11 +1,12 @@
-import { cardPhotoUrl, type ListingCard as Card } from '@marketplace/contract';
+import type { ListingCard as Card } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Image, StatusChip, Text } from '@/components/ui';
+import { useShippingText } from '@/hooks/listings/useShippingText';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage } from '@/hooks/useLanguage';
-import { serverUrl } from '@/lib/api';
+import { thumbnailUrl } from '@/lib/api';
 import { FavouriteButton } from './FavouriteButton';
 
 function Cover({ listing }: { listing: Card }) {
@@ -16,7 +17,7 @@ function Cover({ listing }: { listing: Card }) {
       <Image
         alt=""
         recyclingKey={listing.id}
-        source={cover && serverUrl(cardPhotoUrl(cover))}
+        source={cover && thumbnailUrl(cover)}
         placeholder={listing.coverThumbhash ? { thumbhash: listing.coverThumbhash } : undefined}
         placeholderContentFit="cover"
         className="aspect-square w-full bg-fill"
@@ -40,15 +41,11 @@ function Cover({ listing }: { listing: Card }) {
 export function ListingCard({ listing }: { listing: Card }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const shipping = useShippingText(listing.shippingFeeJpy);
   const reader = useLanguage();
   const navigation = useNavigation();
   const translation = reader === listing.language ? undefined : listing.translatedTitles[reader];
-  const facts = [
-    listing.condition !== 'new' && t('common.condition.used'),
-    listing.shippingFeeJpy === 0
-      ? t('browse.card.freeShipping')
-      : t('browse.card.shipping', { fee: format.yen(listing.shippingFeeJpy) }),
-  ];
+  const facts = [listing.condition !== 'new' && t('common.condition.used'), shipping];
 
   return (
     <View className="grow overflow-hidden rounded-card border border-line bg-surface">

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { PhotosField } from '@/components/photos/PhotosField';
 import { Chip, ErrorText, IconButton } from '@/components/ui';
-import { fontFor } from '@/constants/fonts';
+import { inputFont } from '@/constants/fonts';
 import { tones } from '@/constants/theme';
 import { usePhotoUploads } from '@/hooks/photos/usePhotoUploads';
 import { useAction } from '@/hooks/useCall';
@@ -92,7 +92,7 @@ export function Composer({ id, kind, role }: ComposerProps) {
           value={text}
           onChangeText={setText}
           className="max-h-32 min-h-11 min-w-0 flex-1 rounded-panel border border-line-strong px-3.5 py-2.5"
-          style={[fontFor(language, 'regular'), { fontSize: 16, color: tones.ink }]}
+          style={inputFont(language)}
         />
         <IconButton
           icon="arrow-up"

@@ -1,16 +1,18 @@
 import type { ListedConversation } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { ItemSummary } from '@/components/orders/ItemSummary';
-import { StatusChip, Text } from '@/components/ui';
+import { PressablePanel, StatusChip, Text } from '@/components/ui';
 import { useMessageText } from '@/hooks/messages/useMessageText';
 import { useFormat } from '@/hooks/useFormat';
+import { usePersonName } from '@/hooks/usePersonName';
 
 export function ConversationRow({ conversation }: { conversation: ListedConversation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const nameOf = usePersonName();
   const messageText = useMessageText();
   const { id, kind, subjectId, title, coverUrl, other, unread, lastMessage } = conversation;
   const open = () =>
@@ -18,14 +20,10 @@ export function ConversationRow({ conversation }: { conversation: ListedConversa
       ? navigation.navigate('Dispute', { id: subjectId })
       : navigation.navigate('Conversation', { id });
 
-  const name = other.deleted ? t('common.deletedUser') : other.displayName;
+  const name = nameOf(other);
 
   return (
-    <Pressable
-      role="button"
-      onPress={open}
-      className="rounded-card border border-line bg-surface p-3 active:bg-fill"
-    >
+    <PressablePanel onPress={open} className="p-3">
       <ItemSummary title={title} coverUrl={coverUrl} titleLines={1}>
         <Text variant="small" weight={unread > 0 ? 'semibold' : 'regular'} numberOfLines={1}>
           {messageText(lastMessage) || t('messages.photos')}
@@ -39,6 +37,6 @@ export function ConversationRow({ conversation }: { conversation: ListedConversa
           )}
         </View>
       </ItemSummary>
-    </Pressable>
+    </PressablePanel>
   );
 }

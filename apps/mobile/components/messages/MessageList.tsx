@@ -14,7 +14,7 @@ function Bubble({ message, own }: { message: Message; own: boolean }) {
   const text = useMessageText()(message);
   const others =
     message.authorRole === 'operator' ? 'border-info-soft bg-info-soft' : 'border-line bg-surface';
-  const notes = [t(`messages.role.${message.authorRole}`), format.dayAndTime(message.at)];
+  const notes = [t(`common.role.${message.authorRole}`), format.dayAndTime(message.at)];
   return (
     <View className={`max-w-[85%] gap-1 ${own ? 'items-end self-end' : 'items-start self-start'}`}>
       {text ? (

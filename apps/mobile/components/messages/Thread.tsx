@@ -9,7 +9,9 @@ import {
   ErrorText,
   IconButton,
   ListRow,
+  MoreButton,
   Notice,
+  PendingScreen,
   QueryState,
   Screen,
   Text,
@@ -17,6 +19,7 @@ import {
 } from '@/components/ui';
 import { useFollowEnd } from '@/hooks/messages/useFollowEnd';
 import { useAction, usePagedCall } from '@/hooks/useCall';
+import { usePersonName } from '@/hooks/usePersonName';
 import { Composer } from './Composer';
 import { MESSAGE_POLL, MessageList } from './MessageList';
 
@@ -36,7 +39,7 @@ function Subject({
         title={title}
         subtitle={
           languages.length > 0
-            ? t('messages.speaks', { languages: languages.join(' · ') })
+            ? t('common.speaks', { languages: languages.join(' · ') })
             : undefined
         }
         onPress={() => navigation.navigate(screen, { id })}
@@ -47,6 +50,7 @@ function Subject({
 
 function OpenThread({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation();
+  const nameOf = usePersonName();
   const confirm = useConfirm();
   const { id, other, role, blockedByMe, canWrite } = conversation;
   const query = usePagedCall(
@@ -57,7 +61,7 @@ function OpenThread({ conversation }: { conversation: Conversation }) {
   const scrollRef = useFollowEnd(query.items[0]?.id);
   const block = useAction(messageCalls.block);
   const unblock = useAction(messageCalls.unblock);
-  const name = other.deleted ? t('common.deletedUser') : other.displayName;
+  const name = nameOf(other);
   const params = { id: other.id };
 
   async function askToBlock() {
@@ -106,15 +110,7 @@ function OpenThread({ conversation }: { conversation: Conversation }) {
       scrollRef={scrollRef}
     >
       <Notice tone="warning" icon="shield-checkmark-outline" message={t('messages.payInApp')} />
-      {query.hasNextPage && (
-        <Button
-          variant="ghost"
-          size="small"
-          label={t('messages.earlier')}
-          loading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <MoreButton query={query} label={t('messages.earlier')} />
       <QueryState query={query}>
         {() =>
           query.items.length > 0 ? (
@@ -137,9 +133,5 @@ function OpenThread({ conversation }: { conversation: Conversation }) {
 export function Thread({ query }: { query: UseQueryResult<Conversation> }) {
   const { t } = useTranslation();
   if (query.data) return <OpenThread conversation={query.data} />;
-  return (
-    <Screen title={t('messages.title')}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
-  );
+  return <PendingScreen title={t('messages.title')} query={query} />;
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, StatusChip, Text } from '@/components/ui';
 import { useConfirmDiscard } from '@/hooks/sell/useConfirmDiscard';
 import { useFormat } from '@/hooks/useFormat';
-import { serverUrl } from '@/lib/api';
 import { TAB_DRAFT, type Draft } from '@/lib/listings/draft';
 import { RowFrame } from './RowFrame';
 
@@ -22,7 +21,7 @@ export function DraftRow({ draft, onDiscard }: { draft: Draft; onDiscard: () => 
 
   return (
     <RowFrame
-      cover={cover && serverUrl(cover)}
+      cover={cover}
       title={title}
       language={draft.values.language}
       onPress={() =>

@@ -1,11 +1,11 @@
-import { cardPhotoUrl, type Listing, type ListingStatus } from '@marketplace/contract';
+import type { Listing, ListingStatus } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { OfficialImportChip } from '@/components/listings/OfficialImportChip';
 import { IconButton, StatusChip, Text } from '@/components/ui';
 import type { Tint } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
-import { serverUrl } from '@/lib/api';
 import { OwnerNotices } from './OwnerNotices';
 import { RowFrame } from './RowFrame';
 
@@ -23,7 +23,7 @@ export function ListingRow({ listing, onActions }: { listing: Listing; onActions
   const [cover] = listing.photoUrls;
   return (
     <RowFrame
-      cover={cover && serverUrl(cardPhotoUrl(cover))}
+      cover={cover}
       title={title}
       language={listing.language}
       onPress={() =>
@@ -58,9 +58,7 @@ export function ListingRow({ listing, onActions }: { listing: Listing; onActions
                 status === 'draft' ? t('sell.mine.fromSheet') : t(`common.listingStatus.${status}`)
               }
             />
-            {listing.officialImport && (
-              <StatusChip tone="gold" icon="ribbon" label={t('common.officialImport')} />
-            )}
+            {listing.officialImport && <OfficialImportChip />}
           </View>
         </>
       }

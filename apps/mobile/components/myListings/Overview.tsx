@@ -63,14 +63,14 @@ export function Overview({ summary }: { summary: ListingSummary | undefined }) {
       <View className="flex-row flex-wrap gap-x-2">
         <Chip
           icon="wallet-outline"
-          label={t('sell.mine.earnings')}
+          label={t('payouts.earnings.title')}
           onPress={() => navigation.navigate('Earnings')}
         />
         {business && (
           <>
             <Chip
               icon="grid-outline"
-              label={t('sell.mine.sheet')}
+              label={t('sheets.title')}
               onPress={() => navigation.navigate('ListingSheet')}
             />
             <Chip

@@ -1,7 +1,7 @@
 import type { Language } from '@marketplace/contract';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Icon, Image, Panel, Text } from '@/components/ui';
+import { Panel, Text, Thumbnail } from '@/components/ui';
 
 interface Props {
   cover: string | undefined;
@@ -25,13 +25,7 @@ export function RowFrame({ cover, title, language, facts, action, onPress, child
           onPress={onPress}
           className="flex-1 flex-row gap-3 active:opacity-70"
         >
-          <View className="h-20 w-20 items-center justify-center overflow-hidden rounded-card bg-fill">
-            {cover ? (
-              <Image alt="" recyclingKey={cover} source={cover} className="h-full w-full" />
-            ) : (
-              <Icon name="image-outline" size={28} tone="muted" />
-            )}
-          </View>
+          <Thumbnail url={cover} />
           <View className="flex-1 gap-1">
             <Text variant="label" lang={language} numberOfLines={2}>
               {title}

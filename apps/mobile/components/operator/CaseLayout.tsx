@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { TwoColumns } from '@/components/ui';
 
 /** The evidence beside the facts in a wide window, and below them on a phone. */
 export function CaseLayout({ facts, evidence }: { facts: ReactNode; evidence: ReactNode }) {
-  return (
-    <View className="gap-4 lg:flex-row lg:items-start">
-      <View className="gap-4 lg:w-[420px]">{facts}</View>
-      <View className="gap-4 lg:flex-1">{evidence}</View>
-    </View>
-  );
+  return <TwoColumns narrowFirst first={facts} second={evidence} />;
 }
 
 /** A case's two decisions, for the screen's footer. Each button takes `flex-1`. */

@@ -1,12 +1,12 @@
-import { operatorCalls, startOfJapanDay, type FoundUser } from '@marketplace/contract';
+import { operatorCalls, type FoundUser } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Button, DetailRow, Notice, Panel, StatusChip, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
+import { usePersonName } from '@/hooks/usePersonName';
 import { DecisionButton } from './DecisionButton';
-import { usePersonName } from './PersonRow';
 
 export function FoundUserPanel({ user }: { user: FoundUser }) {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ export function FoundUserPanel({ user }: { user: FoundUser }) {
           <DetailRow label={t('sellers.verification.legalName')} value={identity.legalName} />
           <DetailRow
             label={t('sellers.verification.birthDate')}
-            value={format.day(startOfJapanDay(identity.birthDate))}
+            value={format.day(identity.birthDate)}
           />
         </>
       )}

@@ -1,4 +1,4 @@
-import { needsFoodNotification, startOfJapanDay, type ImportCase } from '@marketplace/contract';
+import { needsFoodNotification, type ImportCase } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { Checkbox, DetailRow, Notice, Panel } from '@/components/ui';
 import type { useSeenListings } from '@/hooks/operator/useSeenListings';
@@ -28,10 +28,7 @@ export function ImportCaseView({ request, seen }: ImportCaseViewProps) {
       <Panel title={t('sellers.operator.verifications.typed')}>
         <DetailRow label={t('sellers.imports.importerName')} value={papers.importerName} />
         <DetailRow label={t('sellers.imports.permitNo')} value={papers.permitNo} />
-        <DetailRow
-          label={t('sellers.imports.permitDate')}
-          value={format.day(startOfJapanDay(papers.permitDate))}
-        />
+        <DetailRow label={t('sellers.imports.permitDate')} value={format.day(papers.permitDate)} />
         <DetailRow
           label={t('sellers.imports.foodNotificationNo')}
           value={papers.foodNotificationNo ?? '—'}

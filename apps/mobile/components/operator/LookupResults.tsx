@@ -8,8 +8,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Cover } from '@/components/sellers/Cover';
-import { Button, EmptyState, ListRow, Panel, StatusChip } from '@/components/ui';
+import { Button, EmptyState, ListRow, Panel, StatusChip, Thumbnail } from '@/components/ui';
 import { useAction } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
 import { CaseLayout } from './CaseLayout';
@@ -33,7 +32,7 @@ function ListingRow({
   return (
     <View>
       <ListRow
-        leading={<Cover url={coverUrl} />}
+        leading={<Thumbnail url={coverUrl} size={56} />}
         title={title}
         subtitle={`${format.yen(priceJpy)} · ${t(`common.listingStatus.${status}`)}`}
         onPress={() => navigation.navigate('Listing', { id })}

@@ -1,12 +1,7 @@
 import type { Person } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, Panel } from '@/components/ui';
-
-export function usePersonName(): (person: Person) => string {
-  const { t } = useTranslation();
-  return ({ deleted, displayName }) => (deleted ? t('common.deletedUser') : displayName);
-}
+import { usePersonName } from '@/hooks/usePersonName';
 
 /** Whose case it is. It opens them in the look-up, where a seller can be suspended. */
 export function PersonRow({ person, subtitle }: { person: Person; subtitle?: string }) {

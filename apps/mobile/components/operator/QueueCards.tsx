@@ -1,8 +1,8 @@
 import type { Queues } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { RoundIcon, Skeleton, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { PressablePanel, RoundIcon, Skeleton, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
 const cards = [
@@ -33,11 +33,10 @@ export function QueueCards({ queues }: { queues: Queues }) {
       {cards.map(({ queue, screen, icon, tone }) => {
         const { count, oldestAt } = queues[queue];
         return (
-          <Pressable
+          <PressablePanel
             key={queue}
-            role="button"
             onPress={() => navigation.navigate(screen)}
-            className="min-h-20 flex-row items-center gap-3 rounded-panel border border-line bg-surface p-4 active:bg-fill lg:flex-1"
+            className="min-h-20 flex-row items-center gap-3 p-4 lg:flex-1"
           >
             <RoundIcon name={icon} tone={tone} size={48} />
             <View className="flex-1">
@@ -51,7 +50,7 @@ export function QueueCards({ queues }: { queues: Queues }) {
             <Text variant="display" tone={count > 0 ? tone : 'muted'}>
               {format.count(count)}
             </Text>
-          </Pressable>
+          </PressablePanel>
         );
       })}
     </View>

@@ -1,8 +1,7 @@
 import { REASON_LENGTH } from '@marketplace/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FoldingRadioGroup } from '@/components/sellers/FoldingRadioGroup';
-import { FormField } from '@/components/ui';
+import { FoldingRadioGroup, FormField } from '@/components/ui';
 import { OWN_WORDS, type useExplanationForm } from '@/hooks/sellers/useExplanationForm';
 import { useReasonText } from '@/hooks/sellers/useReasonText';
 

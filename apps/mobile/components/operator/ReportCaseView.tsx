@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, Notice, Panel, StatusChip } from '@/components/ui';
 import { useReasonText } from '@/hooks/sellers/useReasonText';
 import { useFormat } from '@/hooks/useFormat';
+import { usePersonName } from '@/hooks/usePersonName';
 import { CaseLayout } from './CaseLayout';
 import { ListingContentView } from './ListingContentView';
-import { PersonRow, usePersonName } from './PersonRow';
+import { PersonRow } from './PersonRow';
 
 export function ReportCaseView({ outcome, listing, seller, reports }: ReportCase) {
   const { t } = useTranslation();

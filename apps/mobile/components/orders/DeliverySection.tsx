@@ -3,8 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AddressText } from '@/components/addresses/AddressText';
-import { IconButton, Text, toast } from '@/components/ui';
-import { Section } from './Section';
+import { IconButton, Section, Text, toast } from '@/components/ui';
 import { ShipButton } from './ShipButton';
 import { Tracking } from './Tracking';
 

@@ -1,8 +1,8 @@
 import type { OrderAction, OrderSummary } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Icon, PressablePanel, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { ItemSummary } from './ItemSummary';
 import { OrderStatusChip } from './OrderStatusChip';
@@ -19,10 +19,9 @@ export function OrderCard({ order }: { order: OrderSummary }) {
   const prompt = toPay ? 'pay' : prompts.find((action) => order.actions.includes(action));
 
   return (
-    <Pressable
-      role="button"
+    <PressablePanel
       onPress={() => navigation.navigate('Order', { id: order.id })}
-      className="gap-3 rounded-panel border border-line bg-surface p-3.5 active:bg-fill"
+      className="gap-3 p-3.5"
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <OrderStatusChip status={order.status} />
@@ -58,6 +57,6 @@ export function OrderCard({ order }: { order: OrderSummary }) {
           <Icon name="chevron-forward" size={16} tone="danger" />
         </View>
       )}
-    </Pressable>
+    </PressablePanel>
   );
 }

@@ -1,4 +1,4 @@
-import { orderCalls, type Order, type Person } from '@marketplace/contract';
+import { orderCalls, type Order } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -6,6 +6,7 @@ import { Avatar, ErrorText, ListRow, SectionBand } from '@/components/ui';
 import { tones } from '@/constants/theme';
 import { useAction } from '@/hooks/useCall';
 import { useLanguage } from '@/hooks/useLanguage';
+import { usePersonName } from '@/hooks/usePersonName';
 import { printPage } from '@/lib/orders/printPage';
 
 function PrintRow({ id, paper }: { id: string; paper: 'packingSlip' | 'receipt' }) {
@@ -32,8 +33,7 @@ export function OrderLinks({ order }: { order: Order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, role, actions, buyer, seller } = order;
-  const nameOf = (person: Person) =>
-    person.deleted ? t('common.deletedUser') : person.displayName;
+  const nameOf = usePersonName();
 
   return (
     <>

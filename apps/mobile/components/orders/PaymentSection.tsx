@@ -1,9 +1,8 @@
 import { FEE_PERCENT, type Order } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { DetailRow } from '@/components/ui';
+import { DetailRow, Section } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { AmountRows } from './AmountRows';
-import { Section } from './Section';
 
 export function PaymentSection({ order }: { order: Order }) {
   const { t } = useTranslation();

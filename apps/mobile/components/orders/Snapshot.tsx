@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FoodFactsPanel } from '@/components/listingPage/FoodFactsPanel';
+import { OfficialImportChip } from '@/components/listings/OfficialImportChip';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Button, StatusChip, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
@@ -27,7 +28,7 @@ export function Snapshot({ order, expanded = false }: { order: Order; expanded?:
         </Text>
         <View className="flex-row flex-wrap gap-1.5 pt-0.5">
           <StatusChip label={t(`common.condition.${sold.condition}`)} />
-          {sold.officialImport && <StatusChip tone="gold" label={t('common.officialImport')} />}
+          {sold.officialImport && <OfficialImportChip />}
         </View>
       </ItemSummary>
       {open && (

@@ -11,47 +11,51 @@ interface BankInstructionsProps {
 }
 
 export function BankInstructions({ account, referenceCode, payment }: BankInstructionsProps) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'orders.payments' });
+  const { t } = useTranslation();
   const format = useFormat();
   const { receivedJpy, missingJpy } = payment;
   return (
-    <Panel title={t('bank.title')}>
+    <Panel title={t('orders.payments.bank.title')}>
       {receivedJpy > 0 && (
         <Notice
           tone="warning"
-          message={t('bank.partPaid', {
+          message={t('orders.payments.bank.partPaid', {
             received: format.yen(receivedJpy),
             missing: format.yen(missingJpy),
           })}
         />
       )}
-      <CopyRow label={t('amount')} value={format.yen(missingJpy)} copyText={String(missingJpy)} />
       <CopyRow
-        label={t('bank.bank')}
+        label={t('orders.payments.amount')}
+        value={format.yen(missingJpy)}
+        copyText={String(missingJpy)}
+      />
+      <CopyRow
+        label={t('orders.payments.bank.bank')}
         value={`${account.bankName} (${account.bankCode})`}
         copyText={account.bankName}
       />
       <CopyRow
-        label={t('bank.branch')}
+        label={t('orders.payments.bank.branch')}
         value={`${account.branch} (${account.branchCode})`}
         copyText={account.branch}
       />
       <CopyRow
-        label={`${t('bank.number')} · ${t(`bank.types.${account.type}`)}`}
+        label={`${t('orders.payments.bank.number')} · ${t(`common.accountType.${account.type}`)}`}
         value={account.number}
       />
       <CopyRow
-        label={t('bank.holder')}
+        label={t('orders.payments.bank.holder')}
         value={account.holderKana.normalize('NFKC')}
         copyText={account.holderKana}
       />
       <Divider />
-      <Text variant="label">{t('bank.whereTitle')}</Text>
-      <CopyRow label={t('bank.reference')} value={referenceCode} />
+      <Text variant="label">{t('orders.payments.bank.whereTitle')}</Text>
+      <CopyRow label={t('orders.payments.bank.reference')} value={referenceCode} />
       <PayerNamePicture referenceCode={referenceCode} />
-      <Text variant="small">{t('bank.where')}</Text>
+      <Text variant="small">{t('orders.payments.bank.where')}</Text>
       <Text variant="small" tone="muted">
-        {t('bank.delay')}
+        {t('orders.payments.bank.delay')}
       </Text>
     </Panel>
   );

@@ -2,8 +2,7 @@ import { waitsForAccount, type Order, type RefundStatus } from '@marketplace/con
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Section } from '@/components/orders/Section';
-import { Button, DetailRow, StatusChip, Text } from '@/components/ui';
+import { Button, DetailRow, Section, StatusChip, Text } from '@/components/ui';
 import type { Tint } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 

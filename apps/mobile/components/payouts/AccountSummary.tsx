@@ -12,7 +12,7 @@ export function AccountSummary({ account }: { account: BankAccount }) {
         label={t('payouts.form.branch')}
         value={`${account.branch} (${account.branchCode})`}
       />
-      <DetailRow label={t('payouts.form.type')} value={t(`payouts.types.${account.type}`)} />
+      <DetailRow label={t('payouts.form.type')} value={t(`common.accountType.${account.type}`)} />
       <DetailRow label={t('payouts.form.number')} value={account.number} />
       <DetailRow label={t('payouts.form.holder')} value={account.holderKana} />
     </View>

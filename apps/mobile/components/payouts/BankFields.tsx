@@ -52,7 +52,10 @@ export function BankFields({ onReview }: { onReview: (account: BankAccount) => v
       />
       <Select
         label={t('payouts.form.type')}
-        options={bankAccountTypes.map((value) => ({ value, label: t(`payouts.types.${value}`) }))}
+        options={bankAccountTypes.map((value) => ({
+          value,
+          label: t(`common.accountType.${value}`),
+        }))}
         value={type.field.value}
         onChange={type.field.onChange}
       />

@@ -7,6 +7,7 @@ import {
   CodeDialog,
   ErrorText,
   PagedList,
+  PanelSkeleton,
   QueryState,
   Text,
   useConfirm,
@@ -14,7 +15,6 @@ import {
 import { useAction, useCall, usePagedCall } from '@/hooks/useCall';
 import { saveBatchFile } from '@/lib/payouts/saveBatchFile';
 import { BatchRow } from './BatchRow';
-import { PanelSkeleton } from './PanelSkeleton';
 import { TransferRow } from './TransferRow';
 
 function BatchActions({ batch }: { batch: Batch }) {

@@ -1,8 +1,8 @@
 import type { EarningOrder } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Icon, PressablePanel, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
 export function EarningOrderRow({ order }: { order: EarningOrder }) {
@@ -10,10 +10,9 @@ export function EarningOrderRow({ order }: { order: EarningOrder }) {
   const format = useFormat();
   const navigation = useNavigation();
   return (
-    <Pressable
-      role="button"
+    <PressablePanel
       onPress={() => navigation.navigate('Order', { id: order.id })}
-      className="flex-row items-center gap-3 rounded-card border border-line bg-surface p-3.5 active:bg-fill"
+      className="flex-row items-center gap-3 p-3.5"
     >
       <View className="flex-1">
         <Text numberOfLines={2}>{order.titleSnapshot}</Text>
@@ -30,6 +29,6 @@ export function EarningOrderRow({ order }: { order: EarningOrder }) {
       </View>
       <Text variant="heading">{format.yen(order.payoutJpy)}</Text>
       <Icon name="chevron-forward" size={18} tone="muted" />
-    </Pressable>
+    </PressablePanel>
   );
 }

@@ -2,12 +2,11 @@ import { payoutCalls } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, PagedList, QueryState, SegmentedTabs } from '@/components/ui';
+import { EmptyState, PagedList, PanelSkeleton, QueryState, SegmentedTabs } from '@/components/ui';
 import { useCall, usePagedCall } from '@/hooks/useCall';
 import { ApprovalRow } from './ApprovalRow';
 import { BatchRow } from './BatchRow';
 import { ExportPanel } from './ExportPanel';
-import { PanelSkeleton } from './PanelSkeleton';
 import { TransferRow } from './TransferRow';
 
 const outgoingLists = ['waiting', 'batches', 'approvals'] as const;

@@ -1,8 +1,17 @@
 import { payoutCalls, type PayoutSummary } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Button, DetailRow, Icon, QueryState, Sheet, StatusChip, Text } from '@/components/ui';
+import { View } from 'react-native';
+import {
+  DetailRow,
+  Icon,
+  MoreButton,
+  PressablePanel,
+  QueryState,
+  Sheet,
+  StatusChip,
+  Text,
+} from '@/components/ui';
 import { usePagedCall } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
 import { describeAccount } from './AccountSummary';
@@ -26,14 +35,7 @@ function PayoutOrders({ payout }: { payout: PayoutSummary }) {
       <QueryState query={orders}>
         {() => orders.items.map((order) => <EarningOrderRow key={order.id} order={order} />)}
       </QueryState>
-      {orders.hasNextPage && (
-        <Button
-          variant="ghost"
-          label={t('payouts.earnings.more')}
-          loading={orders.isFetchingNextPage}
-          onPress={() => orders.fetchNextPage()}
-        />
-      )}
+      <MoreButton query={orders} />
     </>
   );
 }
@@ -49,11 +51,7 @@ export function PayoutRow({ payout }: { payout: PayoutSummary }) {
 
   return (
     <>
-      <Pressable
-        role="button"
-        onPress={() => setOpen(true)}
-        className="flex-row items-center gap-3 rounded-card border border-line bg-surface p-3.5 active:bg-fill"
-      >
+      <PressablePanel onPress={() => setOpen(true)} className="flex-row items-center gap-3 p-3.5">
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-center justify-between gap-2">
             <Text variant="heading">{amount}</Text>
@@ -72,7 +70,7 @@ export function PayoutRow({ payout }: { payout: PayoutSummary }) {
           )}
         </View>
         <Icon name="chevron-forward" size={18} tone="muted" />
-      </Pressable>
+      </PressablePanel>
       <Sheet
         open={open}
         onClose={() => setOpen(false)}

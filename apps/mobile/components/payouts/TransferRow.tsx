@@ -88,7 +88,7 @@ export function TransferRow({ transfer }: { transfer: Transfer }) {
     <View
       role="group"
       aria-label={title.join(' · ')}
-      className="gap-2 rounded-card border border-line bg-surface p-3.5 md:flex-row md:items-center md:gap-6"
+      className="gap-2 rounded-panel border border-line bg-surface p-3.5 md:flex-row md:items-center md:gap-6"
     >
       <View className="gap-0.5 md:w-72">
         <View className="flex-row flex-wrap items-center justify-between gap-2">

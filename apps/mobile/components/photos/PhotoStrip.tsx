@@ -1,9 +1,8 @@
-import { cardPhotoUrl } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Image } from '@/components/ui';
-import { serverUrl } from '@/lib/api';
+import { thumbnailUrl } from '@/lib/api';
 import { PhotoViewer } from './PhotoViewer';
 import { PrivatePhoto } from './PrivatePhoto';
 
@@ -32,7 +31,7 @@ export function PhotoStrip({
           {isPrivate ? (
             <PrivatePhoto url={url} label="" className="h-full w-full" />
           ) : (
-            <Image alt="" source={serverUrl(cardPhotoUrl(url))} className="h-full w-full" />
+            <Image alt="" source={thumbnailUrl(url)} className="h-full w-full" />
           )}
         </Pressable>
       ))}

@@ -1,8 +1,8 @@
 import type { Review } from '@marketplace/contract';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Panel, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { usePersonName } from '@/hooks/usePersonName';
 import { Stars } from './Stars';
 
 export function ReviewCard({
@@ -10,16 +10,14 @@ export function ReviewCard({
 }: {
   review: Review;
 }) {
-  const { t } = useTranslation();
   const format = useFormat();
+  const nameOf = usePersonName();
   return (
     <Panel>
       <View className="flex-row items-center gap-3">
         <Avatar person={reviewer} />
         <View className="flex-1 gap-0.5">
-          <Text variant="label">
-            {reviewer.deleted ? t('common.deletedUser') : reviewer.displayName}
-          </Text>
+          <Text variant="label">{nameOf(reviewer)}</Text>
           <Stars stars={stars} />
         </View>
         <Text variant="caption" tone="muted">

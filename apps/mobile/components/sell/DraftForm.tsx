@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { QueryState, Screen, Skeleton } from '@/components/ui';
+import { PendingScreen, Skeleton } from '@/components/ui';
 import { VerificationBody } from '@/components/verification/VerificationBody';
 import { useOpenDraft, type DraftSource } from '@/hooks/sell/useOpenDraft';
 import { useSignedInUser } from '@/hooks/useSession';
@@ -23,10 +23,11 @@ export function DraftForm({ source, ...steps }: StepsProps & { source: DraftSour
   if (user.verificationStatus !== 'approved' || user.suspended) return <VerificationBody />;
   if (query.data) return <ListingSteps key={query.dataUpdatedAt} opened={query.data} {...steps} />;
   return (
-    <Screen title={t(`sell.form.title.${source.editId ? 'edit' : 'new'}`)} background="surface">
-      <QueryState query={query} skeleton={skeleton}>
-        {() => null}
-      </QueryState>
-    </Screen>
+    <PendingScreen
+      title={t(`sell.form.title.${source.editId ? 'edit' : 'new'}`)}
+      background="surface"
+      query={query}
+      skeleton={skeleton}
+    />
   );
 }

@@ -1,10 +1,4 @@
-import {
-  allergens,
-  readDay,
-  startOfJapanDay,
-  storages,
-  type Category,
-} from '@marketplace/contract';
+import { allergens, readDay, storages, type Category } from '@marketplace/contract';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -49,9 +43,7 @@ export function FoodFactsFields({ control, values }: FieldGroupProps) {
         label={t('sell.food.bestBefore')}
         placeholder={t('sell.form.dayPattern')}
         keyboardType="numbers-and-punctuation"
-        hint={
-          bestBefore && t('sell.form.pausesAfter', { day: format.day(startOfJapanDay(bestBefore)) })
-        }
+        hint={bestBefore && t('sell.form.pausesAfter', { day: format.day(bestBefore) })}
       />
       <Labelled label={t('sell.food.storage')}>
         <View className="flex-row flex-wrap gap-x-2">

@@ -70,7 +70,7 @@ export function StepFooter({ editor, onPhotosChecked, onPublished, onLeft }: Pro
 
   // A wrong field may be scrolled out of sight, so the button names it too.
   const wrong = draft.step === 'details' ? detailFields.filter((name) => errors[name]) : [];
-  const fields = wrong.map((name) => t(`sell.form.fields.${name}`)).join(t('sell.listSeparator'));
+  const fields = wrong.map((name) => t(`sell.form.fields.${name}`)).join(t('common.listSeparator'));
 
   return (
     <>

@@ -1,8 +1,10 @@
 import type { SellerPage } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Icon, Notice, Panel, StatusChip, Text, type IconName } from '@/components/ui';
+import { Avatar, Icon, Notice, Panel, Text, type IconName } from '@/components/ui';
+import { useRatingText } from '@/hooks/sellers/useRatingText';
 import { useFormat } from '@/hooks/useFormat';
+import { SellerChips } from './SellerChips';
 
 function Fact({ icon, text }: { icon: IconName; text: string }) {
   return (
@@ -18,6 +20,7 @@ function Fact({ icon, text }: { icon: IconName; text: string }) {
 export function SellerPanel({ seller }: { seller: SellerPage }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const rating = useRatingText(seller);
   const languages = seller.spokenLanguages.map((language) => t(`common.language.${language}`));
   return (
     <Panel>
@@ -27,34 +30,15 @@ export function SellerPanel({ seller }: { seller: SellerPage }) {
           <Text role="heading" variant="title">
             {seller.displayName}
           </Text>
-          <View className="flex-row flex-wrap gap-1.5">
-            {seller.verified && (
-              <StatusChip
-                tone="success"
-                icon="shield-checkmark"
-                label={t('sellers.page.verified')}
-              />
-            )}
-            {seller.sellerType && (
-              <StatusChip label={t(`common.sellerType.${seller.sellerType}`)} />
-            )}
-          </View>
+          <SellerChips seller={seller} />
         </View>
       </View>
       <View className="gap-1">
-        {seller.ratingCount > 0 && (
-          <Fact
-            icon="star"
-            text={t('sellers.page.rating', {
-              average: seller.ratingAvg.toFixed(1),
-              number: format.count(seller.ratingCount),
-            })}
-          />
-        )}
+        {rating ? <Fact icon="star" text={rating} /> : null}
         {languages.length > 0 && (
           <Fact
             icon="chatbubbles-outline"
-            text={t('sellers.page.speaks', { languages: languages.join(t('sell.listSeparator')) })}
+            text={t('common.speaks', { languages: languages.join(t('common.listSeparator')) })}
           />
         )}
         <Fact

@@ -1,5 +1,4 @@
 import {
-  cardPhotoUrl,
   PHOTO_LIST_SEPARATOR,
   sheetHeadings,
   type ListingUpdate,
@@ -10,7 +9,7 @@ import { View } from 'react-native';
 import { Image, StatusChip, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage } from '@/hooks/useLanguage';
-import { serverUrl } from '@/lib/api';
+import { thumbnailUrl } from '@/lib/api';
 
 function Value({
   field,
@@ -34,12 +33,7 @@ function Value({
       {field === 'photoUrls' ? (
         <View className="flex-row flex-wrap gap-1">
           {value.split(PHOTO_LIST_SEPARATOR).map((url) => (
-            <Image
-              key={url}
-              source={serverUrl(cardPhotoUrl(url))}
-              alt=""
-              className="h-10 w-10 rounded"
-            />
+            <Image key={url} source={thumbnailUrl(url)} alt="" className="h-10 w-10 rounded" />
           ))}
         </View>
       ) : (

@@ -1,6 +1,6 @@
-import { cardPhotoUrl, type Person } from '@marketplace/contract';
+import type { Person } from '@marketplace/contract';
 import { View } from 'react-native';
-import { serverUrl } from '@/lib/api';
+import { thumbnailUrl } from '@/lib/api';
 import { RoundIcon } from './Icon';
 import { Image } from './Image';
 import { Text } from './Text';
@@ -20,7 +20,7 @@ export function Avatar({ person, size = 40 }: AvatarProps) {
       style={box}
     >
       {person.avatarUrl ? (
-        <Image alt="" source={serverUrl(cardPhotoUrl(person.avatarUrl))} style={box} />
+        <Image alt="" source={thumbnailUrl(person.avatarUrl)} style={box} />
       ) : (
         <Text
           weight="bold"

@@ -2,7 +2,7 @@ import { countCharacters } from '@marketplace/contract';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { fontFor } from '@/constants/fonts';
+import { inputFont } from '@/constants/fonts';
 import { tones } from '@/constants/theme';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -123,7 +123,7 @@ export function Field({
             onBlur?.(event);
           }}
           className={`min-w-0 flex-1 py-3 web:outline-none ${input.multiline ? 'min-h-28' : 'min-h-12'}`}
-          style={[fontFor(language, 'regular'), { fontSize: 16, color: tones.ink }, input.style]}
+          style={[inputFont(language), input.style]}
         />
         {suffix ? <Text tone="muted">{suffix}</Text> : null}
       </View>

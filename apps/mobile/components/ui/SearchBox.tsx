@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { fontFor } from '@/constants/fonts';
+import { inputFont } from '@/constants/fonts';
 import { tones } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { IconButton } from './Button';
@@ -33,7 +33,7 @@ export function SearchBox({ label, className = '', ...input }: SearchBoxProps) {
         autoCorrect={false}
         {...input}
         className="min-h-11 min-w-0 flex-1 web:outline-none"
-        style={[fontFor(language, 'regular'), { fontSize: 16, color: tones.ink }]}
+        style={inputFont(language)}
       />
       {input.value !== '' && (
         <IconButton

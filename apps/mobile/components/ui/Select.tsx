@@ -28,7 +28,7 @@ interface Choice<Value extends string> {
 }
 
 /** A sheet of options, with a search field when there are many. */
-export function OptionPicker<Value extends string>({
+function OptionPicker<Value extends string>({
   open,
   onClose,
   title,

@@ -28,6 +28,25 @@ export function Panel({ title, padded = true, className = '', children }: PanelP
   );
 }
 
+interface PressablePanelProps {
+  onPress: () => void;
+  role?: 'button' | 'link';
+  /** Gives the padding, and lays out what is inside. */
+  className: string;
+  children: ReactNode;
+}
+
+/** A white card that is one target as a whole. */
+export function PressablePanel({ role = 'button', className, ...props }: PressablePanelProps) {
+  return (
+    <Pressable
+      {...props}
+      role={role}
+      className={`rounded-panel border border-line bg-surface active:bg-fill ${className}`}
+    />
+  );
+}
+
 /** The pale red band that heads a section. `children` stand at its end. */
 export function SectionBand({ title, children }: { title: string; children?: ReactNode }) {
   return (

@@ -1,4 +1,4 @@
-import { readDay, startOfJapanDay, type Verification } from '@marketplace/contract';
+import { readDay, type Verification } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
@@ -17,7 +17,7 @@ export function ApplicationDetails({ details }: { details: Details }) {
   const rows = [
     ['steps.kind', t(`common.sellerType.${details.type}`)],
     ['legalName', details.legalName],
-    ['birthDate', birthDate && format.day(startOfJapanDay(birthDate))],
+    ['birthDate', birthDate && format.day(birthDate)],
     ['companyName', business && details.companyName],
     ['registrationNo', business && details.registrationNo],
     ['document', details.idDocument && t(`sellers.verification.documents.${details.idDocument}`)],

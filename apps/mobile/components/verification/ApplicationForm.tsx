@@ -1,6 +1,6 @@
 import { sellerCalls, type Verification } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { QueryState, Screen } from '@/components/ui';
+import { PendingScreen } from '@/components/ui';
 import { useApplicationDraft } from '@/hooks/sellers/useApplicationDraft';
 import { useApplicationSteps } from '@/hooks/sellers/useApplicationSteps';
 import { setCallData } from '@/lib/api';
@@ -52,9 +52,5 @@ export function ApplicationForm({ last, upgrading, onLeave }: ApplicationFormPro
       <ApplicationSteps initial={query.data} onChange={save} {...{ upgrading, onLeave, onSent }} />
     );
   }
-  return (
-    <Screen title={t('sellers.verification.title')}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
-  );
+  return <PendingScreen title={t('sellers.verification.title')} query={query} />;
 }

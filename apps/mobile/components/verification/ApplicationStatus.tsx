@@ -33,7 +33,7 @@ function NextSteps({ user, onApply }: Omit<ApplicationStatusProps, 'last'>) {
       <Panel padded={false}>
         <ListRow
           icon="person-circle-outline"
-          title={t('sellers.verification.viewPage')}
+          title={t('account.rows.sellerPage')}
           onPress={() => navigation.navigate('Seller', { id: user.id })}
         />
         {user.sellerType === 'business' ? (

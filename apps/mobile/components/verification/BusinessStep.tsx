@@ -2,8 +2,7 @@ import { businessDetails, disclosureInput } from '@marketplace/contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DisclosureFields } from '@/components/sellers/DisclosureFields';
-import { StepHeading } from '@/components/sellers/StepScreen';
-import { Button, Divider, FormField } from '@/components/ui';
+import { Button, Divider, FormField, StepHeading } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { StepFrame, type StepProps } from './StepFrame';
 

@@ -1,7 +1,6 @@
 import { isOldEnoughToSell, personalDetails, typedDay } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { DayField } from '@/components/sellers/DayField';
-import { Button, FormField } from '@/components/ui';
+import { Button, DayField, FormField } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { StepFrame, type StepProps } from './StepFrame';
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StepHeading, StepScreen } from '@/components/sellers/StepScreen';
-import { FadeIn } from '@/components/ui';
+import { FadeIn, StepHeading, StepScreen } from '@/components/ui';
 import type { ApplicationSteps } from '@/hooks/sellers/useApplicationSteps';
 
 export interface StepProps {

@@ -41,7 +41,7 @@ export function useDeleteListing(onDeleted?: () => void) {
           variant="secondary"
           size="small"
           icon="receipt-outline"
-          label={t('sell.mine.order', { number })}
+          label={t('orders.number', { number })}
           onPress={() => {
             action.reset();
             navigation.navigate('Order', { id });

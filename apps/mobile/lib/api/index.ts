@@ -1,4 +1,4 @@
 export { api, type CallInput, type CallResult } from './client';
-export { serverUrl } from './http';
+export { serverUrl, thumbnailUrl } from './http';
 export { invalidate, queryClient, setCallData } from './queryClient';
 export { isRefusal, Refusal, type RefusalCode } from './refusal';

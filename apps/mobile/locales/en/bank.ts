@@ -1,5 +1,4 @@
 export const bank = {
-  order: 'Order {{number}}',
   row: 'Row {{row}}',
   noPayer: 'No payer’s name',
   formats: {
@@ -49,7 +48,6 @@ export const bank = {
     none: 'No statement has been imported',
     noneHint: 'Download one from the bank each day, so that buyers’ transfers pay their orders.',
     lines: 'See the lines',
-    more: 'Show more',
     undo: 'Undo',
     undoTitle: 'Undo this import?',
     undoHint:
@@ -102,7 +100,6 @@ export const bank = {
     amount: 'Amount taken back (¥)',
     taken: 'Taken back',
     held: 'Held from payouts',
-    seller: 'Seller',
     decide: 'Decide who bears it',
     bearers: {
       refund: 'Settled by the order’s refund',

@@ -1,6 +1,5 @@
 export const common = {
   add: 'Add',
-  all: 'All',
   back: 'Back',
   cancel: 'Cancel',
   choose: 'Choose',
@@ -16,6 +15,7 @@ export const common = {
   save: 'Save',
   saved: 'Saved',
   search: 'Search',
+  showMore: 'Show more',
   signIn: 'Sign in',
   reason: 'Reason',
   optional: 'Optional',
@@ -33,6 +33,8 @@ export const common = {
   buyerProtection: 'Buyer protection',
   taxIncluded: 'tax incl.',
   deletedUser: 'Deleted account',
+  speaks: 'Speaks {{languages}}',
+  listSeparator: ', ',
   unsaved: { title: 'Discard your changes?', discard: 'Discard', keep: 'Keep editing' },
   tabs: {
     Home: 'Home',
@@ -108,6 +110,11 @@ export const common = {
     bank_transfer: 'Bank transfer',
     konbini: 'Convenience store',
     apple_pay: 'Apple Pay',
+  },
+  accountType: {
+    ordinary: 'Ordinary (普通)',
+    current: 'Current (当座)',
+    savings: 'Savings (貯蓄)',
   },
   carrier: {
     yamato: 'Yamato Transport',

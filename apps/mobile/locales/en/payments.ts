@@ -43,7 +43,6 @@ export const payments = {
     title: 'Transfer to this account',
     bank: 'Bank',
     branch: 'Branch',
-    types: { ordinary: 'Ordinary (普通)', current: 'Current (当座)', savings: 'Savings (貯蓄)' },
     number: 'Account number',
     holder: 'Account holder',
     reference: 'Reference code',

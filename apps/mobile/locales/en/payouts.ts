@@ -1,10 +1,5 @@
 export const payouts = {
   viewOrder: 'View order',
-  types: {
-    ordinary: 'Ordinary (普通)',
-    current: 'Current (当座)',
-    savings: 'Savings (貯蓄)',
-  },
   status: {
     scheduled: 'Scheduled',
     sent: 'Sent',
@@ -109,7 +104,6 @@ export const payouts = {
     orderCount_other: '{{count}} orders',
     returned: '{{cause}}. The money went back to your balance.',
     payoutOf: 'Payout of {{amount}}',
-    more: 'Show more',
   },
   refund: {
     title: 'Refund account',

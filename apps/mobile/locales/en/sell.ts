@@ -2,7 +2,6 @@ import { photos } from './photos';
 import { sellForm } from './sellForm';
 
 export const sell = {
-  listSeparator: ', ',
   inStock: '{{number}} in stock',
   conditionMeaning: {
     new: 'Unused, and sealed if it came sealed',
@@ -45,7 +44,6 @@ export const sell = {
     ask: 'Ask the seller',
     report: 'Report this listing',
     moreFromSeller: 'More from this seller',
-    noReviews: 'No reviews yet',
     sellersTranslation: 'The seller’s own wording in English',
     protection:
       'We hold your money until the order is complete. If it doesn’t come or isn’t as described, ask for a refund.',
@@ -71,8 +69,6 @@ export const sell = {
     title: 'My listings',
     units: 'Units on sale',
     value: 'Stock value',
-    earnings: 'Earnings',
-    sheet: 'List from a sheet',
     papers: 'Import papers',
     lowStock_one: '{{count}} listing is running low',
     lowStock_other: '{{count}} listings are running low',
@@ -103,7 +99,6 @@ export const sell = {
     deleteMessage: '“{{title}}” will leave the shop for good. Past orders are not affected.',
     deleted: 'The listing is deleted',
     notDeleted: 'The listing was not deleted',
-    order: 'Order {{number}}',
     pastBestBefore: 'Its best-before date has passed. Edit the date for fresh stock, then resume.',
     hidden: {
       reports: 'Hidden after reports from users, until an operator reviews it',

@@ -72,7 +72,6 @@ export const sellers = {
     resubmit: 'Fix and resubmit',
     startSelling: 'List an item',
     applyAsBusiness: 'Apply as a business',
-    viewPage: 'My seller page',
   },
   chooseAnother: 'Choose another',
   disclosure: {
@@ -92,7 +91,6 @@ export const sellers = {
     title: 'Seller',
     verified: 'Identity verified',
     since: 'Joined {{day}}',
-    speaks: 'Speaks {{languages}}',
     listings: 'Listings',
     reviews: 'Reviews',
     about: 'Disclosure',
@@ -188,6 +186,5 @@ export const sellers = {
     submit: 'Send report',
     sent: 'Thank you for telling us',
     sentHint: 'An operator will look at this listing.',
-    keepBrowsing: 'Keep browsing',
   },
 };

@@ -2,7 +2,6 @@ import type { bank as en } from '../en/bank';
 import type { Translation } from '../translation';
 
 export const bank: Translation<typeof en> = {
-  order: '注文 {{number}}',
   row: '{{row}}行目',
   noPayer: '振込名義なし',
   formats: {
@@ -49,7 +48,6 @@ export const bank: Translation<typeof en> = {
     none: 'まだ明細を取り込んでいません',
     noneHint: '毎日、銀行から明細をダウンロードして取り込むと、振込が注文に反映されます。',
     lines: '内訳を見る',
-    more: 'さらに表示',
     undo: '取り消す',
     undoTitle: 'この取込を取り消しますか？',
     undoHint:
@@ -102,7 +100,6 @@ export const bank: Translation<typeof en> = {
     amount: '取消額（円）',
     taken: '取消額',
     held: '売上金の保留額',
-    seller: '出品者',
     decide: '負担者を決める',
     bearers: {
       refund: '注文の返金と相殺',

@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const common: Translation<typeof en> = {
   add: '追加',
-  all: 'すべて',
   back: '戻る',
   cancel: 'キャンセル',
   choose: '選択してください',
@@ -19,6 +18,7 @@ export const common: Translation<typeof en> = {
   save: '保存',
   saved: '保存しました',
   search: '検索',
+  showMore: 'さらに表示',
   signIn: 'ログイン',
   reason: '理由',
   optional: '任意',
@@ -36,6 +36,8 @@ export const common: Translation<typeof en> = {
   buyerProtection: '購入者保護',
   taxIncluded: '税込',
   deletedUser: '退会済みユーザー',
+  speaks: '対応言語：{{languages}}',
+  listSeparator: '、',
   unsaved: { title: '変更を破棄しますか？', discard: '破棄する', keep: '編集を続ける' },
   tabs: {
     Home: 'ホーム',
@@ -112,6 +114,7 @@ export const common: Translation<typeof en> = {
     konbini: 'コンビニ払い',
     apple_pay: 'Apple Pay',
   },
+  accountType: { ordinary: '普通', current: '当座', savings: '貯蓄' },
   carrier: {
     yamato: 'ヤマト運輸',
     sagawa: '佐川急便',

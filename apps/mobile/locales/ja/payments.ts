@@ -46,7 +46,6 @@ export const payments: Translation<typeof en> = {
     title: 'お振込先',
     bank: '銀行名',
     branch: '支店名',
-    types: { ordinary: '普通', current: '当座', savings: '貯蓄' },
     number: '口座番号',
     holder: '口座名義',
     reference: '照会番号',

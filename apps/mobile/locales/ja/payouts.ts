@@ -3,11 +3,6 @@ import type { Translation } from '../translation';
 
 export const payouts: Translation<typeof en> = {
   viewOrder: '注文を見る',
-  types: {
-    ordinary: '普通',
-    current: '当座',
-    savings: '貯蓄',
-  },
   status: {
     scheduled: '振込予定',
     sent: '振込済み',
@@ -110,7 +105,6 @@ export const payouts: Translation<typeof en> = {
     orderCount_other: '注文 {{count}} 件',
     returned: '{{cause}}。売上金は残高に戻りました。',
     payoutOf: '{{amount}} の振込',
-    more: 'さらに表示',
   },
   refund: {
     title: '返金先の口座',

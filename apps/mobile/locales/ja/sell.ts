@@ -4,7 +4,6 @@ import { photos } from './photos';
 import { sellForm } from './sellForm';
 
 export const sell: Translation<typeof en> = {
-  listSeparator: '、',
   inStock: '在庫{{number}}点',
   conditionMeaning: {
     new: '未使用・未開封のもの',
@@ -47,7 +46,6 @@ export const sell: Translation<typeof en> = {
     ask: '出品者に質問する',
     report: 'この商品を通報する',
     moreFromSeller: 'この出品者のほかの商品',
-    noReviews: '評価はまだありません',
     sellersTranslation: '出品者による日本語の説明',
     protection:
       '代金は取引完了まで運営がお預かりします。届かない、説明と違う場合は返金を申し立てられます。',
@@ -73,8 +71,6 @@ export const sell: Translation<typeof en> = {
     title: '出品した商品',
     units: '販売中の点数',
     value: '在庫の合計額',
-    earnings: '売上金',
-    sheet: '一括出品',
     papers: '輸入書類',
     lowStock_other: '在庫が少ない商品が{{count}}件あります',
     left: '残り{{number}}点',
@@ -104,7 +100,6 @@ export const sell: Translation<typeof en> = {
     deleteMessage: '「{{title}}」を削除すると元に戻せません。過去の注文には影響しません。',
     deleted: '商品を削除しました',
     notDeleted: '削除できませんでした',
-    order: '注文 {{number}}',
     pastBestBefore: '賞味期限が過ぎています。新しい在庫の期限に変更してから再開してください。',
     hidden: {
       reports: '通報が重なったため、運営の確認が済むまで非表示です',

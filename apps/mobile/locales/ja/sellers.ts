@@ -75,7 +75,6 @@ export const sellers: Translation<typeof en> = {
     resubmit: '修正して再申請する',
     startSelling: '出品する',
     applyAsBusiness: '事業者として申請する',
-    viewPage: '自分の出品者ページ',
   },
   chooseAnother: '選び直す',
   disclosure: {
@@ -94,7 +93,6 @@ export const sellers: Translation<typeof en> = {
     title: '出品者',
     verified: '本人確認済み',
     since: '{{day}}に登録',
-    speaks: '対応言語：{{languages}}',
     listings: '商品',
     reviews: '評価',
     about: '事業者情報',
@@ -189,6 +187,5 @@ export const sellers: Translation<typeof en> = {
     submit: '報告する',
     sent: 'ご報告ありがとうございます',
     sentHint: '運営がこの商品を確認します。',
-    keepBrowsing: '買い物を続ける',
   },
 };

@@ -2,7 +2,6 @@ import type { bank as en } from '../en/bank';
 import type { Translation } from '../translation';
 
 export const bank: Translation<typeof en> = {
-  order: 'Đơn hàng {{number}}',
   row: 'Dòng {{row}}',
   noPayer: 'Không có tên người chuyển',
   formats: { zengin_notice: 'Báo có Zengin', zengin_statement: 'Sao kê Zengin', csv: 'CSV' },
@@ -45,7 +44,6 @@ export const bank: Translation<typeof en> = {
     none: 'Chưa nhập sao kê nào',
     noneHint: 'Hãy tải sao kê từ ngân hàng mỗi ngày để tiền chuyển khoản được ghi vào đơn hàng.',
     lines: 'Xem từng dòng',
-    more: 'Xem thêm',
     undo: 'Hoàn tác',
     undoTitle: 'Hoàn tác lần nhập này?',
     undoHint:
@@ -100,7 +98,6 @@ export const bank: Translation<typeof en> = {
     amount: 'Số tiền bị thu hồi (¥)',
     taken: 'Bị thu hồi',
     held: 'Tiền bán hàng tạm giữ',
-    seller: 'Người bán',
     decide: 'Quyết định bên chịu',
     bearers: {
       refund: 'Đã bù trừ với tiền hoàn của đơn',

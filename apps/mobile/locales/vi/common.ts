@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const common: Translation<typeof en> = {
   add: 'Thêm',
-  all: 'Tất cả',
   back: 'Quay lại',
   cancel: 'Hủy',
   choose: 'Chọn',
@@ -19,6 +18,7 @@ export const common: Translation<typeof en> = {
   save: 'Lưu',
   saved: 'Đã lưu',
   search: 'Tìm kiếm',
+  showMore: 'Xem thêm',
   signIn: 'Đăng nhập',
   reason: 'Lý do',
   optional: 'Không bắt buộc',
@@ -36,6 +36,8 @@ export const common: Translation<typeof en> = {
   buyerProtection: 'Bảo vệ người mua',
   taxIncluded: 'đã gồm thuế',
   deletedUser: 'Tài khoản đã xóa',
+  speaks: 'Ngôn ngữ: {{languages}}',
+  listSeparator: ', ',
   unsaved: { title: 'Bỏ các thay đổi chưa lưu?', discard: 'Bỏ thay đổi', keep: 'Tiếp tục sửa' },
   tabs: {
     Home: 'Trang chủ',
@@ -111,6 +113,11 @@ export const common: Translation<typeof en> = {
     bank_transfer: 'Chuyển khoản ngân hàng',
     konbini: 'Cửa hàng tiện lợi (konbini)',
     apple_pay: 'Apple Pay',
+  },
+  accountType: {
+    ordinary: 'Thông thường (普通)',
+    current: 'Vãng lai (当座)',
+    savings: 'Tiết kiệm (貯蓄)',
   },
   carrier: {
     yamato: 'Yamato (Kuroneko)',

@@ -46,11 +46,6 @@ export const payments: Translation<typeof en> = {
     title: 'Chuyển vào tài khoản này',
     bank: 'Ngân hàng',
     branch: 'Chi nhánh',
-    types: {
-      ordinary: 'Thông thường (普通)',
-      current: 'Vãng lai (当座)',
-      savings: 'Tiết kiệm (貯蓄)',
-    },
     number: 'Số tài khoản',
     holder: 'Chủ tài khoản',
     reference: 'Mã tham chiếu',

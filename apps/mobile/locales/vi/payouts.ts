@@ -3,11 +3,6 @@ import type { Translation } from '../translation';
 
 export const payouts: Translation<typeof en> = {
   viewOrder: 'Xem đơn hàng',
-  types: {
-    ordinary: 'Thường (普通)',
-    current: 'Vãng lai (当座)',
-    savings: 'Tiết kiệm (貯蓄)',
-  },
   status: {
     scheduled: 'Sắp chuyển',
     sent: 'Đã chuyển',
@@ -115,7 +110,6 @@ export const payouts: Translation<typeof en> = {
     orderCount_other: '{{count}} đơn hàng',
     returned: '{{cause}}. Tiền đã được trả về số dư của bạn.',
     payoutOf: 'Khoản chuyển {{amount}}',
-    more: 'Xem thêm',
   },
   refund: {
     title: 'Tài khoản nhận hoàn tiền',

@@ -4,7 +4,6 @@ import { photos } from './photos';
 import { sellForm } from './sellForm';
 
 export const sell: Translation<typeof en> = {
-  listSeparator: ', ',
   inStock: 'Còn {{number}}',
   conditionMeaning: {
     new: 'Chưa dùng, còn nguyên niêm phong nếu có',
@@ -47,7 +46,6 @@ export const sell: Translation<typeof en> = {
     ask: 'Hỏi người bán',
     report: 'Báo cáo tin đăng này',
     moreFromSeller: 'Tin khác của người bán này',
-    noReviews: 'Chưa có đánh giá',
     sellersTranslation: 'Bản tiếng Việt do người bán tự viết',
     protection:
       'Chúng tôi giữ tiền đến khi đơn hoàn tất. Nếu hàng không đến hoặc sai mô tả, bạn có thể yêu cầu hoàn tiền.',
@@ -73,8 +71,6 @@ export const sell: Translation<typeof en> = {
     title: 'Tin đăng của tôi',
     units: 'Số món đang bán',
     value: 'Giá trị hàng',
-    earnings: 'Tiền bán hàng',
-    sheet: 'Đăng từ bảng tính',
     papers: 'Giấy tờ nhập khẩu',
     lowStock_other: '{{count}} tin sắp hết hàng',
     left: 'Còn {{number}}',
@@ -104,7 +100,6 @@ export const sell: Translation<typeof en> = {
     deleteMessage: '“{{title}}” sẽ bị gỡ vĩnh viễn. Các đơn trước đây không bị ảnh hưởng.',
     deleted: 'Đã xóa tin đăng',
     notDeleted: 'Chưa xóa được tin đăng',
-    order: 'Đơn hàng {{number}}',
     pastBestBefore: 'Đã quá hạn sử dụng. Hãy sửa thành hạn của lô hàng mới rồi bán tiếp.',
     hidden: {
       reports: 'Bị ẩn do người dùng báo cáo, đang chờ quản trị viên xem xét',

@@ -74,7 +74,6 @@ export const sellers: Translation<typeof en> = {
     resubmit: 'Sửa và gửi lại',
     startSelling: 'Đăng bán ngay',
     applyAsBusiness: 'Đăng ký doanh nghiệp',
-    viewPage: 'Trang người bán của tôi',
   },
   chooseAnother: 'Chọn lại',
   disclosure: {
@@ -94,7 +93,6 @@ export const sellers: Translation<typeof en> = {
     title: 'Người bán',
     verified: 'Đã xác minh danh tính',
     since: 'Tham gia từ {{day}}',
-    speaks: 'Ngôn ngữ: {{languages}}',
     listings: 'Tin đăng',
     reviews: 'Đánh giá',
     about: 'Pháp lý',
@@ -190,6 +188,5 @@ export const sellers: Translation<typeof en> = {
     submit: 'Gửi báo cáo',
     sent: 'Cảm ơn bạn đã báo cáo',
     sentHint: 'Quản trị viên sẽ xem xét tin đăng này.',
-    keepBrowsing: 'Tiếp tục xem hàng',
   },
 };

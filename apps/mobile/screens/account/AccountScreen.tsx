@@ -25,7 +25,7 @@ export default function AccountScreen() {
               <ListRow
                 icon="speedometer-outline"
                 tone="brand"
-                title={t('account.rows.console')}
+                title={t('sellers.operator.title')}
                 onPress={() => navigate('Console')}
               />
             )}

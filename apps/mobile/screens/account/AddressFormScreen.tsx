@@ -2,7 +2,7 @@ import { addressCalls, type Address } from '@marketplace/contract';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AddressForm } from '@/components/addresses/AddressForm';
-import { QueryState, Screen } from '@/components/ui';
+import { PendingScreen } from '@/components/ui';
 import { useCall } from '@/hooks/useCall';
 
 /** With `listingId`, the saved address goes to that listing's checkout. */
@@ -24,11 +24,7 @@ export default function AddressFormScreen({
     );
 
   if (!query.data) {
-    return (
-      <Screen title={title}>
-        <QueryState query={query}>{() => null}</QueryState>
-      </Screen>
-    );
+    return <PendingScreen title={title} query={query} />;
   }
   return (
     <AddressForm

@@ -1,13 +1,12 @@
 import { disputeCalls } from '@marketplace/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { CaseFile } from '@/components/disputes/CaseFile';
 import { DisputeDecision } from '@/components/disputes/DisputeDecision';
 import { DisputeStanding } from '@/components/disputes/DisputeStanding';
 import { Composer } from '@/components/messages/Composer';
 import { MESSAGE_POLL, MessageList } from '@/components/messages/MessageList';
-import { QueryState, Screen } from '@/components/ui';
+import { QueryState, Screen, TwoColumns } from '@/components/ui';
 import { useFollowEnd } from '@/hooks/messages/useFollowEnd';
 import { useCall } from '@/hooks/useCall';
 
@@ -30,18 +29,22 @@ export default function DisputeScreen({ route }: StaticScreenProps<{ id: string 
     >
       <QueryState query={query}>
         {(dispute) => (
-          <View className="gap-4 lg:flex-row">
-            <View className="gap-4 lg:flex-1">
-              <DisputeStanding dispute={dispute} />
-              <MessageList messages={dispute.messages} role={dispute.order.role} />
-            </View>
-            {dispute.forOperator && (
-              <View className="gap-4 lg:flex-1">
-                {open && <DisputeDecision dispute={dispute} />}
-                <CaseFile order={dispute.order} facts={dispute.forOperator} />
-              </View>
-            )}
-          </View>
+          <TwoColumns
+            first={
+              <>
+                <DisputeStanding dispute={dispute} />
+                <MessageList messages={dispute.messages} role={dispute.order.role} />
+              </>
+            }
+            second={
+              dispute.forOperator && (
+                <>
+                  {open && <DisputeDecision dispute={dispute} />}
+                  <CaseFile order={dispute.order} facts={dispute.forOperator} />
+                </>
+              )
+            }
+          />
         )}
       </QueryState>
     </Screen>

@@ -16,10 +16,12 @@ import {
 } from '@/components/ui';
 import { useAction, useCall } from '@/hooks/useCall';
 import { useGoBack } from '@/hooks/useGoBack';
+import { usePersonName } from '@/hooks/usePersonName';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 export default function LeaveReviewScreen({ route }: StaticScreenProps<{ orderId: string }>) {
   const { t } = useTranslation();
+  const nameOf = usePersonName();
   const goBack = useGoBack();
   const params = { id: route.params.orderId };
   const query = useCall(orderCalls.get, { params });
@@ -41,7 +43,7 @@ export default function LeaveReviewScreen({ route }: StaticScreenProps<{ orderId
       <QueryState query={query}>
         {({ seller, titleSnapshot }) => {
           const question = t('messages.review.question', {
-            name: seller.deleted ? t('common.deletedUser') : seller.displayName,
+            name: nameOf(seller),
           });
           return (
             <Panel className="items-center">

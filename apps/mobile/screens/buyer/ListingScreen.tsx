@@ -11,6 +11,7 @@ import {
   EmptyState,
   IconButton,
   Notice,
+  PendingScreen,
   QueryState,
   Screen,
   Skeleton,
@@ -61,11 +62,12 @@ export default function ListingScreen({ route }: StaticScreenProps<{ id: string 
   if (isRefusal(query.error, 'listing_removed', 'not_found', 'invalid_input')) return <Removed />;
   if (!listing) {
     return (
-      <Screen title={t('sell.page.title')} padded={false}>
-        <QueryState query={query} skeleton={skeleton}>
-          {() => null}
-        </QueryState>
-      </Screen>
+      <PendingScreen
+        title={t('sell.page.title')}
+        padded={false}
+        query={query}
+        skeleton={skeleton}
+      />
     );
   }
 

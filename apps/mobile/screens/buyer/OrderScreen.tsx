@@ -6,13 +6,12 @@ import { OrderActions } from '@/components/orders/OrderActions';
 import { OrderLinks } from '@/components/orders/OrderLinks';
 import { OrderSkeleton } from '@/components/orders/OrderSkeleton';
 import { PaymentSection } from '@/components/orders/PaymentSection';
-import { Section } from '@/components/orders/Section';
 import { Snapshot } from '@/components/orders/Snapshot';
 import { Timeline } from '@/components/orders/Timeline';
 import { WhereItStands } from '@/components/orders/WhereItStands';
 import { HowToPay } from '@/components/payments/HowToPay';
 import { Refunds } from '@/components/payments/Refunds';
-import { QueryState, Screen } from '@/components/ui';
+import { QueryState, Screen, Section } from '@/components/ui';
 import { useOrder } from '@/hooks/orders/useOrder';
 
 export default function OrderScreen({ route }: StaticScreenProps<{ id: string }>) {

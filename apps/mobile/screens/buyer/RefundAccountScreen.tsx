@@ -1,10 +1,9 @@
 import { payoutCalls } from '@marketplace/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { PanelSkeleton } from '@/components/payouts/PanelSkeleton';
 import { RefundProgress } from '@/components/payouts/RefundProgress';
 import { SavedAccount } from '@/components/payouts/SavedAccount';
-import { QueryState, Screen } from '@/components/ui';
+import { PanelSkeleton, QueryState, Screen } from '@/components/ui';
 import { useAction, useCall } from '@/hooks/useCall';
 
 export default function RefundAccountScreen({ route }: StaticScreenProps<{ refundId: string }>) {

@@ -2,8 +2,7 @@ import { reportCalls, reportReasons } from '@marketplace/contract';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ReasonFields } from '@/components/operator/ReasonFields';
-import { StepHeading } from '@/components/sellers/StepScreen';
-import { EmptyState, Screen, SubmitButton } from '@/components/ui';
+import { EmptyState, Screen, StepHeading, SubmitButton } from '@/components/ui';
 import { useExplanationForm } from '@/hooks/sellers/useExplanationForm';
 import { useAction } from '@/hooks/useCall';
 
@@ -25,7 +24,7 @@ export default function ReportListingScreen({ route }: StaticScreenProps<{ listi
           title={t('sellers.reports.sent')}
           message={t('sellers.reports.sentHint')}
           action={{
-            label: t('sellers.reports.keepBrowsing'),
+            label: t('browse.keepBrowsing'),
             onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
           }}
         />

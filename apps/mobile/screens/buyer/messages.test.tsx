@@ -1,11 +1,19 @@
-import { disputeCalls, messageCalls, orderCalls, reviewCalls } from '@marketplace/contract';
+import {
+  disputeCalls,
+  messageCalls,
+  orderCalls,
+  reviewCalls,
+  type Conversation,
+  type Dispute,
+  type Message,
+} from '@marketplace/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { aUser, fakeApi, renderApp, setOnline } from '@/testing';
 import { anOrder } from '@/testing/orders';
 
 const order = anOrder({ id: '00000000-0000-4000-8000-000000000001', status: 'disputed' });
 const at = order.createdAt;
-const message = {
+const message: Message = {
   id: 'm',
   authorId: 'seller',
   authorRole: 'seller',
@@ -15,7 +23,7 @@ const message = {
   erased: false,
   at,
 };
-const conversation = {
+const conversation: Conversation = {
   id: 'c',
   kind: 'order',
   subjectId: order.id,
@@ -35,8 +43,8 @@ const summary = {
   status: 'open',
   openedAt: at,
   returnRequestedAt: null,
-};
-const dispute = {
+} as const;
+const dispute: Dispute = {
   ...summary,
   order,
   conversationId: 'c',
@@ -46,7 +54,8 @@ const dispute = {
   forOperator: null,
 };
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
 
 test("a phrase shows in its reader's language, in the list and in the thread", async () => {
   fakeApi.answer(messageCalls.list, {
@@ -98,7 +107,7 @@ test('a dispute needs a reason, a description and a connection', async () => {
 });
 
 test('an operator opens a silent case from the queue, with its history', async () => {
-  const forOperator = {
+  const forOperator: Dispute['forOperator'] = {
     silent: true,
     orderMessages: [],
     buyersDisputes: [{ ...summary, id: 'e', reason: 'other' }],
@@ -121,7 +130,16 @@ test('an operator opens a silent case from the queue, with its history', async (
 
 test('a review sends its stars', async () => {
   fakeApi.answer(orderCalls.get, order);
-  fakeApi.answer(reviewCalls.leave, { stars: 3 });
+  fakeApi.answer(reviewCalls.leave, {
+    id: 'r',
+    orderId: order.id,
+    reviewerId: order.buyerId,
+    sellerId: order.sellerId,
+    reviewer: order.buyer,
+    stars: 3,
+    comment: '',
+    createdAt: at,
+  });
   await renderApp(`/orders/${order.id}/review`, { language: 'vi' });
   fireEvent.press(await screen.findByRole('radio', { name: '3 trên 5 sao' }));
   await press('Gửi đánh giá');

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MoneyPanels } from '@/components/finance/MoneyPanels';
 import { WaitingRow } from '@/components/finance/WaitingRow';
-import { PanelSkeleton } from '@/components/payouts/PanelSkeleton';
-import { EmptyState, PagedList, QueryState, Screen, Text } from '@/components/ui';
+import { EmptyState, PagedList, PanelSkeleton, QueryState, Screen, Text } from '@/components/ui';
 import { useCall, usePagedCall } from '@/hooks/useCall';
 
 export default function OperatorFinanceScreen() {

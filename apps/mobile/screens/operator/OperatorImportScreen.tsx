@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Decisions } from '@/components/operator/CaseLayout';
 import { DecisionButton } from '@/components/operator/DecisionButton';
 import { ImportCaseView } from '@/components/operator/ImportCaseView';
-import { QueryState, Screen } from '@/components/ui';
+import { PendingScreen, Screen } from '@/components/ui';
 import { useAfterDecision } from '@/hooks/operator/useAfterDecision';
 import { useSeenListings } from '@/hooks/operator/useSeenListings';
 import { useAction, useCall } from '@/hooks/useCall';
@@ -67,9 +67,5 @@ export default function OperatorImportScreen({
   const title = t('sellers.operator.imports.caseTitle');
   const query = useCall(sellerCalls.importCase, { params }, { gcTime: 0 });
   if (query.data) return <ImportCheck key={params.id} title={title} request={query.data} />;
-  return (
-    <Screen title={title}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
-  );
+  return <PendingScreen title={title} query={query} />;
 }

@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterRow } from '@/components/operator/FilterRow';
-import { usePersonName } from '@/components/operator/PersonRow';
 import { EmptyState, ListRow, PagedList, Panel, Screen } from '@/components/ui';
 import { useReasonText } from '@/hooks/sellers/useReasonText';
 import { usePagedCall } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
+import { usePersonName } from '@/hooks/usePersonName';
 
 const filters = ['decisions', 'views'] as const;
 

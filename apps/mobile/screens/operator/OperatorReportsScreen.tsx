@@ -1,8 +1,15 @@
 import { reportCalls, type ReportQueueItem } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Cover } from '@/components/sellers/Cover';
-import { EmptyState, ListRow, PagedList, Panel, Screen, StatusChip } from '@/components/ui';
+import {
+  EmptyState,
+  ListRow,
+  PagedList,
+  Panel,
+  Screen,
+  StatusChip,
+  Thumbnail,
+} from '@/components/ui';
 import { usePagedCall } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -13,7 +20,7 @@ function Case({ id, title, coverUrl, status, reportCount, openedAt }: ReportQueu
   return (
     <Panel padded={false}>
       <ListRow
-        leading={<Cover url={coverUrl} />}
+        leading={<Thumbnail url={coverUrl} size={56} />}
         title={title}
         subtitle={`${t('sellers.operator.reports.count', { number: reportCount })}\n${format.dayAndTime(openedAt)}`}
         trailing={

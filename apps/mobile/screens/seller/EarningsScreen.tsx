@@ -4,9 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EarningOrderRow } from '@/components/payouts/EarningOrderRow';
 import { EarningsFigures } from '@/components/payouts/EarningsFigures';
-import { PanelSkeleton } from '@/components/payouts/PanelSkeleton';
 import { PayoutRow } from '@/components/payouts/PayoutRow';
-import { EmptyState, PagedList, QueryState, Screen, SegmentedTabs } from '@/components/ui';
+import {
+  EmptyState,
+  PagedList,
+  PanelSkeleton,
+  QueryState,
+  Screen,
+  SegmentedTabs,
+} from '@/components/ui';
 import { useCall, usePagedCall } from '@/hooks/useCall';
 
 const parts = ['held', 'next', 'payouts'] as const;

@@ -1,13 +1,12 @@
 import { sheetCalls } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ExportPanel } from '@/components/sheets/ExportPanel';
 import { PhotosPanel } from '@/components/sheets/PhotosPanel';
 import { PublishPanel } from '@/components/sheets/PublishPanel';
 import { UploadPanel } from '@/components/sheets/UploadPanel';
 import { UploadResult } from '@/components/sheets/UploadResult';
-import { EmptyState, QueryState, Screen, SkeletonList, Steps } from '@/components/ui';
+import { EmptyState, QueryState, Screen, SkeletonList, Steps, TwoColumns } from '@/components/ui';
 import { useSheetUpload } from '@/hooks/sheets/useSheetUpload';
 import { useCall } from '@/hooks/useCall';
 import { useSignedInUser } from '@/hooks/useSession';
@@ -22,17 +21,21 @@ function SheetSteps() {
       {({ listings, drafts, ready, photos }) => (
         <>
           <Steps labels={labels} current={drafts === 0 ? 0 : ready < drafts ? 1 : 2} />
-          <View className="gap-4 lg:flex-row lg:items-start">
-            <View className="gap-4 lg:flex-1">
-              <UploadPanel upload={upload} />
-              {upload.result && <UploadResult key={upload.startedAt} result={upload.result} />}
-            </View>
-            <View className="gap-4 lg:flex-1">
-              <PhotosPanel photos={photos} />
-              <PublishPanel drafts={drafts} ready={ready} />
-              <ExportPanel listings={listings} />
-            </View>
-          </View>
+          <TwoColumns
+            first={
+              <>
+                <UploadPanel upload={upload} />
+                {upload.result && <UploadResult key={upload.startedAt} result={upload.result} />}
+              </>
+            }
+            second={
+              <>
+                <PhotosPanel photos={photos} />
+                <PublishPanel drafts={drafts} ready={ready} />
+                <ExportPanel listings={listings} />
+              </>
+            }
+          />
         </>
       )}
     </QueryState>

@@ -1,9 +1,8 @@
 import { payoutCalls } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { PanelSkeleton } from '@/components/payouts/PanelSkeleton';
 import { SavedAccount } from '@/components/payouts/SavedAccount';
-import { EmptyState, Notice, QueryState, Screen } from '@/components/ui';
+import { EmptyState, Notice, PanelSkeleton, QueryState, Screen } from '@/components/ui';
 import { useAction, useCall } from '@/hooks/useCall';
 import { useSignedInUser } from '@/hooks/useSession';
 

@@ -34,7 +34,10 @@ const japanTimeNames: Record<Language, string> = {
   en: ' Japan time',
 };
 
-/** The day in Japan. `Intl` is not used, because its output differs between phones and servers. */
+/**
+ * The day in Japan of an instant, or a `YYYY-MM-DD` day as it is. `Intl` is not used, because its
+ * output differs between phones and servers.
+ */
 export function formatDay(date: Date | string, language: Language): string {
   const shifted = later(new Date(date), JAPAN_OFFSET);
   return dayFormats[language](

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SectionBand } from '@/components/ui';
+import { SectionBand } from './surfaces';
 
 export function Section({ title, children }: { title: string; children: ReactNode }) {
   return (

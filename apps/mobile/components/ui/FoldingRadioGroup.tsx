@@ -1,7 +1,8 @@
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, RadioGroup } from '@/components/ui';
+import { Button } from './Button';
+import { RadioGroup } from './choices';
 
 type Props<Value extends string> = ComponentProps<typeof RadioGroup<Value>>;
 

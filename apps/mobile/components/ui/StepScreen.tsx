@@ -1,6 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Screen, Steps, Text } from '@/components/ui';
+import { Screen } from './Screen';
+import { Steps } from './Steps';
+import { Text } from './Text';
 
 type StepScreenProps = ComponentProps<typeof Screen> & ComponentProps<typeof Steps>;
 

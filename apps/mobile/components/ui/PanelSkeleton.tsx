@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { Panel, Skeleton } from '@/components/ui';
+import { Skeleton } from './Skeleton';
+import { Panel } from './surfaces';
 
 /** Stands in for a panel of names and values. */
 export function PanelSkeleton({ rows = 5 }: { rows?: number }) {

@@ -1,7 +1,7 @@
-import { readDay, startOfJapanDay } from '@marketplace/contract';
+import { readDay } from '@marketplace/contract';
 import { useWatch, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { FormField } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { FormField } from './form';
 
 interface DayFieldProps<Values extends FieldValues, Checked> {
   control: Control<Values, unknown, Checked>;
@@ -23,7 +23,7 @@ export function DayField<Values extends FieldValues, Checked>({
       {...field}
       keyboardType="numbers-and-punctuation"
       autoCorrect={false}
-      hint={day ? `✓ ${format.day(startOfJapanDay(day))}` : example}
+      hint={day ? `✓ ${format.day(day)}` : example}
     />
   );
 }
