@@ -2,8 +2,8 @@ import type { User } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { Avatar, Button, GradientHeader, IconButton, RoundIcon, Text } from '@/components/ui';
-import { NotificationBell } from './NotificationBell';
 
 export function AccountHeader({ user }: { user: User | null }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { User, VerificationStatus } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { helpIcons, helpTopics } from '@/components/help/helpTopics';
 import { ListRow, Panel, StatusChip } from '@/components/ui';
 import type { Tint } from '@/constants/theme';
-import { helpIcons, helpTopics } from './helpTopics';
 
 const verificationTints: Record<VerificationStatus, Tint> = {
   none: 'muted',
@@ -34,7 +34,7 @@ export function BuyingRows() {
       />
       <ListRow
         icon="location-outline"
-        title={t('orders.addresses.title')}
+        title={t('addresses.title')}
         onPress={() => navigate('Addresses')}
       />
     </Panel>

@@ -16,8 +16,8 @@ export function AddressCard({ address }: { address: Address }) {
 
   async function askToRemove() {
     const sure = await confirm({
-      title: t('orders.addresses.removeTitle'),
-      message: t('orders.addresses.removeMessage'),
+      title: t('addresses.removeTitle'),
+      message: t('addresses.removeMessage'),
       confirmLabel: t('common.delete'),
     });
     if (sure) remove.mutate({ params });
@@ -40,12 +40,12 @@ export function AddressCard({ address }: { address: Address }) {
         />
       </View>
       {address.isDefault ? (
-        <StatusChip tone="success" icon="checkmark" label={t('orders.addresses.default')} />
+        <StatusChip tone="success" icon="checkmark" label={t('addresses.default')} />
       ) : (
         <Button
           variant="neutral"
           size="small"
-          label={t('orders.addresses.useAsDefault')}
+          label={t('addresses.useAsDefault')}
           loading={edit.isPending}
           onPress={() => edit.mutate({ params, body: { ...address, isDefault: true } })}
         />

@@ -2,7 +2,7 @@ import { prefectures, type Address } from '@marketplace/contract';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField, Screen, Select, SubmitButton, SwitchRow } from '@/components/ui';
-import { useAddressForm } from '@/hooks/orders/useAddressForm';
+import { useAddressForm } from '@/hooks/addresses/useAddressForm';
 import { useLanguage } from '@/hooks/useLanguage';
 
 interface AddressFormProps {
@@ -14,7 +14,7 @@ interface AddressFormProps {
 }
 
 export function AddressForm({ title, address, offerDefault, onSaved }: AddressFormProps) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'orders.addresses' });
+  const { t } = useTranslation(undefined, { keyPrefix: 'addresses' });
   const inJapanese = useLanguage() === 'ja';
   const { control, save, fillFromPostalCode, unknownPostalCode } = useAddressForm(address, onSaved);
 

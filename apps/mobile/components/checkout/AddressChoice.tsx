@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AddressText } from '@/components/addresses/AddressText';
 import { Button, Panel, QueryState, RadioGroup, Sheet, Skeleton } from '@/components/ui';
-import type { CheckoutChoices } from '@/hooks/orders/useCheckoutChoices';
+import type { CheckoutChoices } from '@/hooks/checkout/useCheckoutChoices';
 
 export function AddressChoice({
   listingId,
@@ -17,7 +17,7 @@ export function AddressChoice({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [choosing, setChoosing] = useState(false);
-  const title = t('orders.checkout.deliverTo');
+  const title = t('checkout.deliverTo');
 
   function choose(addressId: string) {
     setChoosing(false);
@@ -28,7 +28,7 @@ export function AddressChoice({
     <Button
       variant="secondary"
       icon="add"
-      label={t('orders.addresses.add')}
+      label={t('addresses.add')}
       onPress={() => {
         setChoosing(false);
         navigation.navigate('AddressForm', { listingId });
@@ -46,7 +46,7 @@ export function AddressChoice({
               <Button
                 variant="ghost"
                 size="small"
-                label={t('orders.checkout.changeAddress')}
+                label={t('checkout.changeAddress')}
                 onPress={() => setChoosing(true)}
               />
               <Sheet

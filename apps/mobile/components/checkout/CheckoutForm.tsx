@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountRows } from '@/components/orders/AmountRows';
 import { Button, ErrorText, Field, Panel, Screen } from '@/components/ui';
-import type { CheckoutAttempt } from '@/hooks/orders/useCheckoutAttempt';
-import { useCheckoutChoices } from '@/hooks/orders/useCheckoutChoices';
-import type { PlaceOrder } from '@/hooks/orders/usePlaceOrder';
+import type { CheckoutAttempt } from '@/hooks/checkout/useCheckoutAttempt';
+import { useCheckoutChoices } from '@/hooks/checkout/useCheckoutChoices';
+import type { PlaceOrder } from '@/hooks/checkout/usePlaceOrder';
 import { useSignedInUser } from '@/hooks/useSession';
 import { AddressChoice } from './AddressChoice';
 import { FinalTerms } from './FinalTerms';
@@ -32,9 +32,9 @@ export function CheckoutForm({ listing, addressId, attempt, placing }: CheckoutF
   const phone = needsPhone ? phoneField.safeParse(phoneText) : undefined;
   const phoneError = phone?.error?.issues[0]?.message;
   const missing = !address
-    ? t('orders.checkout.addressNeeded')
+    ? t('checkout.addressNeeded')
     : !paymentMethod
-      ? t('orders.checkout.methodNeeded')
+      ? t('checkout.methodNeeded')
       : phoneError;
 
   function place() {
@@ -56,7 +56,7 @@ export function CheckoutForm({ listing, addressId, attempt, placing }: CheckoutF
 
   return (
     <Screen
-      title={t('orders.checkout.title')}
+      title={t('checkout.title')}
       footer={
         <>
           <PlacingNotice placing={placing} choices={choices} />
@@ -64,7 +64,7 @@ export function CheckoutForm({ listing, addressId, attempt, placing }: CheckoutF
           <TotalLine totalJpy={totalJpy} paymentMethod={paymentMethod} />
           <Button
             needsNetwork
-            label={t('orders.checkout.place')}
+            label={t('checkout.place')}
             disabled={!choices.addresses.data || !choices.methods.data}
             loading={placing.isPending || placing.isSuccess}
             onPress={place}
@@ -81,8 +81,8 @@ export function CheckoutForm({ listing, addressId, attempt, placing }: CheckoutF
       {needsPhone && address && (
         <Panel>
           <Field
-            label={t('orders.checkout.phone')}
-            hint={t('orders.checkout.phoneHint')}
+            label={t('checkout.phone')}
+            hint={t('checkout.phoneHint')}
             inputMode="tel"
             autoComplete="tel"
             value={phoneText}
@@ -92,7 +92,7 @@ export function CheckoutForm({ listing, addressId, attempt, placing }: CheckoutF
         </Panel>
       )}
       <MethodChoice choices={choices} />
-      <Panel title={t('orders.checkout.summary')}>
+      <Panel title={t('checkout.summary')}>
         <AmountRows
           unitPriceJpy={listing.priceJpy}
           shippingFeeJpy={listing.shippingFeeJpy}

@@ -36,7 +36,7 @@ export function FinalTerms({
   listing: Listing;
   paymentMethod?: PaymentMethod;
 }) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'orders.checkout.terms' });
+  const { t } = useTranslation(undefined, { keyPrefix: 'checkout.terms' });
   const format = useFormat();
   const navigation = useNavigation();
   const business = listing.sellerType === 'business';

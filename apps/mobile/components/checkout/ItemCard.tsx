@@ -19,17 +19,15 @@ export function ItemCard({ listing, quantity, onQuantity }: ItemCardProps) {
     <View className="gap-3 rounded-panel border border-line bg-fill p-4">
       <ItemSummary title={listing.title} coverUrl={listing.photoUrls[0]}>
         <Text variant="small" tone="muted">
-          {t('orders.checkout.soldBy', { name: listing.seller.displayName })}
+          {t('checkout.soldBy', { name: listing.seller.displayName })}
         </Text>
-        <Text variant="label">
-          {t('orders.checkout.each', { price: format.yen(listing.priceJpy) })}
-        </Text>
+        <Text variant="label">{t('checkout.each', { price: format.yen(listing.priceJpy) })}</Text>
       </ItemSummary>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text variant="label">{t('orders.checkout.quantity')}</Text>
+          <Text variant="label">{t('checkout.quantity')}</Text>
           <Text variant="small" tone="muted">
-            {t('orders.checkout.inStock', { stock: format.count(listing.stock) })}
+            {t('checkout.inStock', { stock: format.count(listing.stock) })}
           </Text>
         </View>
         <Stepper value={quantity} most={listing.stock} onChange={onQuantity} />

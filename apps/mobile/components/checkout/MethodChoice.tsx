@@ -8,7 +8,7 @@ import {
 } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { Panel, QueryState, RadioGroup, Select, Skeleton, Text } from '@/components/ui';
-import type { CheckoutChoices } from '@/hooks/orders/useCheckoutChoices';
+import type { CheckoutChoices } from '@/hooks/checkout/useCheckoutChoices';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
 import { methodIcons, worksOnThisDevice } from '@/lib/orders/methods';
@@ -21,17 +21,17 @@ export function MethodChoice({
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
-  const title = t('orders.checkout.payWith');
+  const title = t('checkout.payWith');
 
   function describe(method: PaymentMethod, bar: MethodBar | null): string | undefined {
     const { window, maxTotalJpy } = paymentTerms[method];
     if (bar === 'method_over_limit' && maxTotalJpy) {
-      return t('orders.checkout.overLimit', { limit: format.yen(maxTotalJpy) });
+      return t('checkout.overLimit', { limit: format.yen(maxTotalJpy) });
     }
     if (bar) return errorText(bar);
     if (isOnline(method)) return undefined;
     const how = method === 'konbini' ? 'payInCash' : 'payByTransfer';
-    return t(`orders.payments.${how}`, { days: window / DAY });
+    return t(`payments.${how}`, { days: window / DAY });
   }
 
   return (
@@ -39,7 +39,7 @@ export function MethodChoice({
       <QueryState query={methods} skeleton={<Skeleton className="h-60" />}>
         {({ items }) =>
           items.length === 0 ? (
-            <Text tone="muted">{t('orders.checkout.noMethods')}</Text>
+            <Text tone="muted">{t('checkout.noMethods')}</Text>
           ) : (
             <RadioGroup
               hideLabel
@@ -61,12 +61,12 @@ export function MethodChoice({
       </QueryState>
       {paymentMethod === 'konbini' && (
         <Select
-          label={t('orders.checkout.chain')}
+          label={t('checkout.chain')}
           value={konbiniChain}
           onChange={(konbiniChain) => pick({ konbiniChain })}
           options={konbiniChains.map((value) => ({
             value,
-            label: t(`orders.payments.chains.${value}`),
+            label: t(`payments.chains.${value}`),
           }))}
         />
       )}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ErrorText, Notice } from '@/components/ui';
-import type { CheckoutChoices } from '@/hooks/orders/useCheckoutChoices';
-import type { PlaceOrder } from '@/hooks/orders/usePlaceOrder';
+import type { CheckoutChoices } from '@/hooks/checkout/useCheckoutChoices';
+import type { PlaceOrder } from '@/hooks/checkout/usePlaceOrder';
 import { useFormat } from '@/hooks/useFormat';
 import { isRefusal } from '@/lib/api';
 
@@ -21,8 +21,8 @@ export function PlacingNotice({
     return (
       <Notice
         tone="danger"
-        title={t('orders.checkout.unanswered')}
-        message={t('orders.checkout.unansweredHint')}
+        title={t('checkout.unanswered')}
+        message={t('checkout.unansweredHint')}
       />
     );
   }
@@ -30,8 +30,8 @@ export function PlacingNotice({
     return (
       <Notice
         tone="danger"
-        title={t('orders.checkout.stockShort', { stock: format.count(quantity) })}
-        message={t('orders.checkout.stockShortHint')}
+        title={t('checkout.stockShort', { stock: format.count(quantity) })}
+        message={t('checkout.stockShortHint')}
       />
     );
   }
@@ -39,11 +39,11 @@ export function PlacingNotice({
     return (
       <Notice
         tone="danger"
-        title={t('orders.checkout.totalChanged', {
+        title={t('checkout.totalChanged', {
           before: format.yen(totalSeenJpy),
           now: format.yen(totalJpy),
         })}
-        message={t('orders.checkout.totalChangedHint')}
+        message={t('checkout.totalChangedHint')}
       />
     );
   }

@@ -32,12 +32,12 @@ export function Stepper({ value, most, onChange }: StepperProps) {
     <View className="flex-row items-center rounded-full border border-line bg-surface">
       <IconButton
         icon="remove"
-        label={t('orders.checkout.fewer')}
+        label={t('checkout.fewer')}
         disabled={value <= 1}
         onPress={() => step(-1)}
       />
       <TextInput
-        aria-label={t('orders.checkout.quantity')}
+        aria-label={t('checkout.quantity')}
         inputMode="numeric"
         selectTextOnFocus
         maxFontSizeMultiplier={1.3}
@@ -49,7 +49,7 @@ export function Stepper({ value, most, onChange }: StepperProps) {
       />
       <IconButton
         icon="add"
-        label={t('orders.checkout.more')}
+        label={t('checkout.more')}
         disabled={value >= most}
         onPress={() => step(1)}
       />

@@ -20,7 +20,7 @@ export function TotalLine({
         <Text variant="label">{t('orders.amounts.total')}</Text>
         {paymentMethod && (
           <Text variant="caption" tone="muted">
-            {t('orders.checkout.payingBy', { method: t(`common.paymentMethod.${paymentMethod}`) })}
+            {t('checkout.payingBy', { method: t(`common.paymentMethod.${paymentMethod}`) })}
           </Text>
         )}
       </View>

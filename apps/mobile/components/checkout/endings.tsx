@@ -1,20 +1,20 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen } from '@/components/ui';
-import type { CheckoutAttempts } from '@/hooks/orders/useCheckoutAttempt';
-import type { PlaceOrder } from '@/hooks/orders/usePlaceOrder';
+import type { CheckoutAttempts } from '@/hooks/checkout/useCheckoutAttempt';
+import type { PlaceOrder } from '@/hooks/checkout/usePlaceOrder';
 import { useGoBack } from '@/hooks/useGoBack';
 
 export function NotForSale({ own, soldOut }: { own: boolean; soldOut: boolean }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
-    <Screen title={t('orders.checkout.title')}>
+    <Screen title={t('checkout.title')}>
       <EmptyState
         icon={own ? 'pricetag-outline' : 'bag-remove-outline'}
-        title={t(`orders.checkout.closed.${own ? 'own' : soldOut ? 'soldOut' : 'offSale'}`)}
-        message={t(`orders.checkout.closed.${own ? 'ownHint' : 'hint'}`)}
-        action={{ label: t('orders.checkout.closed.back'), onPress: goBack }}
+        title={t(`checkout.closed.${own ? 'own' : soldOut ? 'soldOut' : 'offSale'}`)}
+        message={t(`checkout.closed.${own ? 'ownHint' : 'hint'}`)}
+        action={{ label: t('checkout.closed.back'), onPress: goBack }}
       />
     </Screen>
   );
@@ -43,14 +43,14 @@ export function AlreadyOrdered({ orderId, attempts, placing }: AlreadyOrderedPro
   }
 
   return (
-    <Screen title={t('orders.checkout.title')}>
+    <Screen title={t('checkout.title')}>
       <EmptyState
         icon="bag-check-outline"
-        title={t('orders.checkout.wentThrough.title')}
-        message={t('orders.checkout.wentThrough.hint')}
-        action={{ label: t('orders.checkout.wentThrough.view'), onPress: view }}
+        title={t('checkout.wentThrough.title')}
+        message={t('checkout.wentThrough.hint')}
+        action={{ label: t('checkout.wentThrough.view'), onPress: view }}
       />
-      <Button variant="ghost" label={t('orders.checkout.wentThrough.again')} onPress={orderAgain} />
+      <Button variant="ghost" label={t('checkout.wentThrough.again')} onPress={orderAgain} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { Finance } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PausedNotice } from '@/components/payouts/PauseSwitch';
+import { PausedNotice } from '@/components/transfers/PauseSwitch';
 import { Button, DetailRow, Divider, Panel, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { MovementSheet } from './MovementSheet';

@@ -2,7 +2,7 @@ import { payoutCalls, type WaitingMoney } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountFormWithCode } from '@/components/payouts/BankAccountForm';
+import { AccountFormWithCode } from '@/components/bankAccounts/BankAccountForm';
 import { ListRow, Panel, Sheet, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import mark from '@/assets/mark.png';
-import { NotificationBell } from '@/components/account/NotificationBell';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { GradientHeader, Icon, IconButton, Image, Text } from '@/components/ui';
 import { wantsKeyboard } from '@/lib/search/wantsKeyboard';
 

@@ -12,7 +12,7 @@ import {
   StepScreen,
   SubmitButton,
 } from '@/components/ui';
-import { NEW_PAPERS, usePapersForm } from '@/hooks/sellers/usePapersForm';
+import { NEW_PAPERS, usePapersForm } from '@/hooks/imports/usePapersForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { ChooseListings } from './ChooseListings';
 import { PapersFields } from './PapersFields';

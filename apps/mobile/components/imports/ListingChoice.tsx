@@ -2,7 +2,7 @@ import { explanationText, type ImportListing } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon, StatusChip, Text, Thumbnail } from '@/components/ui';
-import { useReasonText } from '@/hooks/sellers/useReasonText';
+import { useReasonText } from '@/hooks/reasons/useReasonText';
 
 const tones = {
   none: 'muted',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PhotosField } from '@/components/photos/PhotosField';
 import { DayField, FormField, RadioGroup, StepHeading } from '@/components/ui';
-import { NEW_PAPERS, type PapersForm } from '@/hooks/sellers/usePapersForm';
+import { NEW_PAPERS, type PapersForm } from '@/hooks/imports/usePapersForm';
 import { useCall } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
 

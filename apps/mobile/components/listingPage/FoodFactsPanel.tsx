@@ -13,7 +13,7 @@ export function FoodFactsPanel({ facts }: { facts: FoodFacts }) {
     : t('sell.food.notStated');
 
   return (
-    <Panel title={t('sell.form.fields.foodFacts')}>
+    <Panel title={t('listingForm.fields.foodFacts')}>
       {bestBefore ? (
         <DetailRow label={t('sell.food.bestBefore')} value={format.day(bestBefore)} />
       ) : null}

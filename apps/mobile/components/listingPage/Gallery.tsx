@@ -16,8 +16,7 @@ export function Gallery({ urls }: { urls: string[] }) {
   const pager = useRef<ScrollView>(null);
   const [index, setIndex] = useState(0);
   const [zoomed, setZoomed] = useState(false);
-  const position = (at: number) =>
-    t('sell.photos.position', { number: at + 1, total: urls.length });
+  const position = (at: number) => t('photos.position', { number: at + 1, total: urls.length });
 
   if (urls.length === 0) return null;
   return (

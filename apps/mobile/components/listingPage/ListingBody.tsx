@@ -65,7 +65,7 @@ function Description({
   const translated = reader === language ? undefined : translations?.[reader]?.description;
   if (!description && !translated) return null;
   return (
-    <Panel title={t('sell.form.fields.description')}>
+    <Panel title={t('listingForm.fields.description')}>
       {description ? (
         <Text selectable lang={language}>
           {description}
@@ -90,7 +90,7 @@ function Facts({ listing }: { listing: ShownListing }) {
     <Panel>
       <View>
         <DetailRow
-          label={t('sell.form.fields.condition')}
+          label={t('listingForm.fields.condition')}
           value={t(`common.condition.${listing.condition}`)}
         />
         <Text variant="caption" tone="muted" className="text-right">
@@ -98,7 +98,7 @@ function Facts({ listing }: { listing: ShownListing }) {
         </Text>
       </View>
       <DetailRow
-        label={t('sell.form.fields.stock')}
+        label={t('listingForm.fields.stock')}
         value={
           listing.stock === 0
             ? t('common.listingStatus.sold_out')
@@ -106,11 +106,11 @@ function Facts({ listing }: { listing: ShownListing }) {
         }
       />
       <DetailRow
-        label={t('sell.form.fields.shipFromPrefecture')}
+        label={t('listingForm.fields.shipFromPrefecture')}
         value={format.prefecture(listing.shipFromPrefecture)}
       />
       <DetailRow
-        label={t('sell.form.fields.category')}
+        label={t('listingForm.fields.category')}
         value={t(`common.category.${listing.category}`)}
       />
     </Panel>

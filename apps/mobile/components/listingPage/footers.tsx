@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FavouriteButton } from '@/components/listings/FavouriteButton';
 import { Button } from '@/components/ui';
-import { useDeleteListing } from '@/hooks/sell/useDeleteListing';
+import { useDeleteListing } from '@/hooks/listings/useDeleteListing';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useRequireSignIn } from '@/hooks/useSession';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui';
-import { useFavourite } from '@/hooks/useFavourite';
+import { useFavourite } from '@/hooks/listings/useFavourite';
 
 interface FavouriteButtonProps {
   listingId: string;

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorText, ListRow, Sheet, toast } from '@/components/ui';
-import { useDeleteListing } from '@/hooks/sell/useDeleteListing';
+import { useDeleteListing } from '@/hooks/listings/useDeleteListing';
 import { useAction } from '@/hooks/useCall';
 import { invalidate } from '@/lib/api';
 import { RestockForm } from './RestockForm';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconButton, StatusChip, Text } from '@/components/ui';
-import { useConfirmDiscard } from '@/hooks/sell/useConfirmDiscard';
+import { useConfirmDiscard } from '@/hooks/listingForm/useConfirmDiscard';
 import { useFormat } from '@/hooks/useFormat';
 import { TAB_DRAFT, type Draft } from '@/lib/listings/draft';
 import { RowFrame } from './RowFrame';

@@ -2,7 +2,7 @@ import { japanDay, type Listing } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components/ui';
-import { useReasonText } from '@/hooks/sellers/useReasonText';
+import { useReasonText } from '@/hooks/reasons/useReasonText';
 
 const isPast = (day: string | null | undefined) => Boolean(day && day < japanDay(new Date()));
 

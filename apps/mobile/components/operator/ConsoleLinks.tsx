@@ -2,7 +2,7 @@ import { payoutCalls, statementCalls } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ExpiryWarning } from '@/components/bank/ExpiryWarning';
+import { ExpiryWarning } from '@/components/statements/ExpiryWarning';
 import { ListRow, Panel, StatusChip } from '@/components/ui';
 import { useCall } from '@/hooks/useCall';
 
@@ -17,7 +17,7 @@ export function ConsoleLinks() {
     <>
       {bank && <ExpiryWarning overview={bank} />}
       <View className="gap-4 lg:flex-row lg:items-start">
-        <Panel title={t('sellers.operator.money')} padded={false} className="pb-2 lg:flex-1">
+        <Panel title={t('operator.money')} padded={false} className="pb-2 lg:flex-1">
           <ListRow
             icon="document-text-outline"
             title={t('bank.statements.title')}
@@ -47,15 +47,15 @@ export function ConsoleLinks() {
             onPress={() => navigation.navigate('OperatorFinance')}
           />
         </Panel>
-        <Panel title={t('sellers.operator.tools')} padded={false} className="pb-2 lg:flex-1">
+        <Panel title={t('operator.tools')} padded={false} className="pb-2 lg:flex-1">
           <ListRow
             icon="search-outline"
-            title={t('sellers.operator.lookup.title')}
+            title={t('operator.lookup.title')}
             onPress={() => navigation.navigate('OperatorLookup')}
           />
           <ListRow
             icon="list-outline"
-            title={t('sellers.operator.log.title')}
+            title={t('operator.log.title')}
             onPress={() => navigation.navigate('OperatorLog')}
           />
           <ListRow

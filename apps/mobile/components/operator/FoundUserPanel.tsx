@@ -16,7 +16,7 @@ export function FoundUserPanel({ user }: { user: FoundUser }) {
   const { id, identity, sellerType, suspended } = user;
   const verificationId = identity?.verificationId;
   const change = useAction(suspended ? operatorCalls.reinstate : operatorCalls.suspend);
-  const label = t(`sellers.operator.lookup.${suspended ? 'reinstate' : 'suspend'}`);
+  const label = t(`operator.lookup.${suspended ? 'reinstate' : 'suspend'}`);
   return (
     <Panel>
       <View className="flex-row items-center gap-3">
@@ -26,9 +26,7 @@ export function FoundUserPanel({ user }: { user: FoundUser }) {
           <View className="flex-row flex-wrap gap-1.5">
             <StatusChip label={t(`common.verificationStatus.${user.verificationStatus}`)} />
             {sellerType && <StatusChip label={t(`common.sellerType.${sellerType}`)} />}
-            {suspended && (
-              <StatusChip tone="danger" label={t('sellers.operator.lookup.suspended')} />
-            )}
+            {suspended && <StatusChip tone="danger" label={t('operator.lookup.suspended')} />}
           </View>
         </View>
       </View>
@@ -40,7 +38,7 @@ export function FoundUserPanel({ user }: { user: FoundUser }) {
       {identity && (
         <>
           {user.deleted && (
-            <Notice icon="lock-closed-outline" message={t('sellers.operator.lookup.sealed')} />
+            <Notice icon="lock-closed-outline" message={t('operator.lookup.sealed')} />
           )}
           <DetailRow label={t('sellers.verification.legalName')} value={identity.legalName} />
           <DetailRow
@@ -53,7 +51,7 @@ export function FoundUserPanel({ user }: { user: FoundUser }) {
         <Button
           variant="neutral"
           size="small"
-          label={t('sellers.operator.verifications.caseTitle')}
+          label={t('operator.verifications.caseTitle')}
           onPress={() => navigation.navigate('OperatorVerification', { id: verificationId })}
         />
       ) : null}
@@ -63,7 +61,7 @@ export function FoundUserPanel({ user }: { user: FoundUser }) {
           size="small"
           label={label}
           title={label}
-          message={suspended ? undefined : t('sellers.operator.lookup.suspendHint')}
+          message={suspended ? undefined : t('operator.lookup.suspendHint')}
           onSubmit={(body) => change.mutateAsync({ params: { id }, body })}
         />
       )}

@@ -25,7 +25,7 @@ export function ImportCaseView({ request, seen }: ImportCaseViewProps) {
   const facts = (
     <>
       <PersonRow person={request.seller} subtitle={request.companyName ?? undefined} />
-      <Panel title={t('sellers.operator.verifications.typed')}>
+      <Panel title={t('operator.verifications.typed')}>
         <DetailRow label={t('sellers.imports.importerName')} value={papers.importerName} />
         <DetailRow label={t('sellers.imports.permitNo')} value={papers.permitNo} />
         <DetailRow label={t('sellers.imports.permitDate')} value={format.day(papers.permitDate)} />
@@ -34,7 +34,7 @@ export function ImportCaseView({ request, seen }: ImportCaseViewProps) {
           value={papers.foodNotificationNo ?? '—'}
         />
         <DetailRow
-          label={t('sellers.operator.imports.approvedBefore')}
+          label={t('operator.imports.approvedBefore')}
           value={format.count(request.approvedCount)}
         />
       </Panel>
@@ -46,11 +46,11 @@ export function ImportCaseView({ request, seen }: ImportCaseViewProps) {
       <Panel title={t('sellers.imports.photos')}>
         <EvidencePhotos photos={photos} />
       </Panel>
-      {waitingCount === 0 && <Notice message={t('sellers.operator.imports.decided')} />}
+      {waitingCount === 0 && <Notice message={t('operator.imports.decided')} />}
       {waitingCount > 1 && (
         <Checkbox
           label={t('sellers.imports.chooseAll')}
-          description={t('sellers.operator.imports.waiting', { number: waitingCount })}
+          description={t('operator.imports.waiting', { number: waitingCount })}
           value={seen.chosen.length === listings.length}
           onChange={seen.setAll}
         />
@@ -63,7 +63,7 @@ export function ImportCaseView({ request, seen }: ImportCaseViewProps) {
             onChange={(ticked) => seen.set(listing, ticked)}
           />
           {!papers.foodNotificationNo && needsFoodNotification(listing) && (
-            <Notice tone="warning" message={t('sellers.operator.imports.foodWithoutNumber')} />
+            <Notice tone="warning" message={t('operator.imports.foodWithoutNumber')} />
           )}
           <ListingContentView listing={listing} />
         </Panel>

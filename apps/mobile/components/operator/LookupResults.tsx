@@ -48,11 +48,9 @@ function ListingRow({
           <DecisionButton
             variant="ghost"
             size="small"
-            label={t(`sellers.operator.reports.${hidden ? 'restore' : 'hide'}`)}
+            label={t(`operator.reports.${hidden ? 'restore' : 'hide'}`)}
             title={title}
-            message={t(
-              hidden ? 'sellers.operator.reports.keepHint' : 'sellers.operator.sellerReadsReason',
-            )}
+            message={t(hidden ? 'operator.reports.keepHint' : 'operator.sellerReadsReason')}
             presets={hidden ? ['no_violation'] : reportReasons}
             onSubmit={(body) => change.mutateAsync({ params: { id }, body })}
           />
@@ -83,21 +81,21 @@ export function LookupResults({ users, listings, orders }: LookupResult) {
       <EmptyState
         icon="search-outline"
         title={t('common.noMatches')}
-        message={t('sellers.operator.lookup.nothing')}
+        message={t('operator.lookup.nothing')}
       />
     );
   }
   const records = (
     <>
       {orders.length > 0 && (
-        <Panel title={t('sellers.operator.lookup.orders')} padded={false} className="pb-2">
+        <Panel title={t('operator.lookup.orders')} padded={false} className="pb-2">
           {orders.map((order) => (
             <OrderRow key={order.id} {...order} />
           ))}
         </Panel>
       )}
       {listings.length > 0 && (
-        <Panel title={t('sellers.operator.lookup.listings')} padded={false} className="pb-2">
+        <Panel title={t('operator.lookup.listings')} padded={false} className="pb-2">
           {listings.map((listing) => (
             <ListingRow key={listing.id} {...listing} />
           ))}

@@ -40,11 +40,11 @@ export function QueueCards({ queues }: { queues: Queues }) {
           >
             <RoundIcon name={icon} tone={tone} size={48} />
             <View className="flex-1">
-              <Text weight="semibold">{t(`sellers.operator.queues.${queue}`)}</Text>
+              <Text weight="semibold">{t(`operator.queues.${queue}`)}</Text>
               <Text variant="small" tone="muted">
                 {oldestAt
-                  ? t('sellers.operator.waitingSince', { time: format.dayAndTime(oldestAt) })
-                  : t('sellers.operator.nothingWaiting')}
+                  ? t('operator.waitingSince', { time: format.dayAndTime(oldestAt) })
+                  : t('operator.nothingWaiting')}
               </Text>
             </View>
             <Text variant="display" tone={count > 0 ? tone : 'muted'}>

@@ -1,7 +1,7 @@
 import type { Explanation } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog, SubmitButton } from '@/components/ui';
-import { useExplanationForm } from '@/hooks/sellers/useExplanationForm';
+import { useExplanationForm } from '@/hooks/reasons/useExplanationForm';
 import { ReasonFields } from './ReasonFields';
 
 export interface ReasonDialogProps {

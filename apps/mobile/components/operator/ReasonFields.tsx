@@ -2,8 +2,8 @@ import { REASON_LENGTH } from '@marketplace/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FoldingRadioGroup, FormField } from '@/components/ui';
-import { OWN_WORDS, type useExplanationForm } from '@/hooks/sellers/useExplanationForm';
-import { useReasonText } from '@/hooks/sellers/useReasonText';
+import { OWN_WORDS, type useExplanationForm } from '@/hooks/reasons/useExplanationForm';
+import { useReasonText } from '@/hooks/reasons/useReasonText';
 
 interface ReasonFieldsProps {
   control: ReturnType<typeof useExplanationForm>['control'];
@@ -23,7 +23,7 @@ export function ReasonFields({ control, presets }: ReasonFieldsProps) {
           label={t('common.reason')}
           options={[
             ...presets.map((value) => ({ value, label: reasonText(value) })),
-            { value: OWN_WORDS, label: t('sellers.operator.reason.other') },
+            { value: OWN_WORDS, label: t('operator.reason.other') },
           ]}
           value={field.value}
           onChange={field.onChange}
@@ -34,7 +34,7 @@ export function ReasonFields({ control, presets }: ReasonFieldsProps) {
         <FormField
           control={control}
           name="words"
-          label={isReason ? t('common.reason') : t('sellers.operator.reason.note')}
+          label={isReason ? t('common.reason') : t('operator.reason.note')}
           optional={!isReason}
           limit={REASON_LENGTH}
           multiline

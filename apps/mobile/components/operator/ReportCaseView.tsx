@@ -1,7 +1,7 @@
 import { explanationText, type ReportCase } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, Notice, Panel, StatusChip } from '@/components/ui';
-import { useReasonText } from '@/hooks/sellers/useReasonText';
+import { useReasonText } from '@/hooks/reasons/useReasonText';
 import { useFormat } from '@/hooks/useFormat';
 import { usePersonName } from '@/hooks/usePersonName';
 import { CaseLayout } from './CaseLayout';
@@ -16,9 +16,9 @@ export function ReportCaseView({ outcome, listing, seller, reports }: ReportCase
 
   const facts = (
     <>
-      {outcome && <Notice message={t(`sellers.operator.reports.outcomes.${outcome}`)} />}
+      {outcome && <Notice message={t(`operator.reports.outcomes.${outcome}`)} />}
       <Panel
-        title={t('sellers.operator.reports.count', { number: reports.length })}
+        title={t('operator.reports.count', { number: reports.length })}
         padded={false}
         className="pb-2"
       >

@@ -6,7 +6,7 @@ import { Button, ListRow, Notice, Panel, StatusChip, Text } from '@/components/u
 import { ApplicationDetails } from '@/components/verification/ApplicationDetails';
 import { statusLooks } from '@/components/verification/ApplicationStatus';
 import { photoLabelKey } from '@/components/verification/photoLabels';
-import { useReasonText } from '@/hooks/sellers/useReasonText';
+import { useReasonText } from '@/hooks/reasons/useReasonText';
 import { useFormat } from '@/hooks/useFormat';
 import { CaseLayout } from './CaseLayout';
 import { EvidencePhotos } from './EvidencePhotos';
@@ -23,7 +23,7 @@ function SuspendedMatch({
   return (
     <Notice
       tone="danger"
-      message={t(`sellers.operator.verifications.${departed ? 'matchDeparted' : 'matchPresent'}`, {
+      message={t(`operator.verifications.${departed ? 'matchDeparted' : 'matchPresent'}`, {
         day,
       })}
     >
@@ -31,7 +31,7 @@ function SuspendedMatch({
         variant="secondary"
         size="small"
         className="self-start"
-        label={t('sellers.operator.lookup.title')}
+        label={t('operator.lookup.title')}
         onPress={() => navigation.navigate('OperatorLookup', { q: userId })}
       />
     </Notice>
@@ -43,7 +43,7 @@ function Earlier({ earlier }: Pick<VerificationCase, 'earlier'>) {
   const format = useFormat();
   const reasonText = useReasonText();
   return (
-    <Panel title={t('sellers.operator.verifications.earlier')} padded={false} className="pb-2">
+    <Panel title={t('operator.verifications.earlier')} padded={false} className="pb-2">
       {earlier.map(({ id, legalName, status, rejectReason, submittedAt }) => (
         <ListRow
           key={id}
@@ -89,7 +89,7 @@ export function VerificationCaseView({ application }: { application: Verificatio
               person={application.applicant}
               subtitle={format.dayAndTime(application.submittedAt)}
             />
-            <Panel title={t('sellers.operator.verifications.typed')}>
+            <Panel title={t('operator.verifications.typed')}>
               <ApplicationDetails details={application} />
             </Panel>
             {application.type === 'business' && (
@@ -99,9 +99,9 @@ export function VerificationCaseView({ application }: { application: Verificatio
           </>
         }
         evidence={
-          <Panel title={t('sellers.operator.verifications.photos')}>
+          <Panel title={t('operator.verifications.photos')}>
             <Text variant="small" tone="muted">
-              {t(`sellers.operator.verifications.${photos.length > 0 ? 'viewsLogged' : 'noPhoto'}`)}
+              {t(`operator.verifications.${photos.length > 0 ? 'viewsLogged' : 'noPhoto'}`)}
             </Text>
             <EvidencePhotos photos={photos} />
           </Panel>

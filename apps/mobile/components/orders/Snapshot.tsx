@@ -39,7 +39,7 @@ export function Snapshot({ order, expanded = false }: { order: Order; expanded?:
           {sold.foodFacts && <FoodFactsPanel facts={sold.foodFacts} />}
           {business && (
             <View>
-              <Text variant="label">{t('orders.checkout.terms.sellerDetails')}</Text>
+              <Text variant="label">{t('checkout.terms.sellerDetails')}</Text>
               {Object.entries(business).map(([name, value]) => (
                 <Text key={name} selectable variant="small" tone="muted">
                   {value}

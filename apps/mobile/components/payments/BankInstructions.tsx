@@ -15,47 +15,47 @@ export function BankInstructions({ account, referenceCode, payment }: BankInstru
   const format = useFormat();
   const { receivedJpy, missingJpy } = payment;
   return (
-    <Panel title={t('orders.payments.bank.title')}>
+    <Panel title={t('payments.bank.title')}>
       {receivedJpy > 0 && (
         <Notice
           tone="warning"
-          message={t('orders.payments.bank.partPaid', {
+          message={t('payments.bank.partPaid', {
             received: format.yen(receivedJpy),
             missing: format.yen(missingJpy),
           })}
         />
       )}
       <CopyRow
-        label={t('orders.payments.amount')}
+        label={t('payments.amount')}
         value={format.yen(missingJpy)}
         copyText={String(missingJpy)}
       />
       <CopyRow
-        label={t('orders.payments.bank.bank')}
+        label={t('payments.bank.bank')}
         value={`${account.bankName} (${account.bankCode})`}
         copyText={account.bankName}
       />
       <CopyRow
-        label={t('orders.payments.bank.branch')}
+        label={t('payments.bank.branch')}
         value={`${account.branch} (${account.branchCode})`}
         copyText={account.branch}
       />
       <CopyRow
-        label={`${t('orders.payments.bank.number')} · ${t(`common.accountType.${account.type}`)}`}
+        label={`${t('payments.bank.number')} · ${t(`common.accountType.${account.type}`)}`}
         value={account.number}
       />
       <CopyRow
-        label={t('orders.payments.bank.holder')}
+        label={t('payments.bank.holder')}
         value={account.holderKana.normalize('NFKC')}
         copyText={account.holderKana}
       />
       <Divider />
-      <Text variant="label">{t('orders.payments.bank.whereTitle')}</Text>
-      <CopyRow label={t('orders.payments.bank.reference')} value={referenceCode} />
+      <Text variant="label">{t('payments.bank.whereTitle')}</Text>
+      <CopyRow label={t('payments.bank.reference')} value={referenceCode} />
       <PayerNamePicture referenceCode={referenceCode} />
-      <Text variant="small">{t('orders.payments.bank.where')}</Text>
+      <Text variant="small">{t('payments.bank.where')}</Text>
       <Text variant="small" tone="muted">
-        {t('orders.payments.bank.delay')}
+        {t('payments.bank.delay')}
       </Text>
     </Panel>
   );

@@ -24,7 +24,7 @@ export function ClerkCard({ slip, amountJpy, onClose }: ClerkCardProps) {
     [japanese.amount, `${formatCount(amountJpy, 'ja')}円`],
   ];
   return (
-    <Layer label={t('orders.payments.konbini.showClerk')} onClose={onClose}>
+    <Layer label={t('payments.konbini.showClerk')} onClose={onClose}>
       <View className="flex-1 bg-surface" style={{ paddingTop: top, paddingBottom: bottom }}>
         <ScrollView contentContainerClassName="w-full max-w-column grow justify-center gap-5 self-center p-5">
           <Text variant="display">{REQUEST}</Text>
@@ -40,7 +40,7 @@ export function ClerkCard({ slip, amountJpy, onClose }: ClerkCardProps) {
               </Text>
             </View>
           ))}
-          <Text tone="muted">{t('orders.payments.konbini.clerkMeaning')}</Text>
+          <Text tone="muted">{t('payments.konbini.clerkMeaning')}</Text>
           <Button variant="neutral" label={t('common.close')} onPress={onClose} />
         </ScrollView>
       </View>

@@ -15,7 +15,7 @@ interface HowToPayProps {
 
 /** For the buyer of an unpaid order. Past the deadline it stops inviting payment, offline too. */
 export function HowToPay({ order, receivedAt, onPaying }: HowToPayProps) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'orders.payments' });
+  const { t } = useTranslation(undefined, { keyPrefix: 'payments' });
   const timeLeft = useTimeLeft(order.paymentDeadline ?? order.now, order.now, receivedAt);
   const { payment } = order;
   if (!payment) return null;

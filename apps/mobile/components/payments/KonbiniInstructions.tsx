@@ -15,7 +15,7 @@ const kiosks: Partial<Record<KonbiniChain, 'loppi' | 'copier'>> = {
 };
 
 export function KonbiniInstructions({ slip, amountJpy }: { slip: KonbiniSlip; amountJpy: number }) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'orders.payments' });
+  const { t } = useTranslation(undefined, { keyPrefix: 'payments' });
   const format = useFormat();
   const readsJapanese = useLanguage() === 'ja';
   const [showingClerk, setShowingClerk] = useState(false);

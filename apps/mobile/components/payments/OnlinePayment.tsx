@@ -48,18 +48,18 @@ export function OnlinePayment({ order, payment, method, timeLeft, onPaying }: On
     <Panel>
       <View role="timer" className="flex-row items-baseline justify-between gap-3">
         <Text tone="muted" className="shrink">
-          {t('orders.payments.online.timeLeft')}
+          {t('payments.online.timeLeft')}
         </Text>
         <Text variant="title" tone="brand" style={{ fontVariant: ['tabular-nums'] }}>
           {minutesAndSeconds(timeLeft)}
         </Text>
       </View>
       {payment.lastOutcome && (
-        <Notice tone="danger" message={t(`orders.payments.online.${payment.lastOutcome}`)} />
+        <Notice tone="danger" message={t(`payments.online.${payment.lastOutcome}`)} />
       )}
       <RadioGroup
         hideLabel
-        label={t('orders.checkout.payWith')}
+        label={t('checkout.payWith')}
         value={picked}
         onChange={setPicked}
         options={methods.map((value) => ({
@@ -71,12 +71,12 @@ export function OnlinePayment({ order, payment, method, timeLeft, onPaying }: On
       <ErrorText error={retry.error} />
       <Button
         needsNetwork
-        label={t('orders.payments.online.pay', { amount: format.yen(order.totalJpy) })}
+        label={t('payments.online.pay', { amount: format.yen(order.totalJpy) })}
         loading={retry.isPending}
         onPress={pay}
       />
       <Text variant="small" tone="muted" className="text-center">
-        {t('orders.payments.online.updates')}
+        {t('payments.online.updates')}
       </Text>
     </Panel>
   );

@@ -21,7 +21,7 @@ function Part({ text, caption, marked }: { text: string; caption: string; marked
 
 /** An ATM's screen, which is in Japanese whoever stands at it. */
 export function PayerNamePicture({ referenceCode }: { referenceCode: string }) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'orders.payments.bank' });
+  const { t } = useTranslation(undefined, { keyPrefix: 'payments.bank' });
   return (
     <View
       accessible

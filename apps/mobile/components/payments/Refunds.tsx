@@ -15,7 +15,7 @@ const tints: Record<RefundStatus, Tint> = {
 };
 
 export function Refunds({ order: { refunds, actions } }: { order: Order }) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'orders.payments.refunds' });
+  const { t } = useTranslation(undefined, { keyPrefix: 'payments.refunds' });
   const format = useFormat();
   const navigation = useNavigation();
   if (refunds.length === 0) return null;

@@ -13,12 +13,12 @@ export function ArrangeSheet({ photos, photoKey, onClose }: Props) {
   const { t } = useTranslation();
   const index = photos.items.findIndex(({ key }) => key === photoKey);
   const moves: { to: number; icon: IconName; label: string }[] = [
-    { to: 0, icon: 'star-outline', label: t('sell.photos.makeCover') },
-    { to: index - 1, icon: 'arrow-back', label: t('sell.photos.moveEarlier') },
-    { to: index + 1, icon: 'arrow-forward', label: t('sell.photos.moveLater') },
+    { to: 0, icon: 'star-outline', label: t('photos.makeCover') },
+    { to: index - 1, icon: 'arrow-back', label: t('photos.moveEarlier') },
+    { to: index + 1, icon: 'arrow-forward', label: t('photos.moveLater') },
   ];
   return (
-    <Sheet open onClose={onClose} title={t('sell.photos.numbered', { number: index + 1 })}>
+    <Sheet open onClose={onClose} title={t('photos.numbered', { number: index + 1 })}>
       {moves
         .filter(({ to }) => to !== index && photos.items[to])
         .map(({ to, ...button }) => (

@@ -43,14 +43,14 @@ export function CameraLayer({ onPhotos, guide, onClose, onLibrary, ...initial }:
 
   return (
     <DarkLayer
-      label={t('sell.photos.camera')}
-      caption={taken > 0 ? t('sell.photos.taken', { taken, limit }) : undefined}
+      label={t('photos.camera')}
+      caption={taken > 0 ? t('photos.taken', { taken, limit }) : undefined}
       onClose={onClose}
       action={
         <IconButton
           icon="camera-reverse-outline"
           tone="inverse"
-          label={t('sell.photos.switchCamera')}
+          label={t('photos.switchCamera')}
           onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
         />
       }
@@ -67,7 +67,7 @@ export function CameraLayer({ onPhotos, guide, onClose, onLibrary, ...initial }:
       </View>
       {state === 'failed' && (
         <Text role="alert" tone="inverse" className="px-6 pt-3 text-center">
-          {t('sell.photos.cameraFailed')}
+          {t('photos.cameraFailed')}
         </Text>
       )}
       <View className="flex-row items-center px-6 py-5">
@@ -75,13 +75,13 @@ export function CameraLayer({ onPhotos, guide, onClose, onLibrary, ...initial }:
           <IconButton
             icon="images-outline"
             tone="inverse"
-            label={t('sell.photos.library')}
+            label={t('photos.library')}
             onPress={onLibrary}
           />
         </View>
         <Pressable
           role="button"
-          aria-label={t('sell.photos.shutter')}
+          aria-label={t('photos.shutter')}
           disabled={state === 'busy'}
           onPress={shoot}
           className="h-20 w-20 rounded-full border-4 border-surface p-1 active:opacity-60"

@@ -16,14 +16,14 @@ export function PhotoProblemDialog({ problem, onLibrary, onClose }: Props) {
     <Dialog
       open
       onClose={onClose}
-      title={t(`sell.photos.${problem}.title`)}
-      message={t(`sell.photos.${problem}.message`)}
+      title={t(`photos.${problem}.title`)}
+      message={t(`photos.${problem}.message`)}
     >
-      {problem !== 'bothDenied' && <Button label={t('sell.photos.library')} onPress={onLibrary} />}
+      {problem !== 'bothDenied' && <Button label={t('photos.library')} onPress={onLibrary} />}
       {problem !== 'unreadable' && openSettings && (
         <Button
           variant={problem === 'bothDenied' ? 'primary' : 'secondary'}
-          label={t('sell.photos.openSettings')}
+          label={t('photos.openSettings')}
           onPress={() => openSettings?.().then(onClose)}
         />
       )}

@@ -24,7 +24,7 @@ export function PhotoStrip({
         <Pressable
           key={url}
           role="button"
-          aria-label={`${label}: ${t('sell.photos.position', { number: index + 1, total: urls.length })}`}
+          aria-label={`${label}: ${t('photos.position', { number: index + 1, total: urls.length })}`}
           onPress={() => setOpened(index)}
           className="h-20 w-20 overflow-hidden rounded-card border border-line bg-fill active:opacity-70"
         >

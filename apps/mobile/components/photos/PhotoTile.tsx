@@ -34,7 +34,7 @@ export function PhotoTile({ photos, photo, number, isCover, onPress }: Props) {
     <View className="aspect-square overflow-hidden rounded-card border border-line bg-fill">
       <Pressable
         role={onPress ? 'button' : 'img'}
-        aria-label={t(onPress ? 'sell.photos.arrange' : 'sell.photos.numbered', { number })}
+        aria-label={t(onPress ? 'photos.arrange' : 'photos.numbered', { number })}
         disabled={!onPress}
         onPress={onPress}
         className="flex-1 justify-center active:opacity-70"
@@ -44,7 +44,7 @@ export function PhotoTile({ photos, photo, number, isCover, onPress }: Props) {
       {isCover && photo.status === 'done' && (
         <View className="absolute inset-x-0 bottom-0 bg-brand" style={{ pointerEvents: 'none' }}>
           <Text variant="caption" weight="semibold" tone="inverse" className="text-center">
-            {t('sell.photos.cover')}
+            {t('photos.cover')}
           </Text>
         </View>
       )}
@@ -52,7 +52,7 @@ export function PhotoTile({ photos, photo, number, isCover, onPress }: Props) {
         <View
           accessible
           role="progressbar"
-          aria-label={t('sell.photos.uploading', { number })}
+          aria-label={t('photos.uploading', { number })}
           aria-valuenow={percent}
           className="absolute inset-x-2 bottom-2 h-2 overflow-hidden rounded-full bg-surface"
         >
@@ -62,7 +62,7 @@ export function PhotoTile({ photos, photo, number, isCover, onPress }: Props) {
       {canRetry(photo) && (
         <Pressable
           role="button"
-          aria-label={t('sell.photos.retry', { number })}
+          aria-label={t('photos.retry', { number })}
           onPress={() => photos.retry(photo.key)}
           className="absolute inset-0 items-center justify-center bg-black/60 pt-4 active:opacity-70"
         >
@@ -79,7 +79,7 @@ export function PhotoTile({ photos, photo, number, isCover, onPress }: Props) {
       )}
       <Pressable
         role="button"
-        aria-label={t('sell.photos.remove', { number })}
+        aria-label={t('photos.remove', { number })}
         onPress={() => photos.remove(photo.key)}
         className="absolute right-0 top-0 h-11 w-11 items-end p-1 active:opacity-60"
       >

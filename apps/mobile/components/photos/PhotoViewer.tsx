@@ -28,13 +28,13 @@ export function PhotoViewer({ urls, index: initialIndex = 0, isPrivate, onClose 
 
   return (
     <DarkLayer
-      label={t('sell.photos.viewer')}
-      caption={t('sell.photos.position', { number: index + 1, total: urls.length })}
+      label={t('photos.viewer')}
+      caption={t('photos.position', { number: index + 1, total: urls.length })}
       onClose={onClose}
     >
       {gallery === 'failed' ? (
         <Text role="alert" tone="inverse" className="m-auto">
-          {t('sell.photos.unavailable')}
+          {t('photos.unavailable')}
         </Text>
       ) : gallery ? (
         <gallery.default urls={urls} index={index} isPrivate={isPrivate} onIndexChange={setIndex} />

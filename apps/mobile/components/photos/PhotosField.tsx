@@ -78,7 +78,7 @@ export function PhotosField({ photos, facing, guide, ordered, onPicking, ...labe
       {items.map(({ key, error }, index) => (
         <ErrorText
           key={key}
-          error={error && t('sell.photos.failed', { number: index + 1, reason: errorText(error) })}
+          error={error && t('photos.failed', { number: index + 1, reason: errorText(error) })}
         />
       ))}
       {room > 0 && (
@@ -87,13 +87,13 @@ export function PhotosField({ photos, facing, guide, ordered, onPicking, ...labe
         >
           <SourceButton
             icon="camera"
-            label={t('sell.photos.take')}
+            label={t('photos.take')}
             roomy={roomy}
             onPress={source.openCamera}
           />
           <SourceButton
             icon="images"
-            label={t('sell.photos.library')}
+            label={t('photos.library')}
             roomy={roomy}
             onPress={source.openLibrary}
           />

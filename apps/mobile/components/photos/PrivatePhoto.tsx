@@ -39,7 +39,7 @@ function Unavailable({ className }: { className: string }) {
     <View
       accessible
       role="img"
-      aria-label={t('sell.photos.unavailable')}
+      aria-label={t('photos.unavailable')}
       className={`items-center justify-center bg-fill ${className}`}
     >
       <Icon name="eye-off-outline" size={28} tone="muted" />

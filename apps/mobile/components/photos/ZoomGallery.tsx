@@ -46,8 +46,7 @@ export default function ZoomGallery({ urls, index, isPrivate, onIndexChange }: P
   const { t } = useTranslation();
   const gallery = useRef<GalleryRefType>(null);
   const [frame, setFrame] = useState<Size<number>>();
-  const position = (at: number) =>
-    t('sell.photos.position', { number: at + 1, total: urls.length });
+  const position = (at: number) => t('photos.position', { number: at + 1, total: urls.length });
 
   return (
     <>
@@ -77,14 +76,14 @@ export default function ZoomGallery({ urls, index, isPrivate, onIndexChange }: P
           <IconButton
             icon="chevron-back"
             tone="inverse"
-            label={t('sell.photos.previous')}
+            label={t('photos.previous')}
             disabled={index === 0}
             onPress={() => gallery.current?.setIndex(index - 1)}
           />
           <IconButton
             icon="chevron-forward"
             tone="inverse"
-            label={t('sell.photos.next')}
+            label={t('photos.next')}
             disabled={index === urls.length - 1}
             onPress={() => gallery.current?.setIndex(index + 1)}
           />

@@ -1,7 +1,7 @@
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/ui';
-import type { ApplicationDraft } from '@/hooks/sellers/useApplicationDraft';
+import type { ApplicationDraft } from '@/hooks/verification/useApplicationDraft';
 
 interface DisclosureFieldsProps<Values extends FieldValues, Checked> {
   control: Control<Values, unknown, Checked>;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Notice, Panel, Text } from '@/components/ui';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useLanguage } from '@/hooks/useLanguage';
-import { byCause, rowRanges } from '@/lib/sheetRows';
+import { byCause, rowRanges } from '@/lib/sheets/rows';
 import { ShortList } from './ShortList';
 import { UpdatesPanel } from './UpdatesPanel';
 

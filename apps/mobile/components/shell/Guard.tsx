@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SignInFlow } from '@/components/account/SignInFlow';
+import { SignInFlow } from '@/components/signIn/SignInFlow';
 import { EmptyState, Screen, useIsTab } from '@/components/ui';
 import { useGoBack } from '@/hooks/useGoBack';
 import { GuardedUser, useUser } from '@/hooks/useSession';

@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ExpiredSession } from '@/components/account/ExpiredSession';
+import { ExpiredSession } from '@/components/signIn/ExpiredSession';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { LayerProvider } from '@/components/ui/Layer';
 import { ToastHost } from '@/components/ui/toast';

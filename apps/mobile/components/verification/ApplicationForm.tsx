@@ -1,8 +1,8 @@
 import { sellerCalls, type Verification } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { PendingScreen } from '@/components/ui';
-import { useApplicationDraft } from '@/hooks/sellers/useApplicationDraft';
-import { useApplicationSteps } from '@/hooks/sellers/useApplicationSteps';
+import { useApplicationDraft } from '@/hooks/verification/useApplicationDraft';
+import { useApplicationSteps } from '@/hooks/verification/useApplicationSteps';
 import { setCallData } from '@/lib/api';
 import { haptics } from '@/lib/haptics';
 import { BusinessStep } from './BusinessStep';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, DetailRow, ListRow, Notice, Panel, RoundIcon, Text } from '@/components/ui';
-import { useReasonText } from '@/hooks/sellers/useReasonText';
+import { useReasonText } from '@/hooks/reasons/useReasonText';
 import { useFormat } from '@/hooks/useFormat';
 import { ApplicationDetails } from './ApplicationDetails';
 

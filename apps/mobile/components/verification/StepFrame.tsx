@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FadeIn, StepHeading, StepScreen } from '@/components/ui';
-import type { ApplicationSteps } from '@/hooks/sellers/useApplicationSteps';
+import type { ApplicationSteps } from '@/hooks/verification/useApplicationSteps';
 
 export interface StepProps {
   flow: ApplicationSteps;

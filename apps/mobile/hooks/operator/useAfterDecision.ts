@@ -14,7 +14,7 @@ export function useAfterDecision(
   const errorText = useErrorText();
   return {
     onSuccess() {
-      toast(t('sellers.operator.decided'));
+      toast(t('operator.decided'));
       if (!stay) navigation.navigate(queue, undefined, { pop: true });
     },
     onError(error: Refusal) {

@@ -26,7 +26,7 @@ export function usePhotoSource({ onPicking, ...options }: Options) {
     onPicking?.(false);
     setShown(photos ? undefined : 'unreadable');
     if (!photos?.length) return;
-    if (photos.length > limit) toast(t('sell.photos.onlyFirst', { count: limit }));
+    if (photos.length > limit) toast(t('photos.onlyFirst', { count: limit }));
     onPhotos(photos.slice(0, limit));
   }
 

@@ -43,7 +43,8 @@ async function load(language: Language): Promise<void> {
   if (i18next.hasResourceBundle(language, 'translation')) return;
   const { default: strings } = await loaders[language]();
   // Each area words its own error codes, and they are looked up together.
-  const errors = Object.assign({}, ...Object.values(strings).map((area) => area.errors));
+  const worded = Object.values(strings).flatMap((area) => ('errors' in area ? [area.errors] : []));
+  const errors = Object.assign({}, ...worded);
   i18next.addResourceBundle(language, 'translation', { ...strings, errors });
 }
 

@@ -1,11 +1,4 @@
-import { addresses } from './addresses';
-import { checkout } from './checkout';
-import { payments } from './payments';
-
 export const orders = {
-  addresses,
-  checkout,
-  payments,
   title: 'Orders',
   detailTitle: 'Order',
   number: 'Order {{number}}',

@@ -1,6 +1,3 @@
-import { photos } from './photos';
-import { sellForm } from './sellForm';
-
 export const sell = {
   inStock: '{{number}} in stock',
   conditionMeaning: {
@@ -111,7 +108,5 @@ export const sell = {
       rejected: 'The official-import badge was not approved.',
     },
   },
-  form: sellForm,
-  photos,
   errors: {},
 };

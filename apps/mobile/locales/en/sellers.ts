@@ -1,7 +1,4 @@
-import { operator } from './operator';
-
 export const sellers = {
-  operator,
   verification: {
     title: 'Verification',
     steps: {

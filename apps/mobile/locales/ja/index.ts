@@ -1,12 +1,35 @@
 import { account } from './account';
+import { addresses } from './addresses';
 import { bank } from './bank';
 import { browse } from './browse';
+import { checkout } from './checkout';
 import { common } from './common';
+import { listingForm } from './listingForm';
 import { messages } from './messages';
+import { operator } from './operator';
 import { orders } from './orders';
+import { payments } from './payments';
 import { payouts } from './payouts';
+import { photos } from './photos';
 import { sell } from './sell';
 import { sellers } from './sellers';
 import { sheets } from './sheets';
 
-export default { common, account, bank, browse, messages, orders, payouts, sell, sellers, sheets };
+export default {
+  account,
+  addresses,
+  bank,
+  browse,
+  checkout,
+  common,
+  listingForm,
+  messages,
+  operator,
+  orders,
+  payments,
+  payouts,
+  photos,
+  sell,
+  sellers,
+  sheets,
+};

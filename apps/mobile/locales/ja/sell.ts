@@ -1,7 +1,5 @@
 import type { sell as en } from '../en/sell';
 import type { Translation } from '../translation';
-import { photos } from './photos';
-import { sellForm } from './sellForm';
 
 export const sell: Translation<typeof en> = {
   inStock: '在庫{{number}}点',
@@ -112,7 +110,5 @@ export const sell: Translation<typeof en> = {
       rejected: '正規輸入バッジは承認されませんでした。',
     },
   },
-  form: sellForm,
-  photos,
   errors: {},
 };

@@ -1,9 +1,7 @@
 import type { sellers as en } from '../en/sellers';
 import type { Translation } from '../translation';
-import { operator } from './operator';
 
 export const sellers: Translation<typeof en> = {
-  operator,
   verification: {
     title: '本人確認',
     steps: {

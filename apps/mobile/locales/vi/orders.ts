@@ -1,13 +1,7 @@
 import type { orders as en } from '../en/orders';
 import type { Translation } from '../translation';
-import { addresses } from './addresses';
-import { checkout } from './checkout';
-import { payments } from './payments';
 
 export const orders: Translation<typeof en> = {
-  addresses,
-  checkout,
-  payments,
   title: 'Đơn hàng',
   detailTitle: 'Chi tiết đơn hàng',
   number: 'Đơn hàng {{number}}',

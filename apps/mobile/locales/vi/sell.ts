@@ -1,7 +1,5 @@
 import type { sell as en } from '../en/sell';
 import type { Translation } from '../translation';
-import { photos } from './photos';
-import { sellForm } from './sellForm';
 
 export const sell: Translation<typeof en> = {
   inStock: 'Còn {{number}}',
@@ -112,7 +110,5 @@ export const sell: Translation<typeof en> = {
       rejected: 'Huy hiệu nhập khẩu chính ngạch không được duyệt.',
     },
   },
-  form: sellForm,
-  photos,
   errors: {},
 };

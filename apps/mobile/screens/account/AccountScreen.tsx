@@ -25,7 +25,7 @@ export default function AccountScreen() {
               <ListRow
                 icon="speedometer-outline"
                 tone="brand"
-                title={t('sellers.operator.title')}
+                title={t('operator.title')}
                 onPress={() => navigate('Console')}
               />
             )}

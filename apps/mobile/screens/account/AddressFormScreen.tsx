@@ -14,7 +14,7 @@ export default function AddressFormScreen({
   const { id, listingId } = route.params ?? {};
   const query = useCall(addressCalls.list, {}, { keepOffline: true });
   const address = query.data?.items.find((item) => item.id === id);
-  const title = t(id ? 'orders.addresses.editTitle' : 'orders.addresses.add');
+  const title = t(id ? 'addresses.editTitle' : 'addresses.add');
 
   const leave = (saved: Address) =>
     navigation.dispatch(

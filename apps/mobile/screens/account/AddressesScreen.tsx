@@ -6,7 +6,7 @@ import { Button, EmptyState, QueryState, Screen } from '@/components/ui';
 import { useCall } from '@/hooks/useCall';
 
 export default function AddressesScreen() {
-  const { t } = useTranslation(undefined, { keyPrefix: 'orders.addresses' });
+  const { t } = useTranslation(undefined, { keyPrefix: 'addresses' });
   const navigation = useNavigation();
   const query = useCall(addressCalls.list, {}, { keepOffline: true });
   return (

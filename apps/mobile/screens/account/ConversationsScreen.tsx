@@ -11,7 +11,7 @@ export default function ConversationsScreen() {
   const query = usePagedCall(messageCalls.list);
   const browse = {
     label: t('messages.browse'),
-    onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
   };
   return (
     <Screen title={t('messages.title')} scroll={false}>

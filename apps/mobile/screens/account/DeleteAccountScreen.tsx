@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeletionBlockers } from '@/components/account/DeletionBlockers';
-import { Points } from '@/components/account/Points';
+import { Points } from '@/components/help/Points';
 import { Button, CodeDialog, QueryState, Screen, toast } from '@/components/ui';
 import { useCall } from '@/hooks/useCall';
 import { useSignedInUser } from '@/hooks/useSession';

@@ -1,13 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { HelpRows } from '@/components/account/AccountRows';
-import {
-  FeesPage,
-  LegalPage,
-  ProhibitedPage,
-  ProtectionPage,
-} from '@/components/account/helpPages';
-import { helpTopics, type HelpTopic } from '@/components/account/helpTopics';
+import { FeesPage, LegalPage, ProhibitedPage, ProtectionPage } from '@/components/help/helpPages';
+import { helpTopics, type HelpTopic } from '@/components/help/helpTopics';
 import { Screen } from '@/components/ui';
 
 function Page({ topic }: { topic: HelpTopic }) {

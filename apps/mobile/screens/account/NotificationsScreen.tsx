@@ -1,9 +1,9 @@
 import { notificationCalls, type Notification } from '@marketplace/contract';
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { NotificationRow } from '@/components/account/NotificationRow';
+import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { Button, EmptyState, ErrorText, PagedList, Screen } from '@/components/ui';
-import { useUnreadCount } from '@/hooks/account/useUnreadCount';
+import { useUnreadCount } from '@/hooks/notifications/useUnreadCount';
 import { useAction, usePagedCall } from '@/hooks/useCall';
 import { useLanguage } from '@/hooks/useLanguage';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LanguageChoice } from '@/components/account/LanguageChoice';
-import { MailToggles } from '@/components/account/MailToggles';
 import { SignOutButton } from '@/components/account/SignOutButton';
+import { MailToggles } from '@/components/notifications/MailToggles';
 import { ListRow, Panel, Screen } from '@/components/ui';
 import { useUser } from '@/hooks/useSession';
 import { chooseLanguage } from '@/lib/language/i18n';

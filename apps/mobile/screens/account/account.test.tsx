@@ -8,7 +8,7 @@ import {
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import i18next from 'i18next';
-import { helpTopics } from '@/components/account/helpTopics';
+import { helpTopics } from '@/components/help/helpTopics';
 import { api } from '@/lib/api';
 import { chooseLanguage } from '@/lib/language/i18n';
 import { accountStorageKey } from '@/lib/session';

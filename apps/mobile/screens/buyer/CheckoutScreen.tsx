@@ -5,8 +5,8 @@ import { CheckoutForm } from '@/components/checkout/CheckoutForm';
 import { CheckoutSkeleton } from '@/components/checkout/CheckoutSkeleton';
 import { AlreadyOrdered, NotForSale } from '@/components/checkout/endings';
 import { Button, QueryState, Screen } from '@/components/ui';
-import { useCheckoutAttempt } from '@/hooks/orders/useCheckoutAttempt';
-import { usePlaceOrder } from '@/hooks/orders/usePlaceOrder';
+import { useCheckoutAttempt } from '@/hooks/checkout/useCheckoutAttempt';
+import { usePlaceOrder } from '@/hooks/checkout/usePlaceOrder';
 import { useCall } from '@/hooks/useCall';
 import { useSignedInUser } from '@/hooks/useSession';
 
@@ -34,14 +34,9 @@ export default function CheckoutScreen({
   if (!listing || !attempt) {
     return (
       <Screen
-        title={t('orders.checkout.title')}
+        title={t('checkout.title')}
         footer={
-          <Button
-            needsNetwork
-            disabled
-            label={t('orders.checkout.place')}
-            onPress={query.refetch}
-          />
+          <Button needsNetwork disabled label={t('checkout.place')} onPress={query.refetch} />
         }
       >
         <QueryState query={query} skeleton={<CheckoutSkeleton />}>

@@ -1,8 +1,8 @@
 import { payoutCalls } from '@marketplace/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { RefundProgress } from '@/components/payouts/RefundProgress';
-import { SavedAccount } from '@/components/payouts/SavedAccount';
+import { SavedAccount } from '@/components/bankAccounts/SavedAccount';
+import { RefundProgress } from '@/components/payments/RefundProgress';
 import { PanelSkeleton, QueryState, Screen } from '@/components/ui';
 import { useAction, useCall } from '@/hooks/useCall';
 

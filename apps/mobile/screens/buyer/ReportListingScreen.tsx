@@ -3,7 +3,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next';
 import { ReasonFields } from '@/components/operator/ReasonFields';
 import { EmptyState, Screen, StepHeading, SubmitButton } from '@/components/ui';
-import { useExplanationForm } from '@/hooks/sellers/useExplanationForm';
+import { useExplanationForm } from '@/hooks/reasons/useExplanationForm';
 import { useAction } from '@/hooks/useCall';
 
 export default function ReportListingScreen({ route }: StaticScreenProps<{ listingId: string }>) {

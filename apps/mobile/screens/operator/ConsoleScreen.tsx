@@ -9,7 +9,7 @@ export default function ConsoleScreen() {
   const { t } = useTranslation();
   const query = useCall(operatorCalls.queues, {}, { refetchInterval: MINUTE });
   return (
-    <Screen title={t('sellers.operator.title')} header="gradient">
+    <Screen title={t('operator.title')} header="gradient">
       <QueryState query={query} skeleton={queueCardsSkeleton}>
         {(queues) => <QueueCards queues={queues} />}
       </QueryState>

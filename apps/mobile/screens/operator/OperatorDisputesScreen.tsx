@@ -7,7 +7,7 @@ import { usePagedCall } from '@/hooks/useCall';
 export default function OperatorDisputesScreen() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('sellers.operator.queues.disputes')} scroll={false}>
+    <Screen title={t('operator.queues.disputes')} scroll={false}>
       <PagedList
         query={usePagedCall(disputeCalls.queue)}
         renderItem={(dispute) => <DisputeCard dispute={dispute} />}

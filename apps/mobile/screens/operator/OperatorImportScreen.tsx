@@ -38,15 +38,15 @@ function ImportCheck({ title, request }: { title: string; request: ImportCase })
       <DecisionButton
         {...shared}
         variant="secondary"
-        label={t('sellers.operator.reject')}
-        title={t('sellers.operator.imports.rejectTitle')}
+        label={t('operator.reject')}
+        title={t('operator.imports.rejectTitle')}
         presets={importRejections}
         onSubmit={(why) => reject.mutateAsync(decision(why))}
       />
       <DecisionButton
         {...shared}
-        label={t('sellers.operator.approve')}
-        title={t('sellers.operator.imports.approveTitle')}
+        label={t('operator.approve')}
+        title={t('operator.imports.approveTitle')}
         presets={['papers_match']}
         onSubmit={(why) => approve.mutateAsync(decision(why))}
       />
@@ -64,7 +64,7 @@ export default function OperatorImportScreen({
   route: { params },
 }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
-  const title = t('sellers.operator.imports.caseTitle');
+  const title = t('operator.imports.caseTitle');
   const query = useCall(sellerCalls.importCase, { params }, { gcTime: 0 });
   if (query.data) return <ImportCheck key={params.id} title={title} request={query.data} />;
   return <PendingScreen title={title} query={query} />;

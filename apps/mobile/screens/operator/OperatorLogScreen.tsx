@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterRow } from '@/components/operator/FilterRow';
 import { EmptyState, ListRow, PagedList, Panel, Screen } from '@/components/ui';
-import { useReasonText } from '@/hooks/sellers/useReasonText';
+import { useReasonText } from '@/hooks/reasons/useReasonText';
 import { usePagedCall } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
 import { usePersonName } from '@/hooks/usePersonName';
@@ -17,7 +17,7 @@ function Entry({ operator, action, subjectType, subjectId, reason, at }: LogEntr
   const navigation = useNavigation();
   const reasonText = useReasonText();
   const nameOf = usePersonName();
-  const who = operator ? nameOf(operator) : t('sellers.operator.log.commandLine');
+  const who = operator ? nameOf(operator) : t('operator.log.commandLine');
   const lookUp = () => navigation.navigate('OperatorLookup', { q: subjectId });
   const openers: Record<string, () => void> = {
     user: lookUp,
@@ -28,7 +28,7 @@ function Entry({ operator, action, subjectType, subjectId, reason, at }: LogEntr
   return (
     <Panel padded={false}>
       <ListRow
-        title={t(`sellers.operator.log.actions.${action}`, { defaultValue: action })}
+        title={t(`operator.log.actions.${action}`, { defaultValue: action })}
         subtitle={[reason && reasonText(reason), `${who} · ${format.dayAndTime(at)}`]
           .filter(Boolean)
           .join('\n')}
@@ -44,17 +44,17 @@ export default function OperatorLogScreen() {
   const query = usePagedCall(operatorCalls.log, { query: { only } });
   const options = filters.map((value) => ({
     value,
-    label: t(`sellers.operator.log.filters.${value}`),
+    label: t(`operator.log.filters.${value}`),
   }));
   return (
-    <Screen title={t('sellers.operator.log.title')} scroll={false}>
+    <Screen title={t('operator.log.title')} scroll={false}>
       <PagedList
         query={query}
         gap={8}
         header={<FilterRow options={options} value={only} onChange={setOnly} />}
         keyExtractor={({ id }) => id}
         renderItem={(entry) => <Entry {...entry} />}
-        empty={<EmptyState icon="list-outline" title={t('sellers.operator.log.empty')} />}
+        empty={<EmptyState icon="list-outline" title={t('operator.log.empty')} />}
       />
     </Screen>
   );

@@ -12,7 +12,7 @@ function LookupBox({ q }: { q: string }) {
   const [text, setText] = useState(q);
   return (
     <SearchBox
-      label={t('sellers.operator.lookup.label')}
+      label={t('operator.lookup.label')}
       value={text}
       onChangeText={setText}
       onSubmitEditing={() => navigation.navigate('OperatorLookup', { q: text.trim() })}
@@ -27,12 +27,12 @@ export default function OperatorLookupScreen({
   const q = route.params?.q ?? '';
   const query = useCall(operatorCalls.lookUp, { query: { q } }, { enabled: q !== '' });
   return (
-    <Screen title={t('sellers.operator.lookup.title')}>
+    <Screen title={t('operator.lookup.title')}>
       <LookupBox key={q} q={q} />
       {q ? (
         <QueryState query={query}>{(found) => <LookupResults {...found} />}</QueryState>
       ) : (
-        <EmptyState icon="search-outline" title={t('sellers.operator.lookup.prompt')} />
+        <EmptyState icon="search-outline" title={t('operator.lookup.prompt')} />
       )}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BatchLines } from '@/components/payouts/BatchLines';
-import { OutgoingLists } from '@/components/payouts/OutgoingLists';
+import { BatchLines } from '@/components/transfers/BatchLines';
+import { OutgoingLists } from '@/components/transfers/OutgoingLists';
 import { Screen } from '@/components/ui';
 
 export default function OperatorPayoutsScreen() {

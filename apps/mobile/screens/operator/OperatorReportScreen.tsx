@@ -21,9 +21,9 @@ export default function OperatorReportScreen({
       <DecisionButton
         variant="secondary"
         className="flex-1"
-        label={t('sellers.operator.reports.keep')}
-        title={t('sellers.operator.reports.keepTitle')}
-        message={t('sellers.operator.reports.keepHint')}
+        label={t('operator.reports.keep')}
+        title={t('operator.reports.keepTitle')}
+        message={t('operator.reports.keepHint')}
         presets={['no_violation']}
         onSubmit={(why) =>
           resolve.mutateAsync({ params, body: { ...why, outcome: 'keep', contentVersion } })
@@ -31,9 +31,9 @@ export default function OperatorReportScreen({
       />
       <DecisionButton
         className="flex-1"
-        label={t('sellers.operator.reports.hide')}
-        title={t('sellers.operator.reports.hideTitle')}
-        message={t('sellers.operator.sellerReadsReason')}
+        label={t('operator.reports.hide')}
+        title={t('operator.reports.hideTitle')}
+        message={t('operator.sellerReadsReason')}
         presets={reportReasons}
         onSubmit={(why) => resolve.mutateAsync({ params, body: { ...why, outcome: 'hide' } })}
       />
@@ -41,7 +41,7 @@ export default function OperatorReportScreen({
   );
 
   return (
-    <Screen title={t('sellers.operator.reports.caseTitle')} footer={decisions}>
+    <Screen title={t('operator.reports.caseTitle')} footer={decisions}>
       <QueryState query={query}>{(reported) => <ReportCaseView {...reported} />}</QueryState>
     </Screen>
   );

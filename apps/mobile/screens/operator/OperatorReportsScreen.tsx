@@ -22,7 +22,7 @@ function Case({ id, title, coverUrl, status, reportCount, openedAt }: ReportQueu
       <ListRow
         leading={<Thumbnail url={coverUrl} size={56} />}
         title={title}
-        subtitle={`${t('sellers.operator.reports.count', { number: reportCount })}\n${format.dayAndTime(openedAt)}`}
+        subtitle={`${t('operator.reports.count', { number: reportCount })}\n${format.dayAndTime(openedAt)}`}
         trailing={
           status !== 'active' && (
             <StatusChip tone="danger" label={t(`common.listingStatus.${status}`)} />
@@ -38,15 +38,13 @@ export default function OperatorReportsScreen() {
   const { t } = useTranslation();
   const query = usePagedCall(reportCalls.queue, { query: {} });
   return (
-    <Screen title={t('sellers.operator.queues.reports')} scroll={false}>
+    <Screen title={t('operator.queues.reports')} scroll={false}>
       <PagedList
         query={query}
         gap={8}
         keyExtractor={({ id }) => id}
         renderItem={(item) => <Case {...item} />}
-        empty={
-          <EmptyState icon="checkmark-done-outline" title={t('sellers.operator.nothingWaiting')} />
-        }
+        empty={<EmptyState icon="checkmark-done-outline" title={t('operator.nothingWaiting')} />}
       />
     </Screen>
   );

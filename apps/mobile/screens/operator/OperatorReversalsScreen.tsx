@@ -1,12 +1,12 @@
 import { statementCalls, type Reversal } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChargebackDialog } from '@/components/bank/ChargebackDialog';
-import { ReversalCard } from '@/components/bank/ReversalCard';
-import { ReversalSheet } from '@/components/bank/ReversalSheet';
+import { ChargebackDialog } from '@/components/reversals/ChargebackDialog';
+import { ReversalCard } from '@/components/reversals/ReversalCard';
+import { ReversalSheet } from '@/components/reversals/ReversalSheet';
 import { Button, EmptyState, PagedList, Screen, UnderlinedTabs } from '@/components/ui';
-import { useCardColumns } from '@/hooks/bank/useCardColumns';
 import { usePagedCall } from '@/hooks/useCall';
+import { useCardColumns } from '@/hooks/useCardColumns';
 
 const tabs = ['open', 'decided'] as const;
 

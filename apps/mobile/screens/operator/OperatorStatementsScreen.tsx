@@ -2,13 +2,13 @@ import { statementCalls, type StatementImport } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BankFigures } from '@/components/bank/BankFigures';
-import { ImportCard } from '@/components/bank/ImportCard';
-import { ImportLinesSheet } from '@/components/bank/ImportLinesSheet';
-import { StatementUpload } from '@/components/bank/StatementUpload';
+import { BankFigures } from '@/components/statements/BankFigures';
+import { ImportCard } from '@/components/statements/ImportCard';
+import { ImportLinesSheet } from '@/components/statements/ImportLinesSheet';
+import { StatementUpload } from '@/components/statements/StatementUpload';
 import { EmptyState, PagedList, Screen, Text } from '@/components/ui';
-import { useCardColumns } from '@/hooks/bank/useCardColumns';
 import { usePagedCall } from '@/hooks/useCall';
+import { useCardColumns } from '@/hooks/useCardColumns';
 
 export default function OperatorStatementsScreen() {
   const { t } = useTranslation();

@@ -2,12 +2,12 @@ import { statementCalls, type StatementLine } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AssignSheet } from '@/components/bank/AssignSheet';
-import { ReturnSheet } from '@/components/bank/ReturnSheet';
-import { SuspenseCard } from '@/components/bank/SuspenseCard';
+import { AssignSheet } from '@/components/statements/AssignSheet';
+import { ReturnSheet } from '@/components/statements/ReturnSheet';
+import { SuspenseCard } from '@/components/statements/SuspenseCard';
 import { EmptyState, PagedList, Screen, Text } from '@/components/ui';
-import { useCardColumns } from '@/hooks/bank/useCardColumns';
 import { usePagedCall } from '@/hooks/useCall';
+import { useCardColumns } from '@/hooks/useCardColumns';
 
 export default function OperatorSuspenseScreen() {
   const { t } = useTranslation();

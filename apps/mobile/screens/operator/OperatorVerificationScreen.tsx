@@ -22,16 +22,16 @@ export default function OperatorVerificationScreen({
       <DecisionButton
         variant="secondary"
         className="flex-1"
-        label={t('sellers.operator.reject')}
-        title={t('sellers.operator.verifications.rejectTitle')}
-        message={t('sellers.operator.sellerReadsReason')}
+        label={t('operator.reject')}
+        title={t('operator.verifications.rejectTitle')}
+        message={t('operator.sellerReadsReason')}
         presets={verificationRejections}
         onSubmit={(body) => reject.mutateAsync({ params, body })}
       />
       <DecisionButton
         className="flex-1"
-        label={t('sellers.operator.approve')}
-        title={t('sellers.operator.verifications.approveTitle')}
+        label={t('operator.approve')}
+        title={t('operator.verifications.approveTitle')}
         presets={['identity_matches']}
         onSubmit={(body) => approve.mutateAsync({ params, body })}
       />
@@ -39,7 +39,7 @@ export default function OperatorVerificationScreen({
   );
 
   return (
-    <Screen title={t('sellers.operator.verifications.caseTitle')} footer={decisions}>
+    <Screen title={t('operator.verifications.caseTitle')} footer={decisions}>
       <QueryState query={query}>
         {(application) => <VerificationCaseView application={application} />}
       </QueryState>

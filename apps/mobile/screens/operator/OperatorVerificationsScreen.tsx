@@ -15,7 +15,7 @@ function Case({ id, kind, applicant, listingCount, submittedAt }: VerificationQu
   const navigation = useNavigation();
   const isImport = kind === 'import';
   const count = isImport
-    ? `\n${t('sellers.operator.verifications.listingCount', { number: listingCount })}`
+    ? `\n${t('operator.verifications.listingCount', { number: listingCount })}`
     : '';
   return (
     <Panel padded={false}>
@@ -27,9 +27,7 @@ function Case({ id, kind, applicant, listingCount, submittedAt }: VerificationQu
           <StatusChip
             tone={isImport ? 'gold' : 'info'}
             label={t(
-              isImport
-                ? 'sellers.operator.verifications.filters.import'
-                : `common.sellerType.${kind}`,
+              isImport ? 'operator.verifications.filters.import' : `common.sellerType.${kind}`,
             )}
           />
         }
@@ -49,19 +47,17 @@ export default function OperatorVerificationsScreen() {
   });
   const options = filters.map((value) => ({
     value,
-    label: t(`sellers.operator.verifications.filters.${value}`),
+    label: t(`operator.verifications.filters.${value}`),
   }));
   return (
-    <Screen title={t('sellers.operator.queues.verifications')} scroll={false}>
+    <Screen title={t('operator.queues.verifications')} scroll={false}>
       <PagedList
         query={query}
         gap={8}
         header={<FilterRow options={options} value={filter} onChange={setFilter} />}
         keyExtractor={({ id }) => id}
         renderItem={(item) => <Case {...item} />}
-        empty={
-          <EmptyState icon="checkmark-done-outline" title={t('sellers.operator.nothingWaiting')} />
-        }
+        empty={<EmptyState icon="checkmark-done-outline" title={t('operator.nothingWaiting')} />}
       />
     </Screen>
   );

@@ -3,11 +3,11 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DisclosureFields } from '@/components/sellers/DisclosureFields';
 import { QueryState, Screen, SubmitButton, Text, toast } from '@/components/ui';
-import { blankDisclosure } from '@/hooks/sellers/useApplicationDraft';
 import { useAction, useCall } from '@/hooks/useCall';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSignedInUser } from '@/hooks/useSession';
+import { blankDisclosure } from '@/hooks/verification/useApplicationDraft';
 
 function DisclosureForm({ disclosure }: { disclosure: Disclosure | null }) {
   const { t } = useTranslation();

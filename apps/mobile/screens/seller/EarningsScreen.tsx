@@ -2,9 +2,9 @@ import { payoutCalls } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EarningOrderRow } from '@/components/payouts/EarningOrderRow';
-import { EarningsFigures } from '@/components/payouts/EarningsFigures';
-import { PayoutRow } from '@/components/payouts/PayoutRow';
+import { EarningOrderRow } from '@/components/earnings/EarningOrderRow';
+import { EarningsFigures } from '@/components/earnings/EarningsFigures';
+import { PayoutRow } from '@/components/earnings/PayoutRow';
 import {
   EmptyState,
   PagedList,

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { DraftForm } from '@/components/sell/DraftForm';
-import { useAfterPublishing } from '@/hooks/sell/useAfterPublishing';
-import type { DraftSource } from '@/hooks/sell/useOpenDraft';
+import { DraftForm } from '@/components/listingForm/DraftForm';
+import { useAfterPublishing } from '@/hooks/listingForm/useAfterPublishing';
+import type { DraftSource } from '@/hooks/listingForm/useOpenDraft';
 import { useGoBack } from '@/hooks/useGoBack';
 
 export default function ListingFormScreen({ route }: StaticScreenProps<DraftSource | undefined>) {

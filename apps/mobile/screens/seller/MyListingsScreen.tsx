@@ -8,7 +8,7 @@ import { DraftRow } from '@/components/myListings/DraftRow';
 import { ListingRow } from '@/components/myListings/ListingRow';
 import { Overview } from '@/components/myListings/Overview';
 import { EmptyState, IconButton, PagedList, Screen, SegmentedTabs } from '@/components/ui';
-import { useLocalDrafts } from '@/hooks/sell/useLocalDrafts';
+import { useLocalDrafts } from '@/hooks/listings/useLocalDrafts';
 import { useCall, usePagedCall } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -38,7 +38,7 @@ export default function MyListingsScreen() {
       title={t('sell.mine.title')}
       scroll={false}
       actions={
-        <IconButton icon="add" tone="brand" label={t('sell.form.title.new')} onPress={sell} />
+        <IconButton icon="add" tone="brand" label={t('listingForm.title.new')} onPress={sell} />
       }
     >
       <PagedList
@@ -63,7 +63,7 @@ export default function MyListingsScreen() {
               title={t(`sell.mine.empty.${tab}`)}
               action={
                 tab === 'active' || tab === 'draft'
-                  ? { label: t('sell.form.title.new'), onPress: sell }
+                  ? { label: t('listingForm.title.new'), onPress: sell }
                   : undefined
               }
             />

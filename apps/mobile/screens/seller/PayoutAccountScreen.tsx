@@ -1,7 +1,7 @@
 import { payoutCalls } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { SavedAccount } from '@/components/payouts/SavedAccount';
+import { SavedAccount } from '@/components/bankAccounts/SavedAccount';
 import { EmptyState, Notice, PanelSkeleton, QueryState, Screen } from '@/components/ui';
 import { useAction, useCall } from '@/hooks/useCall';
 import { useSignedInUser } from '@/hooks/useSession';

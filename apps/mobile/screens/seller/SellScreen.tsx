@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { DraftForm } from '@/components/sell/DraftForm';
+import { DraftForm } from '@/components/listingForm/DraftForm';
 import { IconButton } from '@/components/ui';
-import { useAfterPublishing } from '@/hooks/sell/useAfterPublishing';
+import { useAfterPublishing } from '@/hooks/listingForm/useAfterPublishing';
 import { TAB_DRAFT } from '@/lib/listings/draft';
 
 export default function SellScreen() {

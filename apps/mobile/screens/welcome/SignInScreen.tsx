@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { SignInFlow } from '@/components/account/SignInFlow';
+import { SignInFlow } from '@/components/signIn/SignInFlow';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useScreenInView } from '@/hooks/useScreenInView';
 import { useUser } from '@/hooks/useSession';

@@ -1,0 +1,81 @@
+import { conditions, languages, listingLimits } from '@marketplace/contract';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ErrorText, FormField, Notice, RadioGroup, Select, SwitchRow } from '@/components/ui';
+import type { DraftEditor } from '@/hooks/listingForm/useDraftEditor';
+import { useSignedInUser } from '@/hooks/useSession';
+import { FoodFactsFields } from './FoodFactsFields';
+import { PriceFields } from './PriceFields';
+import { TranslationFields } from './TranslationFields';
+
+export function DetailsStep({ editor: { draft, form } }: { editor: DraftEditor }) {
+  const { t } = useTranslation();
+  const user = useSignedInUser();
+  const { control } = form;
+  const { values, conflict } = draft;
+  const condition = useController({ control, name: 'condition' });
+  const officialImport = useController({ control, name: 'officialImport' });
+
+  return (
+    <View className="gap-5 px-4 pb-6">
+      {conflict && (
+        <Notice
+          tone="danger"
+          title={t(`listingForm.conflict.${conflict}.title`, { stock: draft.start.values.stock })}
+          message={t(`listingForm.conflict.${conflict}.message`)}
+        />
+      )}
+      {draft.editing?.importStatus === 'approved' && (
+        <Notice tone="warning" icon="ribbon-outline" message={t('listingForm.badgeLoss.hint')} />
+      )}
+      <FormField
+        control={control}
+        name="title"
+        label={t('listingForm.fields.title')}
+        placeholder={t('listingForm.titleExample')}
+        limit={listingLimits.titleLength}
+      />
+      <FormField
+        multiline
+        optional
+        control={control}
+        name="description"
+        label={t('listingForm.fields.description')}
+        placeholder={t('listingForm.descriptionExample')}
+        limit={listingLimits.descriptionLength}
+      />
+      <RadioGroup
+        label={t('listingForm.fields.condition')}
+        options={conditions.map((value) => ({
+          value,
+          label: t(`common.condition.${value}`),
+          description: t(`sell.conditionMeaning.${value}`),
+        }))}
+        value={values.condition}
+        error={condition.fieldState.error?.message}
+        onChange={condition.field.onChange}
+      />
+      <PriceFields control={control} values={values} />
+      <Select
+        label={t('listingForm.fields.language')}
+        options={languages.map((value) => ({ value, label: t(`common.language.${value}`) }))}
+        value={values.language}
+        onChange={(language) => form.setValue('language', language)}
+      />
+      {user.sellerType === 'business' && (
+        <View className="rounded-card border border-gold px-3.5 py-1">
+          <SwitchRow
+            label={t('common.officialImport')}
+            description={t('listingForm.officialImportHint')}
+            value={values.officialImport}
+            onChange={officialImport.field.onChange}
+          />
+          <ErrorText error={officialImport.fieldState.error?.message} />
+        </View>
+      )}
+      <FoodFactsFields control={control} values={values} />
+      <TranslationFields control={control} values={values} />
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import type { Listing } from '@marketplace/contract';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
+import { FadeIn, IconButton, Screen, Steps, useIsTab } from '@/components/ui';
+import { useConfirmDiscard } from '@/hooks/listingForm/useConfirmDiscard';
+import { useDraftEditor } from '@/hooks/listingForm/useDraftEditor';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { hasWork, steps, type Draft } from '@/lib/listings/draft';
+import { DetailsStep } from './DetailsStep';
+import { PhotosStep } from './PhotosStep';
+import { PreviewStep } from './PreviewStep';
+import { StepFooter } from './StepFooter';
+
+export interface StepsProps {
+  actions?: ReactNode;
+  onPublished: (listing: Listing, draft: Draft) => void;
+  /** Called once the draft is set aside or discarded. */
+  onLeft?: () => void;
+}
+
+export function ListingSteps({
+  opened,
+  actions,
+  onPublished,
+  onLeft,
+}: StepsProps & { opened: Draft }) {
+  const { t } = useTranslation();
+  const confirmDiscard = useConfirmDiscard();
+  const isTab = useIsTab();
+  const editor = useDraftEditor(opened);
+  const scroller = useRef<ScrollView>(null);
+  const [photosChecked, setPhotosChecked] = useState(false);
+  const { draft } = editor;
+  const index = steps.indexOf(draft.step);
+  const previous = steps[index - 1];
+  const back = previous && (() => editor.setStep(previous));
+  const kind = draft.editing ? 'edit' : 'new';
+
+  useAndroidBack(back);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [index]);
+
+  async function discard() {
+    if ((await confirmDiscard(draft)) && (await editor.discard())) onLeft?.();
+  }
+
+  return (
+    <Screen
+      title={t(`listingForm.title.${kind}`)}
+      background="surface"
+      padded={false}
+      scrollRef={scroller}
+      onBack={back}
+      actions={
+        <>
+          {hasWork(draft) && (
+            <IconButton
+              icon={draft.editing ? 'arrow-undo-outline' : 'trash-outline'}
+              tone={isTab ? 'inverse' : 'ink'}
+              label={t('listingForm.discard.confirm')}
+              onPress={discard}
+            />
+          )}
+          {actions}
+        </>
+      }
+      footer={
+        <StepFooter
+          editor={editor}
+          onPhotosChecked={() => setPhotosChecked(true)}
+          onPublished={(listing) => onPublished(listing, draft)}
+          onLeft={onLeft}
+        />
+      }
+    >
+      <View className="px-4 pb-3 pt-4">
+        <Steps labels={steps.map((step) => t(`listingForm.steps.${step}`))} current={index} />
+      </View>
+      <FadeIn key={draft.step}>
+        {draft.step === 'photos' && <PhotosStep editor={editor} checked={photosChecked} />}
+        {draft.step === 'details' && <DetailsStep editor={editor} />}
+        {draft.step === 'preview' && <PreviewStep draft={draft} />}
+      </FadeIn>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { ListingBody } from '@/components/listingPage/ListingBody';
+import { Notice } from '@/components/ui';
+import { useSignedInUser } from '@/hooks/useSession';
+import { editedFields, losesBadge, type Draft } from '@/lib/listings/draft';
+import { listingForm } from '@/lib/listings/listingForm';
+
+export function PreviewStep({ draft }: { draft: Draft }) {
+  const { t } = useTranslation();
+  const user = useSignedInUser();
+  const values = listingForm.safeParse(draft.values).data;
+  if (!values) return null;
+
+  const photoUrls = draft.photos.map(({ url = '' }) => url);
+  const hadBadge = draft.editing?.importStatus === 'approved';
+  const badgeLost = losesBadge(draft, editedFields(draft, { ...values, photoUrls }));
+  const needsPapers = values.officialImport && (draft.editing?.importStatus ?? 'none') === 'none';
+
+  return (
+    <ListingBody
+      preview
+      listing={{
+        ...values,
+        photoUrls: draft.photos.flatMap(({ uri, url }) => uri ?? url ?? []),
+        officialImport: hadBadge && !badgeLost,
+        seller: { ...user, verified: true, deleted: false },
+      }}
+      notices={
+        (badgeLost || needsPapers) && (
+          <Notice
+            tone={badgeLost ? 'warning' : 'info'}
+            icon="ribbon-outline"
+            message={t(badgeLost ? 'listingForm.badgeLoss.message' : 'listingForm.papersNext')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import { FEE_PERCENT, listingFields, orderAmounts, prefectures } from '@marketplace/contract';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip, DetailRow, FormField, Select } from '@/components/ui';
+import type { FieldGroupProps } from '@/hooks/listingForm/useDraftEditor';
+import { useFormat } from '@/hooks/useFormat';
+import type { ListingValues } from '@/lib/listings/listingForm';
+
+const shippingPresets = { free: 0, letter: 200, packet: 450, box: 900, chilled: 1400 };
+const presetNames = ['free', 'letter', 'packet', 'box', 'chilled'] as const;
+
+const readFee = (typed: string) => listingFields.shape.shippingFeeJpy.safeParse(typed).data;
+
+function Proceeds({ values }: { values: ListingValues }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const price = listingFields.shape.priceJpy.safeParse(values.priceJpy).data;
+  const shipping = readFee(values.shippingFeeJpy) ?? 0;
+  const amounts = price === undefined ? undefined : orderAmounts(price, 1, shipping);
+  return (
+    <View aria-live="polite" className="gap-1 rounded-card bg-page px-3.5 py-3">
+      <DetailRow
+        label={t('listingForm.fee', { percent: FEE_PERCENT })}
+        value={amounts ? format.yen(-amounts.feeJpy) : '–'}
+      />
+      {amounts && shipping > 0 && (
+        <DetailRow
+          label={t('listingForm.fields.shippingFeeJpy')}
+          value={`+${format.yen(shipping)}`}
+        />
+      )}
+      <DetailRow
+        strong
+        tone="success"
+        label={t('listingForm.youReceive')}
+        value={amounts ? format.yen(amounts.payoutJpy) : '–'}
+      />
+    </View>
+  );
+}
+
+export function PriceFields({ control, values }: FieldGroupProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const fee = useController({ control, name: 'shippingFeeJpy' });
+  const prefecture = useController({ control, name: 'shipFromPrefecture' });
+
+  return (
+    <>
+      <View className="gap-3">
+        <View className="flex-row gap-3">
+          <FormField
+            control={control}
+            name="priceJpy"
+            label={t('listingForm.fields.priceJpy')}
+            prefix="¥"
+            suffix={t('common.taxIncluded')}
+            inputMode="numeric"
+            className="flex-[2]"
+          />
+          <FormField
+            control={control}
+            name="stock"
+            label={t('listingForm.fields.stock')}
+            inputMode="numeric"
+            className="flex-1"
+          />
+        </View>
+        <Proceeds values={values} />
+      </View>
+      <View className="gap-1">
+        <FormField
+          control={control}
+          name="shippingFeeJpy"
+          label={t('listingForm.fields.shippingFeeJpy')}
+          hint={t('listingForm.shippingHint')}
+          prefix="¥"
+          inputMode="numeric"
+        />
+        <View className="flex-row flex-wrap gap-x-2">
+          {presetNames.map((name) => (
+            <Chip
+              key={name}
+              label={t(`listingForm.shipping.${name}`, { fee: format.yen(shippingPresets[name]) })}
+              selected={readFee(values.shippingFeeJpy) === shippingPresets[name]}
+              onPress={() => fee.field.onChange(String(shippingPresets[name]))}
+            />
+          ))}
+        </View>
+      </View>
+      <Select
+        label={t('listingForm.fields.shipFromPrefecture')}
+        options={prefectures.map(({ code, japanese, latin }) => ({
+          value: code,
+          label: format.prefecture(code),
+          keywords: `${japanese} ${latin}`,
+        }))}
+        value={values.shipFromPrefecture}
+        error={prefecture.fieldState.error?.message}
+        onChange={prefecture.field.onChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { favouriteCalls, MINUTE } from '@marketplace/contract';
+import { toast } from '@/components/ui';
+import { useCall } from '@/hooks/useCall';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useRequireSignIn } from '@/hooks/useSession';
+import { api, invalidate, setCallData } from '@/lib/api';
+import { haptics } from '@/lib/haptics';
+
+// Quick taps must reach the server in the order in which they were made.
+let lastChange: Promise<unknown> = Promise.resolve();
+
+function show(listingId: string, favourite: boolean) {
+  setCallData(favouriteCalls.ids, {}, (old) => {
+    const others = old?.listingIds.filter((id) => id !== listingId) ?? [];
+    return { listingIds: favourite ? [listingId, ...others] : others };
+  });
+}
+
+/** The heart changes at once, and changes back if the server refuses. */
+export function useFavourite(listingId: string) {
+  const requireSignIn = useRequireSignIn();
+  const errorText = useErrorText();
+  const { data } = useCall(favouriteCalls.ids, {}, { keepOffline: true, staleTime: 5 * MINUTE });
+  const isFavourite = data?.listingIds.includes(listingId) ?? false;
+
+  function toggle() {
+    if (!requireSignIn()) return;
+    haptics.tap();
+    show(listingId, !isFavourite);
+    const call = isFavourite ? favouriteCalls.remove : favouriteCalls.add;
+    const change: Promise<unknown> = lastChange
+      .then(() => api(call, { params: { id: listingId } }))
+      .catch((error: unknown) => {
+        show(listingId, isFavourite);
+        toast(errorText(error));
+      })
+      .then(() => {
+        if (change === lastChange) void invalidate([favouriteCalls.ids, favouriteCalls.list]);
+      });
+    lastChange = change;
+  }
+
+  return { isFavourite, toggle };
+}

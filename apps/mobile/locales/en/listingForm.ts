@@ -1,0 +1,100 @@
+export const listingForm = {
+  title: {
+    new: 'List an item',
+    edit: 'Edit listing',
+  },
+  steps: {
+    photos: 'Photos',
+    details: 'Details',
+    preview: 'Preview',
+  },
+  fields: {
+    photos: 'Photos',
+    category: 'Category',
+    title: 'Title',
+    description: 'Description',
+    condition: 'Condition',
+    priceJpy: 'Price',
+    stock: 'Stock',
+    shippingFeeJpy: 'Shipping fee',
+    shipFromPrefecture: 'Ships from',
+    language: 'Language of this listing',
+    foodFacts: 'Food facts',
+    translations: 'Other languages',
+  },
+  photosHint: 'Use daylight, and show the label and any flaws.',
+  arrangeHint: 'Tap a photo to move it or make it the cover.',
+  chooseCategory: 'Choose a category.',
+  prohibited: {
+    title: 'What may not be sold',
+    more: 'Read the full list',
+    agriculture:
+      'Food carried or posted from Vietnam for personal use. Fresh mango, lychee, longan, dragon fruit, rambutan, guava or chilli that did not pass plant quarantine as cargo.',
+    daily:
+      'Medicines, supplements with drug ingredients, and cosmetics you imported yourself. Food, tableware and infant toys without a food import notification.',
+    handicraft:
+      'Bowls, cups and other tableware imported without a food import notification. Anything made of ivory, tortoiseshell or other protected species.',
+    fashion:
+      'Fakes and copies of brands. Regularly buying used clothes to resell needs a second-hand dealer’s permit.',
+    regional:
+      'Meat products from Vietnam, such as giò, chả lụa, nem chua and lạp xưởng. Food brought in for personal use. Alcohol without a sales licence.',
+  },
+  titleExample: 'Bát Tràng vase, hand-painted, 25 cm',
+  descriptionExample: 'Size, material, where it was made, any flaws',
+  fee: 'Selling fee ({{percent}}%)',
+  youReceive: 'You receive',
+  shippingHint: 'The buyer pays it once per order, and all of it goes to you.',
+  shipping: {
+    free: 'Free',
+    letter: 'Flat {{fee}}',
+    packet: 'Small {{fee}}',
+    box: 'Box {{fee}}',
+    chilled: 'Chilled {{fee}}',
+  },
+  officialImportHint:
+    'Send your customs papers after publishing. The badge shows once an operator approves them.',
+  papersNext:
+    'Next you send the import papers. The listing sells without the badge until they are approved.',
+  foodHint: 'Optional. Buyers read these in their own language.',
+  dayPattern: 'YYYY-MM-DD',
+  pausesAfter: 'The listing pauses itself after {{day}}.',
+  allergensHint: 'Left blank, buyers read “Not stated”.',
+  noneOfThese: 'None of these',
+  translationsHint: 'Optional. Add your own wording to reach more buyers.',
+  titleIn: 'Title ({{language}})',
+  descriptionIn: 'Description ({{language}})',
+  check: 'Check: {{fields}}',
+  saveDraft: 'Save draft',
+  draftSaved: 'Saved under Draft in My listings',
+  saveFailed:
+    'The draft could not be saved on this device. Free some space, or publish before you leave.',
+  affirmation: 'You affirm that these goods were made in Vietnam.',
+  photosPending: 'Some photos are not uploaded yet.',
+  publish: 'Publish',
+  published: 'Your listing is published',
+  saveChanges: 'Save changes',
+  discard: {
+    new: 'Discard this draft?',
+    edit: 'Discard your changes?',
+    message: 'What you typed and the photos you added will be lost.',
+    confirm: 'Discard',
+  },
+  badgeLoss: {
+    hint: 'Price, shipping and stock can change freely. Changing photos, text, category, condition or food facts removes the official-import badge.',
+    title: 'This removes the badge',
+    message:
+      'The listing will sell without the official-import badge until an operator approves it again.',
+    confirm: 'Save and remove the badge',
+  },
+  conflict: {
+    stock: {
+      title: 'Stock is now {{stock}}',
+      message:
+        'An order changed it while you were editing, so nothing was saved. Check your figure below and save again.',
+    },
+    edit: {
+      title: 'This listing was edited elsewhere',
+      message: 'Below is the newest version with your changes on top. Check it and save again.',
+    },
+  },
+};
