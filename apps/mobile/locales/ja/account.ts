@@ -30,7 +30,7 @@ export const account: Translation<typeof en> = {
     lead: 'ログインすると、購入・出品・注文の確認ができます。',
   },
   suspended:
-    '出品は利用停止中です。取引中の注文は続きますが、商品は非表示になり、振込は保留されます。',
+    '現在、出品が停止されています。取引中の注文は続きますが、商品は非表示になり、振込は保留されます。',
   rows: {
     buying: 'お買い物',
     selling: '出品・販売',
@@ -165,7 +165,7 @@ export const account: Translation<typeof en> = {
       example: '計算例',
       price: '商品価格',
       shipping: '送料',
-      fee: '手数料（{{percent}}%）',
+      fee: '販売手数料（{{percent}}%）',
       payout: '出品者の受取額',
     },
     prohibited: {

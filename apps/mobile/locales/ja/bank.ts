@@ -84,7 +84,7 @@ export const bank: Translation<typeof en> = {
     returnQueued: '次の振込ファイルで返金されます',
     noSale: '売上以外',
     noSaleTitle: '売上以外にしますか？',
-    noSaleHint: '利息、自社の入金、重複した明細などに使います。マーケットの帳簿から除かれます。',
+    noSaleHint: '利息、自社の入金、重複した明細などに使います。運営の帳簿から除かれます。',
   },
   reversals: {
     title: '支払いの取消',

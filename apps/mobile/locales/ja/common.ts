@@ -158,7 +158,7 @@ export const common: Translation<typeof en> = {
     too_many_photos: '写真は10枚までです。',
     best_before_passed: '賞味期限が過ぎています。',
     verification_required: '出品するには本人確認が必要です。',
-    seller_suspended: 'この出品者は利用停止中です。',
+    seller_suspended: 'この出品者は出品停止中です。',
     business_only: '事業者の出品者のみご利用いただけます。',
     listing_removed: 'この商品は削除されました。',
     listing_changed: 'この商品は別の場所で編集されました。開き直してください。',
@@ -169,7 +169,7 @@ export const common: Translation<typeof en> = {
     image_damaged: '写真が破損しています。別の写真を選んでください。',
     image_too_large: '写真は30MB、1億2,000万画素までです。',
     photo_not_usable: '使用できない写真があります。追加し直してください。',
-    invalid_tracking_number: 'この配送会社の追跡番号ではありません。送り状をご確認ください。',
+    invalid_tracking_number: 'この配送業者の追跡番号ではありません。送り状をご確認ください。',
     phone_required: '購入するには電話番号の登録が必要です。',
     own_listing: 'ご自身の商品は購入できません。',
     listing_unavailable: 'この商品は現在販売されていません。',
@@ -183,6 +183,6 @@ export const common: Translation<typeof en> = {
       'コンビニ払い・銀行振込の未払いの注文が3件あります。先にお支払いかキャンセルをしてください。',
     pay_later_order_exists: 'この商品には、コンビニ払い・銀行振込の未払いの注文がすでにあります。',
     pay_later_suspended:
-      '支払期限切れの注文が3件あったため、コンビニ払いと銀行振込は30日間ご利用いただけません。',
+      '支払い期限切れの注文が3件あったため、コンビニ払いと銀行振込は30日間ご利用いただけません。',
   },
 };

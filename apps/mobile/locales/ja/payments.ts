@@ -48,14 +48,14 @@ export const payments: Translation<typeof en> = {
     branch: '支店名',
     number: '口座番号',
     holder: '口座名義',
-    reference: '照会番号',
-    whereTitle: 'お名前の前に照会番号を入力してください',
+    reference: '照合番号',
+    whereTitle: 'お名前の前に照合番号を入力してください',
     where:
-      'ATMや銀行アプリで振込依頼人名を変更し、先頭に照会番号を付けてください。この番号でご注文を特定します。',
+      'ATMや銀行アプリで振込依頼人名を変更し、先頭に照合番号を付けてください。この番号でご注文を特定します。',
     picture: '振込依頼人名の欄に、{{reference}}、お名前の順で入力した例',
     yourName: 'お名前',
     partPaid:
-      '{{received}}の入金を確認しました。不足分の{{missing}}を同じ照会番号でお振り込みください。',
+      '{{received}}の入金を確認しました。不足分の{{missing}}を同じ照合番号でお振り込みください。',
     delay: '振込手数料は別途ご負担ください。運営が入金明細を確認した時点で、ここに反映されます。',
   },
   refunds: {

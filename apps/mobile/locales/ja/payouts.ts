@@ -17,17 +17,17 @@ export const payouts: Translation<typeof en> = {
   kinds: {
     payout: '売上金の振込',
     refund: '返金',
-    return: '入金の返却',
+    return: '振込人への返金',
     balance: '出品者の残高',
     suspense: '不明入金',
-    reversal: 'チャージバック',
+    reversal: '支払いの取消',
   },
   failures: {
     wrong_account: '該当口座なし',
     name_mismatch: '口座名義の相違',
     account_closed: '口座の解約・凍結',
     not_processed: '銀行で未処理',
-    withheld: 'チャージバックのため保留',
+    withheld: '支払いの取消のため保留',
   },
   fix: {
     wrong_account:
@@ -61,7 +61,7 @@ export const payouts: Translation<typeof en> = {
     save: 'この口座を登録',
   },
   account: {
-    title: '振込口座',
+    title: '振込先口座',
     lead: 'ご本人または法人名義の口座を登録してください。口座情報は暗号化して保管し、変更時にはメールでお知らせします。',
     none: '口座を登録すると振込を受け取れます',
     saved: '登録済みの口座',
@@ -74,8 +74,8 @@ export const payouts: Translation<typeof en> = {
     title: '売上金',
     next: '次回の振込',
     cutOff: '次回の締め：{{time}}',
-    adjusted: 'チャージバックによる調整 {{amount}} を含みます',
-    adjustment: 'チャージバックによる調整',
+    adjusted: '支払いの取消による調整 {{amount}} を含みます',
+    adjustment: '支払いの取消による調整',
     scheduled: '締め済みの {{amount}} は振込予定です。',
     held: 'お預かり中',
     heldHint: '取引完了までお預かりします',
@@ -84,8 +84,8 @@ export const payouts: Translation<typeof en> = {
     waits: {
       reversal: '購入者の支払いが取り消されたため、今後の売上金から先に充当されます。',
       suspended: '出品停止中は振込を保留します。売上金はなくなりません。',
-      no_account: '締めまでに振込口座を登録してください。未登録の場合は繰り越されます。',
-      account_problem: '締めまでに振込口座を修正してください。未修正の場合は繰り越されます。',
+      no_account: '締めまでに振込先口座を登録してください。未登録の場合は繰り越されます。',
+      account_problem: '締めまでに振込先口座を修正してください。未修正の場合は繰り越されます。',
       below_minimum: '{{minimum}} 未満の売上金は翌週に繰り越されます。',
     },
     parts: {
@@ -176,18 +176,17 @@ export const payouts: Translation<typeof en> = {
     paused: '{{time}} から出金を停止しています',
     resume: '出金を再開',
     resumeWarning:
-      '待機中の振込・返金が支払い済みでないことを、銀行と決済事業者の記録で先に確認してください。',
+      '待機中の振込・返金が支払い済みでないことを、銀行と決済会社の記録で先に確認してください。',
   },
   finance: {
     title: '資金管理',
     where: '資金の所在',
-    whereHint:
-      '決済事業者からの入金、各種手数料、運営の入出金を記録すると、実際の残高と一致します。',
+    whereHint: '決済会社からの入金、各種手数料、運営の入出金を記録すると、実際の残高と一致します。',
     whose: '資金の内訳',
     total: '合計',
     places: {
       bank: '銀行口座',
-      providers: '決済事業者',
+      providers: '決済会社',
     },
     owners: {
       open_orders: '取引中の預り金',
@@ -195,7 +194,7 @@ export const payouts: Translation<typeof en> = {
       payouts: '振込予定の売上金',
       refunds: '未払いの返金',
       suspense: '不明入金',
-      reversals: '未決定のチャージバック',
+      reversals: '未対応の支払いの取消',
       marketplace: '運営の資金',
     },
     waiting: '滞留中の資金（古い順）',
@@ -204,7 +203,7 @@ export const payouts: Translation<typeof en> = {
     departedHint:
       '退会済みのため、口座は運営のみが修正できます。出力前に、名義と本人確認の氏名を照合してください。',
     reasons: {
-      reversal: 'チャージバックの不足分',
+      reversal: '支払いの取消による不足分',
       suspended: '出品停止中',
       no_account: '口座未登録',
       account_problem: '口座の不備',
@@ -212,7 +211,7 @@ export const payouts: Translation<typeof en> = {
       cut_off: '締め待ち',
       export: '出力待ち',
       bank_result: '銀行の結果待ち',
-      provider: '決済事業者で処理中',
+      provider: '決済会社で処理中',
       approval: '承認待ち',
       decision: '判断待ち',
     },
@@ -220,8 +219,8 @@ export const payouts: Translation<typeof en> = {
   movement: {
     record: '入出金を記録',
     kinds: {
-      settlement: '決済事業者から銀行への入金',
-      provider_charge: '決済事業者の手数料',
+      settlement: '決済会社から銀行への入金',
+      provider_charge: '決済会社の手数料',
       bank_outgoing: '振込手数料・運営の支出',
       bank_incoming: '利息・運営の入金',
     },
@@ -238,8 +237,8 @@ export const payouts: Translation<typeof en> = {
     invalid_yucho_symbol: '記号を確認してください（末尾が0の5桁）。',
     invalid_yucho_number: '番号を確認してください（8桁以内、通常は末尾が1）。',
     not_a_banking_day: '30日以内の銀行営業日を選んでください。',
-    not_a_seller: '振込口座は、本人確認済みの出品者のみ登録できます。',
-    payout_account_required: '未払いの売上金があります。先に有効な振込口座を登録してください。',
+    not_a_seller: '振込先口座は、本人確認済みの出品者のみ登録できます。',
+    payout_account_required: '未払いの売上金があります。先に有効な振込先口座を登録してください。',
     refund_account_locked: '返金の手続きが進んでいるため、口座は変更できません。',
     refund_account_changed: '購入者が口座を変更しました。更新して再度確認してください。',
     nothing_to_export: '出力できる振込・返金はありません。',

@@ -42,7 +42,7 @@ export const sell: Translation<typeof en> = {
     linkCopied: 'リンクをコピーしました',
     openInApp: 'アプリで開く',
     ask: '出品者に質問する',
-    report: 'この商品を通報する',
+    report: 'この商品を報告する',
     moreFromSeller: 'この出品者のほかの商品',
     sellersTranslation: '出品者による日本語の説明',
     protection:
@@ -100,9 +100,9 @@ export const sell: Translation<typeof en> = {
     notDeleted: '削除できませんでした',
     pastBestBefore: '賞味期限が過ぎています。新しい在庫の期限に変更してから再開してください。',
     hidden: {
-      reports: '通報が重なったため、運営の確認が済むまで非表示です',
+      reports: '報告が重なったため、運営の確認が済むまで非表示です',
       operator: '運営が非表示にしました',
-      seller_suspended: 'アカウントの利用停止中は非表示です',
+      seller_suspended: '出品停止中は非表示です',
     },
     badge: {
       needs_papers: '正規輸入バッジには書類の提出が必要です。',

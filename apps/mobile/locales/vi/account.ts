@@ -37,8 +37,8 @@ export const account: Translation<typeof en> = {
     help: 'Trợ giúp',
     orders: 'Đơn mua và đơn bán',
     verification: 'Xác minh danh tính',
-    sellerPage: 'Trang bán hàng của tôi',
-    importPapers: 'Hồ sơ nhập khẩu chính ngạch',
+    sellerPage: 'Trang người bán của tôi',
+    importPapers: 'Giấy tờ nhập khẩu chính ngạch',
   },
   signOut: {
     action: 'Đăng xuất',
@@ -134,7 +134,7 @@ export const account: Translation<typeof en> = {
       },
       shipping: {
         title: 'Gửi hàng trong 5 ngày',
-        text: 'Nếu sau 5 ngày kể từ khi bạn thanh toán mà người bán chưa gửi, bạn có thể hủy và được hoàn toàn bộ tiền. Sau 14 ngày, chúng tôi tự động hoàn tiền.',
+        text: 'Nếu sau 5 ngày kể từ khi bạn thanh toán mà người bán chưa gửi, bạn có thể hủy và được hoàn đủ tiền. Sau 14 ngày, chúng tôi tự động hoàn tiền.',
       },
       receipt: {
         title: 'Kiểm tra rồi mới xác nhận',
@@ -167,7 +167,7 @@ export const account: Translation<typeof en> = {
       example: 'Ví dụ',
       price: 'Giá hàng',
       shipping: 'Phí vận chuyển',
-      fee: 'Phí sàn ({{percent}}%)',
+      fee: 'Phí bán hàng ({{percent}}%)',
       payout: 'Người bán nhận',
     },
     prohibited: {

@@ -180,8 +180,8 @@ export const common: Translation<typeof en> = {
     total_changed: 'Tổng tiền đã thay đổi. Hãy kiểm tra trước khi đặt hàng.',
     action_not_allowed: 'Trạng thái đơn hàng đã thay đổi nên không thể thực hiện.',
     too_many_unpaid_orders: 'Bạn đang có 10 đơn hàng chưa thanh toán. Hãy thanh toán hoặc hủy bớt.',
-    method_unavailable: 'Phương thức thanh toán này chưa được hỗ trợ.',
-    method_over_limit: 'Tổng tiền vượt hạn mức của phương thức này.',
+    method_unavailable: 'Cách thanh toán này chưa được hỗ trợ.',
+    method_over_limit: 'Tổng tiền vượt hạn mức của cách thanh toán này.',
     too_many_pay_later_orders:
       'Bạn đang có 3 đơn hàng konbini hoặc chuyển khoản chưa thanh toán. Hãy thanh toán hoặc hủy bớt.',
     pay_later_order_exists:

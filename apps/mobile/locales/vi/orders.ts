@@ -81,7 +81,7 @@ export const orders: Translation<typeof en> = {
     decide: 'Xử lý khiếu nại',
     review: 'Viết đánh giá',
     resell: 'Bán lại sản phẩm này',
-    give_refund_account: 'Nhập tài khoản nhận tiền hoàn',
+    give_refund_account: 'Nhập tài khoản nhận hoàn tiền',
     markDelivered: 'Đánh dấu đã giao',
   },
   ask: {

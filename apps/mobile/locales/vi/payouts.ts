@@ -19,15 +19,15 @@ export const payouts: Translation<typeof en> = {
     refund: 'Hoàn tiền',
     return: 'Trả lại khoản tiền',
     balance: 'Số dư người bán',
-    suspense: 'Khoản tiền chưa khớp',
-    reversal: 'Khoản bị đòi lại',
+    suspense: 'Khoản chờ xử lý',
+    reversal: 'Khoản bị thu hồi',
   },
   failures: {
     wrong_account: 'Không có tài khoản này',
     name_mismatch: 'Sai tên chủ tài khoản',
     account_closed: 'Tài khoản đã đóng hoặc bị khóa',
     not_processed: 'Ngân hàng chưa xử lý',
-    withheld: 'Tạm giữ do có khoản bị đòi lại',
+    withheld: 'Tạm giữ do có khoản bị thu hồi',
   },
   fix: {
     wrong_account:
@@ -75,8 +75,8 @@ export const payouts: Translation<typeof en> = {
     title: 'Tiền bán hàng',
     next: 'Kỳ thanh toán tới',
     cutOff: 'Chốt kỳ tới: {{time}}',
-    adjusted: 'Đã tính {{amount}} do thanh toán bị đòi lại',
-    adjustment: 'Thanh toán bị đòi lại',
+    adjusted: 'Đã tính {{amount}} do thanh toán bị thu hồi',
+    adjustment: 'Thanh toán bị thu hồi',
     scheduled: '{{amount}} của kỳ đã chốt sắp được chuyển cho bạn.',
     held: 'Đang giữ',
     heldHint: 'Đến khi đơn hàng hoàn tất',
@@ -84,9 +84,9 @@ export const payouts: Translation<typeof en> = {
     paidHint: 'Tổng đã chuyển cho bạn',
     waits: {
       reversal:
-        'Một khoản thanh toán của người mua bị đòi lại, nên tiền bán hàng sắp tới sẽ bù vào đó trước.',
+        'Một khoản thanh toán của người mua bị thu hồi, nên tiền bán hàng sắp tới sẽ bù vào đó trước.',
       suspended:
-        'Việc chuyển tiền tạm dừng khi bạn đang bị đình chỉ bán hàng. Số tiền vẫn là của bạn.',
+        'Việc chuyển tiền tạm dừng khi bạn đang bị tạm ngưng bán hàng. Số tiền vẫn là của bạn.',
       no_account:
         'Hãy thêm tài khoản nhận tiền trước giờ chốt, nếu không số tiền sẽ dồn sang kỳ sau.',
       account_problem:
@@ -141,7 +141,7 @@ export const payouts: Translation<typeof en> = {
     open: 'Chờ kết quả',
     held: 'Đang tạm giữ',
     transferDay: 'Ngày chuyển',
-    export: 'Xuất tệp ngân hàng',
+    export: 'Xuất tệp chuyển khoản',
     freeze: 'Chốt và tải xuống',
     lists: {
       waiting: 'Tệp kế tiếp',
@@ -150,7 +150,7 @@ export const payouts: Translation<typeof en> = {
     },
     empty: {
       waiting: 'Không có khoản nào đang chờ chuyển',
-      batches: 'Chưa xuất tệp ngân hàng nào',
+      batches: 'Chưa xuất tệp chuyển khoản nào',
       approvals: 'Không có khoản hoàn tiền nào chờ duyệt',
     },
     batch: 'Đợt {{number}}',
@@ -175,14 +175,14 @@ export const payouts: Translation<typeof en> = {
     verifiedName: 'Tên đã xác minh: {{name}}',
     erased: 'Thông tin ngân hàng đã xóa',
     payer: 'Người chuyển trên sao kê',
-    approve: 'Phê duyệt',
+    approve: 'Duyệt',
     reject: 'Yêu cầu tài khoản khác',
     rejectHint: 'Người mua sẽ thấy lý do này.',
   },
   pause: {
     pause: 'Tạm dừng mọi khoản chi',
     explanation:
-      'Sẽ không xuất tệp ngân hàng và không hoàn tiền qua thẻ, PayPay hay Apple Pay cho đến khi quản trị viên mở lại.',
+      'Sẽ không xuất tệp chuyển khoản và không hoàn tiền qua thẻ, PayPay hay Apple Pay cho đến khi quản trị viên mở lại.',
     paused: 'Mọi khoản chi tạm dừng từ {{time}}',
     resume: 'Mở lại các khoản chi',
     resumeWarning:
@@ -203,9 +203,9 @@ export const payouts: Translation<typeof en> = {
       open_orders: 'Giữ cho đơn đang mở',
       sellers: 'Số dư người bán',
       payouts: 'Tiền bán hàng sắp chuyển',
-      refunds: 'Hoàn tiền chưa gửi',
-      suspense: 'Khoản tiền chưa khớp',
-      reversals: 'Khoản bị đòi lại chưa xử lý',
+      refunds: 'Hoàn tiền chưa chuyển',
+      suspense: 'Khoản chờ xử lý',
+      reversals: 'Khoản bị thu hồi chưa xử lý',
       marketplace: 'Của Chợ Việt',
     },
     waiting: 'Tiền đang chờ, cũ nhất trước',
@@ -214,8 +214,8 @@ export const payouts: Translation<typeof en> = {
     departedHint:
       'Người bán này đã xóa tài khoản, nên chỉ quản trị viên sửa được. Hãy so tên chủ tài khoản với tên đã xác minh trước khi xuất tệp.',
     reasons: {
-      reversal: 'Còn nợ khoản bị đòi lại',
-      suspended: 'Người bán bị đình chỉ',
+      reversal: 'Còn nợ khoản bị thu hồi',
+      suspended: 'Người bán bị tạm ngưng',
       no_account: 'Chưa có tài khoản',
       account_problem: 'Tài khoản bị từ chối',
       below_minimum: 'Dưới mức tối thiểu',

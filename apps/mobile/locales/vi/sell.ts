@@ -102,7 +102,7 @@ export const sell: Translation<typeof en> = {
     hidden: {
       reports: 'Bị ẩn do người dùng báo cáo, đang chờ quản trị viên xem xét',
       operator: 'Quản trị viên đã ẩn tin này',
-      seller_suspended: 'Bị ẩn trong thời gian tài khoản của bạn bị đình chỉ',
+      seller_suspended: 'Bị ẩn trong thời gian bạn bị tạm ngưng bán hàng',
     },
     badge: {
       needs_papers: 'Cần gửi giấy tờ để có huy hiệu nhập khẩu chính ngạch.',

@@ -32,8 +32,9 @@ export const sheets: Translation<typeof en> = {
   updates: {
     title_other: '{{count}} tin đã đăng sẽ thay đổi',
     hint: 'Chưa có gì thay đổi cho đến khi bạn áp dụng.',
-    badgesLost_other: '{{count}} tin sẽ mất nhãn nhập khẩu chính ngạch cho đến khi được duyệt lại.',
-    losesBadge: 'Sẽ mất nhãn',
+    badgesLost_other:
+      '{{count}} tin sẽ mất huy hiệu nhập khẩu chính ngạch cho đến khi được duyệt lại.',
+    losesBadge: 'Sẽ mất huy hiệu',
     blank: '(trống)',
     now: 'Hiện tại',
     after: 'Sau đó',
@@ -58,8 +59,8 @@ export const sheets: Translation<typeof en> = {
     action_other: 'Đăng {{count}} tin',
     done_other: 'Đã đăng {{count}} tin',
     review: 'Mở tin đăng của tôi',
-    discard: 'Xoá mọi bản nháp',
-    discardMessage: 'Mọi bản nháp từ bảng tính sẽ bị xoá. Các tin đã đăng vẫn giữ nguyên.',
+    discard: 'Xóa mọi bản nháp',
+    discardMessage: 'Mọi bản nháp từ bảng tính sẽ bị xóa. Các tin đã đăng vẫn giữ nguyên.',
   },
   failures_other: '{{count}} tin chưa xử lý được',
   export: {
@@ -82,7 +83,7 @@ export const sheets: Translation<typeof en> = {
     ambiguous_date: 'Hãy ghi năm trước, ví dụ 2027-03-31.',
     extra_cells: 'Dòng này có nhiều ô hơn số cột. Hãy tìm dấu phẩy bị thừa.',
     repeated_row: 'Sản phẩm này đã có ở một dòng phía trên.',
-    unknown_listing: 'Bạn không có tin đăng nào mang mã này. Hãy xoá ô này để tạo tin mới.',
+    unknown_listing: 'Bạn không có tin đăng nào mang mã này. Hãy xóa ô này để tạo tin mới.',
     photo_is_link: 'Hãy ghi tên tệp thay vì đường dẫn. Bạn sẽ gắn ảnh ở bước sau.',
     photos_of_published: 'Với tin đã đăng, hãy thêm ảnh bằng nút Sửa và để trống ô này.',
   },

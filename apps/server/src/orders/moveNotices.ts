@@ -151,7 +151,7 @@ const notifyExpired = orderNotice('buyer', total, 'order.expired', 'money', {
 
 const notifyPaymentUndone = orderNotice('buyer', total, 'order.payment_undone', 'money', {
   vi: (p) => [
-    'Khoản thanh toán đã bị đảo lại',
+    'Khoản thanh toán đã bị thu hồi',
     `Khoản chuyển cho “${p.title}” không còn được ghi nhận. Hãy mở đơn hàng để xem tình trạng.`,
   ],
   ja: (p) => [
@@ -167,7 +167,7 @@ const notifyPaymentUndone = orderNotice('buyer', total, 'order.payment_undone', 
 const notifyDoNotShip = orderNotice('seller', payout, 'order.do_not_ship', 'money', {
   vi: (p) => [
     'Đừng gửi hàng vội',
-    `Khoản thanh toán cho “${p.title}” đã bị đảo lại. Chúng tôi sẽ báo khi đơn được thanh toán.`,
+    `Khoản thanh toán cho “${p.title}” đã bị thu hồi. Chúng tôi sẽ báo khi đơn được thanh toán.`,
   ],
   ja: (p) => [
     '発送をお待ちください',

@@ -29,7 +29,7 @@ export const notifyUnderpaid = orderNotice('buyer', missing, 'order.underpaid', 
   ],
   ja: (p) => [
     'お振込金額が不足しています',
-    `「${p.title}」の代金が${formatYen(p.amountJpy, 'ja')}不足しています。${formatDeadline(p.deadline, 'ja')}までに同じ照会番号でお振り込みください。`,
+    `「${p.title}」の代金が${formatYen(p.amountJpy, 'ja')}不足しています。${formatDeadline(p.deadline, 'ja')}までに同じ照合番号でお振り込みください。`,
   ],
   en: (p) => [
     'Your transfer was too small',

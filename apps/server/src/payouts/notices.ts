@@ -21,7 +21,7 @@ const whatToFix: Record<BankFailure, Record<Language, string>> = {
   },
   not_processed: {
     vi: 'Ngân hàng chưa xử lý lệnh chuyển. Bạn không cần sửa gì, chúng tôi sẽ chuyển lại.',
-    ja: '銀行で処理されませんでした。お手続きは不要です。改めてお振込みします。',
+    ja: '銀行で処理されませんでした。お手続きは不要です。改めてお振り込みします。',
     en: 'The bank did not process the transfer. You need fix nothing: we will send it again.',
   },
 };
@@ -45,7 +45,7 @@ const failedWords = (titles: Record<Language, string>): Words<Failed> => ({
 
 export const payoutFailedWords = failedWords({
   vi: 'Không chuyển được tiền bán hàng',
-  ja: '売上金をお振込みできませんでした',
+  ja: '売上金をお振り込みできませんでした',
   en: 'Your payout failed',
 });
 
@@ -61,8 +61,8 @@ export const payoutSentWords: Words<{ amountJpy: number }> = {
     `Chúng tôi đã chuyển ${formatYen(amountJpy, 'vi')} vào tài khoản ngân hàng của bạn.`,
   ],
   ja: ({ amountJpy }) => [
-    '売上金をお振込みしました',
-    `${formatYen(amountJpy, 'ja')}をご登録の口座へお振込みしました。`,
+    '売上金をお振り込みしました',
+    `${formatYen(amountJpy, 'ja')}をご登録の口座へお振り込みしました。`,
   ],
   en: ({ amountJpy }) => [
     'Your payout has been sent',
@@ -79,7 +79,7 @@ export const notifyRefundFailed = defineNotice(
   'money',
   failedWords({
     vi: 'Không chuyển được khoản hoàn tiền',
-    ja: '返金をお振込みできませんでした',
+    ja: '返金をお振り込みできませんでした',
     en: 'Your refund could not be transferred',
   }),
 );
@@ -101,7 +101,7 @@ const accountSetWords = (titles: Record<Language, string>): Words<{ number: stri
   ],
   ja: ({ number }) => [
     titles.ja,
-    `口座番号 ${number} へお振込みします。お心当たりがない場合は、すぐに口座を変更し、メールアカウントを保護してください。`,
+    `口座番号 ${number} へお振り込みします。お心当たりがない場合は、すぐに口座を変更し、メールアカウントを保護してください。`,
   ],
   en: ({ number }) => [
     titles.en,
@@ -114,7 +114,7 @@ export const notifyPayoutAccountSet = defineNotice(
   'security',
   accountSetWords({
     vi: 'Đã lưu tài khoản nhận tiền',
-    ja: '振込口座を登録しました',
+    ja: '振込先口座を登録しました',
     en: 'Your payout account was set',
   }),
 );
