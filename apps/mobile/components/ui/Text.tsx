@@ -4,7 +4,7 @@ import { fontFor, type FontWeight } from '@/constants/fonts';
 import { textStyles, tones, type TextVariant, type Tone } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
   weight?: FontWeight;

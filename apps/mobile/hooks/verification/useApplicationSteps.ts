@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { usePhotoUploads } from '@/hooks/photos/usePhotoUploads';
 import type { ApplicationDraft } from './useApplicationDraft';
 
-export type ApplicationStep = 'kind' | 'details' | 'business' | 'id' | 'selfie';
+type ApplicationStep = 'kind' | 'details' | 'business' | 'id' | 'selfie';
 
 const useIdentityPhoto = (url: string | null) =>
   usePhotoUploads({ purpose: 'identity', limit: 1, initialUrls: url ? [url] : [] });

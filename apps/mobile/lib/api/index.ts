@@ -1,4 +1,4 @@
-export { api, type CallInput, type CallResult } from './client';
+export { api } from './client';
 export { serverUrl, thumbnailUrl } from './http';
 export { invalidate, queryClient, setCallData } from './queryClient';
-export { isRefusal, Refusal, type RefusalCode } from './refusal';
+export { isRefusal, Refusal } from './refusal';

@@ -1,6 +1,6 @@
 import { isErrorCode, type ErrorCode, type RefusalBody } from '@marketplace/contract';
 
-export type RefusalCode = ErrorCode | 'offline';
+type RefusalCode = ErrorCode | 'offline';
 
 /** Why a call failed. `offline` means that no answer came, so the server may still have acted. */
 export class Refusal extends Error {

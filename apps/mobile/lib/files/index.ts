@@ -1,3 +1,3 @@
 export { pickDocument } from './pickDocument';
 export { saveFile } from './saveFile';
-export type { DownloadedFile, LocalFile } from './types';
+

@@ -39,7 +39,7 @@ export interface Draft {
   conflict?: 'stock' | 'edit';
 }
 
-export const uploadedPhotos = (urls: string[]): KnownPhoto[] =>
+const uploadedPhotos = (urls: string[]): KnownPhoto[] =>
   urls.map((url) => ({ key: randomUUID(), url }));
 
 function startDraft(id: string, values: ListingValues, photoUrls: string[] = []): Draft {

@@ -9,7 +9,7 @@ export interface RecentSearch {
   filters: SearchFilters;
 }
 
-export type HistoryChange =
+type HistoryChange =
   ({ kind: 'remember' } & RecentSearch) | { kind: 'forget'; query: string } | { kind: 'clear' };
 
 /**

@@ -5,7 +5,6 @@ import { carriers, order, shipment } from '../orders';
 
 export const disputeReasons = ['not_received', 'not_as_described', 'damaged', 'other'] as const;
 export const disputeStatuses = ['open', 'resolved_refund', 'resolved_release'] as const;
-export type DisputeStatus = (typeof disputeStatuses)[number];
 
 export const newDispute = z.object({
   orderId: id,

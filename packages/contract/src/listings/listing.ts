@@ -21,11 +21,9 @@ export const listingStatuses = [
 export type ListingStatus = (typeof listingStatuses)[number];
 
 export const hiddenReasons = ['reports', 'operator', 'seller_suspended'] as const;
-export type HiddenReason = (typeof hiddenReasons)[number];
 
 /** How far a listing has come towards the official-import badge. Only `approved` shows it. */
 export const importStatuses = ['none', 'needs_papers', 'pending', 'approved', 'rejected'] as const;
-export type ImportStatus = (typeof importStatuses)[number];
 
 export const storages = ['room', 'chilled', 'frozen'] as const;
 

@@ -57,7 +57,6 @@ export const waitsForAccount = ({ status }: { status: RefundStatus }): boolean =
   awaitingAccount.includes(status);
 
 export const refundReasons = ['order_refunded', 'part_payment', 'excess', 'not_payable'] as const;
-export type RefundReason = (typeof refundReasons)[number];
 
 export const refundRoutes = ['provider', 'transfer'] as const;
 

@@ -14,7 +14,6 @@ import {
 import { orderSummary } from '../orders';
 
 export const reversalKinds = ['chargeback', 'bank_correction'] as const;
-export type ReversalKind = (typeof reversalKinds)[number];
 
 /** `nobody` is for money that the provider or the bank has given back. */
 export const reversalBearers = ['seller', 'marketplace', 'nobody'] as const;

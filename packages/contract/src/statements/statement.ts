@@ -70,7 +70,6 @@ export const transferOrder = namedOrder.extend({
   missingJpy: z.number(),
   paymentDeadline: instant.nullable(),
 });
-export type TransferOrder = z.output<typeof transferOrder>;
 
 export const likenesses = ['reference', 'amount', 'name'] as const;
 export type Likeness = (typeof likenesses)[number];

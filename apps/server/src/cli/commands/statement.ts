@@ -1,13 +1,13 @@
 import { formatYen, statementLimits } from '@marketplace/contract';
 import type { Command } from 'commander';
 import { readFile, stat } from 'node:fs/promises';
-import { basename, resolve } from 'node:path';
+import { basename } from 'node:path';
 import { refuse, SetupError } from '../../platform/errors';
 import { importStatement } from '../../statements/importStatement';
 import { withInstallation } from '../installation';
+import { typedPath } from '../settings';
 
-async function readStatementFile(typedPath: string): Promise<Buffer> {
-  const path = resolve(process.env.INIT_CWD ?? '', typedPath);
+async function readStatementFile(path: string): Promise<Buffer> {
   const stats = await stat(path).catch(() => undefined);
   if (!stats?.isFile()) throw new SetupError(`There is no file at ${path}.`);
   if (stats.size > statementLimits.maxBytes) refuse('statement_too_large');
@@ -16,9 +16,10 @@ async function readStatementFile(typedPath: string): Promise<Buffer> {
 
 export function addStatementCommand(program: Command): void {
   program
-    .command('statement <file>')
+    .command('statement')
     .description("Import the bank's statement and match its credits to orders")
-    .option('--json', 'print the answer of POST /operator/statements')
+    .argument('<file>', "the bank's CSV or Zengin file", typedPath)
+.option('--json', 'print the answer of POST /operator/statements')
     .action(async (path: string, { json }: { json?: boolean }) => {
       const file = { name: basename(path), data: await readStatementFile(path) };
       await withInstallation(async (context) => {
