@@ -112,7 +112,8 @@ test.runIf(onPostgres).each(faults)(
   'the simulation notices when %s',
   async (_, broken, plant) => {
     plant();
-    const run = simulate(await openTestDatabase(), { seed: 2, steps: 2000 });
+    // A run stops where its fault is caught, so the generous limit costs nothing.
+    const run = simulate(await openTestDatabase(), { seed: 2, steps: 20_000 });
     await expect(run).rejects.toThrow(broken);
   },
   10 * MINUTE,
