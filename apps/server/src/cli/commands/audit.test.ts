@@ -19,9 +19,15 @@ test.runIf(onPostgres)('`audit` exits with 1 and names what disagrees', async ()
       encoding: 'utf8',
     });
 
-  expect(runAudit()).toMatchObject({ status: 0, stdout: expect.stringContaining('ledger balances') });
+  expect(runAudit()).toMatchObject({
+    status: 0,
+    stdout: expect.stringContaining('ledger balances'),
+  });
 
   const forged = { cause: 'gift', debit: 'bank', credit: 'fees', amountJpy: 1 } as const;
   await db.insert(postings).values({ ...forged, at: new Date() });
-  expect(runAudit()).toMatchObject({ status: 1, stdout: expect.stringMatching(/FAIL.*\n +posting 1\n/) });
+  expect(runAudit()).toMatchObject({
+    status: 1,
+    stdout: expect.stringMatching(/FAIL.*\n +posting 1\n/),
+  });
 });
