@@ -1,14 +1,21 @@
 import { BeVietnamPro_400Regular } from '@expo-google-fonts/be-vietnam-pro/400Regular';
 import { BeVietnamPro_600SemiBold } from '@expo-google-fonts/be-vietnam-pro/600SemiBold';
 import { BeVietnamPro_700Bold } from '@expo-google-fonts/be-vietnam-pro/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { Language } from '@marketplace/contract';
+import { FontDisplay } from 'expo-font';
 import { Platform, type TextStyle } from 'react-native';
 import { tones } from './theme';
 
+// Without it a browser hides the text until its font arrives.
+const display = FontDisplay.SWAP;
+
 export const fontFiles = {
-  BeVietnamPro_400Regular,
-  BeVietnamPro_600SemiBold,
-  BeVietnamPro_700Bold,
+  BeVietnamPro_400Regular: { uri: BeVietnamPro_400Regular, display },
+  BeVietnamPro_600SemiBold: { uri: BeVietnamPro_600SemiBold, display },
+  BeVietnamPro_700Bold: { uri: BeVietnamPro_700Bold, display },
+  // An icon that has to load the font itself is drawn twice.
+  ...Ionicons.font,
 };
 
 const weights = {

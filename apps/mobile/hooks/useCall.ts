@@ -1,9 +1,11 @@
 import { MINUTE, SECOND, type Call } from '@marketplace/contract';
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
   type InfiniteData,
+  type QueryKey,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryOptions,
@@ -16,9 +18,9 @@ import {
   type CallResult,
   type InputArgs,
 } from '@/lib/api/client';
-import { callKey, invalidate } from '@/lib/api/queryClient';
+import { callKey, invalidate, queryClient } from '@/lib/api/queryClient';
 import type { Refusal } from '@/lib/api/refusal';
-import { GUEST } from '@/lib/session';
+import { currentAccountId, GUEST } from '@/lib/session/session';
 import { useScreenInView } from './useScreenInView';
 import { useAccountId } from './useSession';
 
@@ -67,6 +69,23 @@ export type PagedQuery<Item, P = Page<Item>> = UseInfiniteQueryResult<InfiniteDa
 type PagedOptions = ReadOptions & { refetchInterval?: number; keepPrevious?: boolean };
 type ItemOf<P> = P extends Page<infer Item> ? Item : never;
 
+const pagesOf = (key: QueryKey, call: Call, input?: AnyInput) =>
+  infiniteQueryOptions<Page<unknown>>({
+    queryKey: [...key, 'pages'],
+    queryFn: ({ pageParam }) =>
+      send<Page<unknown>>(call, { ...input, query: { ...input?.query, page: pageParam } }),
+    initialPageParam: undefined,
+    getNextPageParam: ({ nextPage }) => nextPage,
+    // Refreshing a list fetches each of its pages again, so a long one is left alone for longer.
+    staleTime: ({ state }) => ((state.data?.pages.length ?? 0) > 2 ? 5 * MINUTE : 2 * SECOND),
+  });
+
+/** Starts on a list that takes no input, before the screen that reads it is drawn. */
+export function prefetchPages(call: Call, meta: Pick<ReadOptions, 'keepOffline'>): void {
+  const key = callKey(currentAccountId(), call);
+  void queryClient.prefetchInfiniteQuery({ ...pagesOf(key, call), meta });
+}
+
 /** Reads a list page by page. `items` holds every page so far. */
 export function usePagedCall<C extends Call>(
   call: C,
@@ -74,15 +93,9 @@ export function usePagedCall<C extends Call>(
 ): PagedQuery<ItemOf<CallResult<C>>, CallResult<C>>;
 export function usePagedCall(call: Call, input?: AnyInput, options: PagedOptions = {}): unknown {
   const shared = useReadOptions(call, input, options);
-  const query = useInfiniteQuery<Page<unknown>>({
+  const query = useInfiniteQuery({
     ...shared,
-    queryKey: [...shared.queryKey, 'pages'],
-    queryFn: ({ pageParam }) =>
-      send<Page<unknown>>(call, { ...input, query: { ...input?.query, page: pageParam } }),
-    initialPageParam: undefined,
-    getNextPageParam: ({ nextPage }) => nextPage,
-    // Refreshing a list fetches each of its pages again, so a long one is left alone for longer.
-    staleTime: ({ state }) => ((state.data?.pages.length ?? 0) > 2 ? 5 * MINUTE : 2 * SECOND),
+    ...pagesOf(shared.queryKey, call, input),
     refetchInterval: options.refetchInterval,
     placeholderData: (previous) => (options.keepPrevious ? previous : undefined),
   });

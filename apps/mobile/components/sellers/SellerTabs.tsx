@@ -1,4 +1,4 @@
-import { reviewCalls, searchCalls, type SellerPage } from '@marketplace/contract';
+import { reviewCalls, type SellerPage } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { ListingGrid } from '@/components/listings/ListingGrid';
 import { ReviewCard } from '@/components/reviews/ReviewCard';
 import { Button, EmptyState, PagedList, UnderlinedTabs } from '@/components/ui';
+import { useSellerListings } from '@/hooks/sellers/useSellerListings';
 import { usePagedCall } from '@/hooks/useCall';
 import { useAccountId } from '@/hooks/useSession';
 import { DisclosurePanel } from './DisclosurePanel';
@@ -18,11 +19,7 @@ interface TabProps {
 
 function Listings({ seller, header }: TabProps) {
   const { t } = useTranslation();
-  const query = usePagedCall(
-    searchCalls.listings,
-    { query: { sellerId: seller.id } },
-    { keepOffline: true },
-  );
+  const query = useSellerListings(seller.id);
   const empty = <EmptyState icon="pricetags-outline" title={t('sellers.page.noListings')} />;
   return <ListingGrid query={query} header={header} empty={empty} />;
 }

@@ -65,10 +65,15 @@ export function storeCache(accountId: string): () => void {
     if (isCurrent()) await AsyncStorage.setItem(key, JSON.stringify(keptAnswers(accountId)));
   }
 
+  function writeSoon() {
+    timer ??= setTimeout(() => write().catch(() => undefined), WRITE_DELAY);
+  }
+
+  // Home's listings are asked for while the app starts, and may be here already.
+  if (keptAnswers(accountId).queries.length > 0) writeSoon();
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
-    if (!event.query.meta?.keepOffline) return;
-    timer ??= setTimeout(() => write().catch(() => undefined), WRITE_DELAY);
+    if (event.query.meta?.keepOffline) writeSoon();
   });
 
   return () => {

@@ -1,6 +1,6 @@
 import { route } from '../route';
 
-export const homeTab = route('', () => import('@/screens/buyer/HomeScreen'));
+export const homeTab = route('', () => import('@/screens/buyer/HomeScreen'), { first: true });
 
 export const searchTab = route('search', () => import('@/screens/buyer/SearchScreen'));
 

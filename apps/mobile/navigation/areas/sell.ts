@@ -16,5 +16,5 @@ export const sellScreens = {
   MyListings: route('my-listings', () => import('@/screens/seller/MyListingsScreen'), {
     access: 'user',
   }),
-  Listing: route('listings/:id', () => import('@/screens/buyer/ListingScreen')),
+  Listing: route('listings/:id', () => import('@/screens/buyer/ListingScreen'), { first: true }),
 };

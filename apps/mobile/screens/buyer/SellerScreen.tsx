@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SellerTabs } from '@/components/sellers/SellerTabs';
 import { QueryState, Screen, Skeleton } from '@/components/ui';
+import { useSellerListings } from '@/hooks/sellers/useSellerListings';
 import { useCall } from '@/hooks/useCall';
 
 const skeleton = (
@@ -17,6 +18,8 @@ const skeleton = (
 export default function SellerScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
   const query = useCall(sellerCalls.page, { params: route.params }, { keepOffline: true });
+  // Asked for beside the seller, not after.
+  useSellerListings(route.params.id);
   return (
     <Screen title={t('sellers.page.title')} header="gradient" scroll={false}>
       <QueryState query={query} skeleton={skeleton}>
