@@ -1,6 +1,6 @@
 import type { Listing } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DetailRow, ListRow, Panel, Text } from '@/components/ui';
@@ -125,31 +125,39 @@ interface Props {
   notices?: ReactNode;
 }
 
-/** A listing as buyers see it, on its own page and as the last step of the form. */
-export function ListingBody({ listing, preview, notices }: Props) {
+function Details({ listing, preview }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  return (
+    <>
+      <Facts listing={listing} />
+      <Description listing={listing} />
+      {listing.foodFacts && <FoodFactsPanel facts={listing.foodFacts} />}
+      {listing.seller && <SellerCardPanel seller={listing.seller} linked={!preview} />}
+      <Panel padded={false} className="py-1">
+        <ListRow
+          icon="shield-checkmark"
+          tone="success"
+          title={t('common.buyerProtection')}
+          subtitle={t('sell.page.protection')}
+          onPress={preview ? undefined : () => navigation.navigate('Help', { topic: 'protection' })}
+        />
+      </Panel>
+    </>
+  );
+}
+
+/** A listing as buyers see it, on its own page and as the last step of the form. */
+export function ListingBody({ listing, preview, notices }: Props) {
+  // The photo, title and price are painted first, and the rest a moment later.
+  const painted = useDeferredValue(true, false);
   return (
     <>
       <Gallery urls={listing.photoUrls} />
       <View className="gap-3 p-4">
         <Headline listing={listing} />
         {notices}
-        <Facts listing={listing} />
-        <Description listing={listing} />
-        {listing.foodFacts && <FoodFactsPanel facts={listing.foodFacts} />}
-        {listing.seller && <SellerCardPanel seller={listing.seller} linked={!preview} />}
-        <Panel padded={false} className="py-1">
-          <ListRow
-            icon="shield-checkmark"
-            tone="success"
-            title={t('common.buyerProtection')}
-            subtitle={t('sell.page.protection')}
-            onPress={
-              preview ? undefined : () => navigation.navigate('Help', { topic: 'protection' })
-            }
-          />
-        </Panel>
+        {painted && <Details listing={listing} preview={preview} />}
       </View>
     </>
   );
