@@ -62,9 +62,11 @@ describe('suspension', () => {
       'done',
     ]);
     await suspend(other);
-    await expect(decide(operatorCalls.reinstate, other, other)).rejects.toMatchObject({
-      code: 'own_case',
-    });
+    for (const id of [other.id, other.id.toUpperCase()]) {
+      await expect(decide(operatorCalls.reinstate, { id }, other)).rejects.toMatchObject({
+        code: 'own_case',
+      });
+    }
   });
 });
 

@@ -5,7 +5,8 @@ export const languages = ['vi', 'ja', 'en'] as const;
 export const language = z.enum(languages, 'required');
 export type Language = z.output<typeof language>;
 
-export const id = z.guid();
+/** In lower case, since the database ignores an id's case and a comparison in code does not. */
+export const id = z.guid().toLowerCase();
 export const idParams = z.object({ id });
 
 /** A `Date` on the server, an ISO 8601 string on the wire. */
