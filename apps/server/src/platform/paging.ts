@@ -5,7 +5,9 @@ import { refuseField } from './errors';
 export function readCursor<T>(shape: z.ZodType<T>, page: string | undefined): T | undefined {
   if (!page) return undefined;
   try {
-    return shape.parse(JSON.parse(Buffer.from(page, 'base64url').toString()));
+    const key = Buffer.from(page, 'base64url').toString();
+    if (key.includes('"0000-')) throw new RangeError('PostgreSQL has no year zero');
+    return shape.parse(JSON.parse(key));
   } catch {
     refuseField('page', 'invalid_page');
   }
