@@ -33,7 +33,8 @@ const waiting = { status: 'uploading', progress: 0, url: undefined, error: undef
 
 /** Whether trying again could help: a bad file stays bad. */
 export const canRetry = ({ status, error }: PhotoUpload): boolean =>
-  status === 'failed' && !isRefusal(error, 'not_an_image', 'image_damaged', 'image_too_large');
+  status === 'failed' &&
+  !isRefusal(error, 'not_an_image', 'image_damaged', 'image_too_large', 'image_too_complex');
 
 /**
  * Photos in order, each shrunk and then uploaded. One is shrunk at a time to spare memory, and one

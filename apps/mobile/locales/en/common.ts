@@ -168,6 +168,8 @@ export const common = {
     not_an_image: 'Choose a JPEG, PNG, WebP, AVIF or HEIC photo.',
     image_damaged: 'The photo is damaged. Choose another.',
     image_too_large: 'A photo may have at most 30 MB and 120 megapixels.',
+    image_too_complex:
+      'This photo is too large for its format. Make it smaller, or save it as a JPEG.',
     photo_not_usable: 'A photo can no longer be used. Add it again.',
     invalid_tracking_number:
       'This is not a tracking number of that carrier. Check it against the slip.',

@@ -168,6 +168,7 @@ export const common: Translation<typeof en> = {
     not_an_image: 'JPEG、PNG、WebP、AVIF、HEICの写真を選んでください。',
     image_damaged: '写真が破損しています。別の写真を選んでください。',
     image_too_large: '写真は30MB、1億2,000万画素までです。',
+    image_too_complex: 'この形式では写真が大きすぎます。縮小するか、JPEGで保存し直してください。',
     photo_not_usable: '使用できない写真があります。追加し直してください。',
     invalid_tracking_number: 'この配送業者の追跡番号ではありません。送り状をご確認ください。',
     phone_required: '購入するには電話番号の登録が必要です。',

@@ -171,6 +171,8 @@ export const common: Translation<typeof en> = {
     not_an_image: 'Hãy chọn ảnh JPEG, PNG, WebP, AVIF hoặc HEIC.',
     image_damaged: 'Ảnh bị lỗi. Hãy chọn ảnh khác.',
     image_too_large: 'Ảnh tối đa 30 MB và 120 megapixel.',
+    image_too_complex:
+      'Ảnh quá lớn đối với định dạng này. Hãy thu nhỏ hoặc lưu lại dưới dạng JPEG.',
     photo_not_usable: 'Có ảnh không còn dùng được. Hãy thêm lại.',
     invalid_tracking_number: 'Mã vận đơn không đúng với hãng đã chọn. Hãy đối chiếu với phiếu gửi.',
     phone_required: 'Hãy thêm số điện thoại trước khi mua.',

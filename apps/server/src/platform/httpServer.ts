@@ -38,6 +38,8 @@ export async function createHttpServer(
 ): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: MAX_JSON_BYTES,
+    // Room for an idempotency key of 200 characters, escaped.
+    routerOptions: { maxParamLength: 1200 },
     trustProxy: options.trustProxy ?? false,
     frameworkErrors: (error, _request, reply) => void sendRefusal(reply, asRefusal(error)),
   });

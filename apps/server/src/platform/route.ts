@@ -1,9 +1,10 @@
-import { type Call, type ErrorCode, fieldErrors, type Received } from '@marketplace/contract';
+import { type Call, fieldErrors, type Received } from '@marketplace/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context, Viewer } from './context';
 import { refuse } from './errors';
 import type { Worker } from './jobs';
+import { type UploadedFile, type UploadLimit, withUpload } from './uploads';
 
 export type Authenticate = (context: Context, token: string) => Promise<Viewer | null>;
 
@@ -12,11 +13,6 @@ export type Route = (app: FastifyInstance, context: Context, authenticate: Authe
 export interface Module {
   routes: Route[];
   workers?: Worker[];
-}
-
-export interface UploadedFile {
-  name: string;
-  data: Buffer;
 }
 
 export interface Download {
@@ -45,11 +41,6 @@ type Result<C extends Call> = C extends { answer: z.ZodType }
   : C extends { download: true }
     ? Download
     : void;
-
-interface UploadLimit {
-  maxBytes: number;
-  tooLarge: ErrorCode;
-}
 
 const DEFAULT_UPLOAD_LIMIT: UploadLimit = { maxBytes: 1024 * 1024, tooLarge: 'too_large' };
 
@@ -93,10 +84,16 @@ export function route<C extends Call>(
           query: call.query && validate(call.query, withoutBlanks(request.query)),
           body: call.body && validate(call.body, request.body ?? {}),
           idempotencyKey: readIdempotencyKey(call, request),
-          ...(call.upload && (await readUpload(call.upload, request, uploadLimit))),
         };
         // Each part was just parsed by the schema that its type comes from.
-        const result = await handle(context, parts as unknown as Request<C>);
+        const run = (more?: object) =>
+          handle(context, { ...parts, ...more } as unknown as Request<C>);
+        const { upload } = call;
+        const result = await (upload
+          ? withUpload(request, uploadLimit, (fields, file) =>
+              run({ upload: validate(upload, fields), file }),
+            )
+          : run());
         reply.header('cache-control', 'no-store');
         if (call.download) return sendDownload(reply, result as Download);
         if (!call.answer) return reply.code(204).send();
@@ -125,23 +122,6 @@ function readIdempotencyKey(call: Call, { headers }: FastifyRequest) {
   return typeof key === 'string' && /^.{1,200}$/.test(key)
     ? key
     : refuse('idempotency_key_required');
-}
-
-async function readUpload(schema: z.ZodType, request: FastifyRequest, limit: UploadLimit) {
-  const fields: [string, unknown][] = [];
-  let file: UploadedFile | undefined;
-  try {
-    const limits = { fileSize: limit.maxBytes, files: 1, fields: 10, fieldSize: 10_000 };
-    for await (const part of request.parts({ limits })) {
-      if (part.type === 'field') fields.push([part.fieldname, part.value]);
-      else file = { name: part.filename, data: await part.toBuffer() };
-    }
-  } catch (error) {
-    const tooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
-    refuse(tooLarge ? limit.tooLarge : 'malformed_request');
-  }
-  const upload = validate(schema, Object.fromEntries(fields));
-  return { upload, file: file ?? refuse('invalid_input', { fields: { file: 'required' } }) };
 }
 
 function sendDownload(

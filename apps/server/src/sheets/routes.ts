@@ -4,6 +4,7 @@ import { loadUser, lockUser } from '../accounts/users';
 import { requireSeller } from '../listings/publishing';
 import { type Context, transact, type Transaction, type Viewer } from '../platform/context';
 import { refuse } from '../platform/errors';
+import { heavyWork } from '../platform/heavyWork';
 import { limitRate, type RateLimit } from '../platform/rateLimit';
 import { type Module, route } from '../platform/route';
 import { discardDrafts, progressOf, publishDrafts } from './drafts';
@@ -34,8 +35,10 @@ export const sheetsModule: Module = {
       async (context, { viewer, file }) => {
         requireBusiness(await loadUser(context, viewer.id));
         await limitRate(context, sheetFiles, viewer.id);
-        const sheet = await readSheet(file.data);
-        return asBusiness(context, viewer, (tx, seller) => importSheet(tx, seller, sheet));
+        return heavyWork(async () => {
+          const sheet = await readSheet(file.data);
+          return asBusiness(context, viewer, (tx, seller) => importSheet(tx, seller, sheet));
+        });
       },
       { maxBytes: sheetLimits.bytes, tooLarge: 'sheet_too_large' },
     ),
@@ -66,11 +69,8 @@ export const sheetsModule: Module = {
       await limitRate(context, sheetFiles, viewer.id);
       const { format, part, language = viewer.language } = query;
       const name = `listings-${japanDay(context.clock.now())}${part > 1 ? `-${part}` : ''}`;
-      return writeSheet(
-        name,
-        await rowsToExport(context, viewer.id, part, language),
-        format,
-        language,
+      return heavyWork(async () =>
+        writeSheet(name, await rowsToExport(context, viewer.id, part, language), format, language),
       );
     }),
   ],

@@ -6,7 +6,7 @@ import type { Context, Transaction } from '../platform/context';
 import { inChunks, only } from '../platform/database';
 import { refuse } from '../platform/errors';
 import { defineJob, schedule, unschedule, worker } from '../platform/jobs';
-import type { UploadedFile } from '../platform/route';
+import type { UploadedFile } from '../platform/uploads';
 import { applyCorrection } from './corrections';
 import { sumOf, withStatements } from './lines';
 import { matchCredit } from './matchCredit';

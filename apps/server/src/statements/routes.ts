@@ -1,4 +1,5 @@
 import { statementCalls, statementLimits } from '@marketplace/contract';
+import { heavyWork } from '../platform/heavyWork';
 import { type Module, route } from '../platform/route';
 import { countOpenReversals } from '../reversals/overview';
 import { finishImportWorker, importStatement } from './importStatement';
@@ -13,7 +14,7 @@ export const statementsModule: Module = {
   routes: [
     route(
       statementCalls.upload,
-      (context, { file, viewer }) => importStatement(context, file, viewer.id),
+      (context, { file, viewer }) => heavyWork(() => importStatement(context, file, viewer.id)),
       { maxBytes: statementLimits.maxBytes, tooLarge: 'statement_too_large' },
     ),
     route(statementCalls.imports, ({ db }, { query }) => listImports(db, query)),

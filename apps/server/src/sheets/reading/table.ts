@@ -36,6 +36,12 @@ function asHeadings(cells: Cell[]): Table | undefined {
 const repeatsHeadings = ({ columns }: Table, cells: Cell[]) =>
   columns.every((column, index) => !column || readHeading(String(cells[index] ?? '')) === column);
 
+/** Of the cells to the right of the last heading, it only matters whether any is filled. */
+const withoutOverflow = ({ columns }: Table, cells: Cell[]) => [
+  ...cells.slice(0, columns.length),
+  cells.slice(columns.length).find((cell) => !isBlank(cell)) ?? '',
+];
+
 async function findTable(rows: Rows): Promise<Table | undefined> {
   let table: Table | undefined;
   let row = 0;
@@ -45,7 +51,8 @@ async function findTable(rows: Rows): Promise<Table | undefined> {
       if (row > MAX_TITLE_ROWS) return;
       table = asHeadings(cells);
     } else if (!cells.every(isBlank) && !repeatsHeadings(table, cells)) {
-      if (table.rows.push({ row, cells }) > sheetLimits.rows) refuse('sheet_too_large');
+      if (table.rows.push({ row, cells: withoutOverflow(table, cells) }) > sheetLimits.rows)
+        refuse('sheet_too_large');
     }
   }
   return table;

@@ -4,9 +4,14 @@ import readXlsxFile from 'read-excel-file/node';
 import { Refusal, refuse } from '../../platform/errors';
 import type { Cell } from './cells';
 
-const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
+const MAX_UNPACKED_BYTES = 32 * 1024 * 1024;
 const MAX_PARTS = 2000;
 const MAX_CELLS = 3_000_000;
+/** A full sheet has about a million. */
+const MAX_ELEMENTS = 1_500_000;
+const MAX_CHARACTERS = 16_000_000;
+/** The most that Excel itself puts in a cell. */
+const MAX_CELL_LENGTH = 32_767;
 // Deflate expands at most about a thousandfold, so one step yields at most 16 MB.
 const STEP_BYTES = 16 * 1024;
 
@@ -54,20 +59,51 @@ function cellsSpanned(part: Buffer) {
   return lastRow + rows * columns;
 }
 
+const OPENS_TAG = '<'.charCodeAt(0);
+const ENDS_ELEMENT = '/'.charCodeAt(0);
+
+/** The reader may keep an object for each, however short it is. */
+function elementsIn(part: Buffer) {
+  let count = 0;
+  for (let at = part.indexOf(OPENS_TAG); at >= 0; at = part.indexOf(OPENS_TAG, at + 1)) {
+    if (part[at + 1] !== ENDS_ELEMENT) count += 1;
+  }
+  return count;
+}
+
 function asCell(value: unknown): Cell {
   // Fifteen digits are all that a spreadsheet shows: 1000 × 1.1 is stored as 1100.0000000000002.
   if (typeof value === 'number') return Number(value.toPrecision(15));
   return value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '');
 }
 
+/** A text is stored once however many cells show it, and a tab's rows however many tabs name them. */
+function refuseIfSwollen(tabs: { data: unknown[][] }[]) {
+  let [cells, characters] = [0, 0];
+  for (const { data } of tabs) {
+    for (const row of data) {
+      cells += row.length || 1;
+      for (const value of row) {
+        const length = typeof value === 'string' ? value.length : 0;
+        if (length > MAX_CELL_LENGTH) refuse('sheet_too_large');
+        characters += length;
+      }
+    }
+    if (cells > MAX_CELLS || characters > MAX_CHARACTERS) refuse('sheet_too_large');
+  }
+}
+
 /** The rows of each of a workbook's tabs. */
 export async function readWorkbook(bytes: Buffer): Promise<Cell[][][]> {
   try {
     const parts = await unpack(bytes);
-    const cells = Object.values(parts).reduce((sum, part) => sum + cellsSpanned(part), 0);
-    if (cells > MAX_CELLS) refuse('sheet_too_large');
+    const total = (measure: (part: Buffer) => number) =>
+      Object.values(parts).reduce((sum, part) => sum + measure(part), 0);
+    if (total(elementsIn) > MAX_ELEMENTS || total(cellsSpanned) > MAX_CELLS)
+      refuse('sheet_too_large');
     // Packed again, so that the reader sees exactly what was measured.
-    const tabs = await readXlsxFile(Buffer.from(zipSync(parts, { level: 0 })));
+    const tabs = await readXlsxFile(Buffer.from(zipSync(parts, { level: 0 }).buffer));
+    refuseIfSwollen(tabs);
     return tabs.map(({ data }) => data.map((row) => row.map(asCell)));
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal('sheet_unreadable');
