@@ -1,0 +1,277 @@
+import {
+  accountCalls,
+  addressCalls,
+  disputeCalls,
+  favouriteCalls,
+  listingCalls,
+  mediaCalls,
+  messageCalls,
+  notificationCalls,
+  orderCalls,
+  paymentCalls,
+  payoutCalls,
+  reportCalls,
+  reviewCalls,
+  sandboxCalls,
+  searchCalls,
+  sellerCalls,
+  serviceCalls,
+  sheetCalls,
+} from '@marketplace/contract';
+import { randomUUID } from 'node:crypto';
+import { photoIdOf } from '../../media/photoFiles';
+import { only } from '../../platform/database';
+import { ACCOUNT } from '../money';
+import { jpeg, SHIPMENT, upload } from '../shop';
+import { everyone, on, rule, theSeller } from './rule';
+import { signedIn } from './scene';
+import { HOME, MARKUP, REFUND_ACCOUNT } from './secrets';
+import { sellerRules } from './sellerRules';
+
+const parties = ['buyer', 'seller'] as const;
+const partiesAndOperator = [...parties, 'operator'] as const;
+const allButSeller = signedIn.filter((member) => member !== 'seller');
+
+const newEmail = () => `${randomUUID()}@example.test`;
+const ADDRESS = { ...HOME, name: 'Mai', line1: '本町1-1', phone: '0612345678' };
+const accounts = [
+  rule(accountCalls.sendCode, everyone, () => ({ body: { email: newEmail() } })),
+  rule(accountCalls.signIn, everyone, async ({ shop }) => {
+    const email = newEmail();
+    await shop.guest.call(accountCalls.sendCode, { body: { email } });
+    return { body: { email, code: await shop.code(email) } };
+  }),
+  rule(accountCalls.signOut, signedIn, async ({ shop }) => ({ as: await shop.user() })),
+  rule(accountCalls.deleteAccount, signedIn, async ({ shop, freshCode }) => {
+    const as = await shop.user();
+    return { as, body: { code: await freshCode(as) } };
+  }),
+  rule(accountCalls.updateProfile, signedIn, () => ({ body: { displayName: '<b>Mai</b>' } })),
+  rule(accountCalls.legalText, everyone, () => ({ params: { topic: 'terms' as const } })),
+  rule(addressCalls.add, signedIn, () => ({ body: ADDRESS })),
+  rule(
+    addressCalls.edit,
+    ['buyer'],
+    on((s) => s.address(), { body: ADDRESS }),
+  ),
+  rule(
+    addressCalls.remove,
+    ['buyer'],
+    on((s) => s.address()),
+  ),
+  rule(addressCalls.lookUp, everyone, () => ({ params: { postalCode: '1690073' } })),
+  rule(
+    notificationCalls.markRead,
+    ['seller'],
+    on(async ({ cast }) =>
+      only((await cast.seller.call(notificationCalls.list, { query: { limit: 1 } })).items),
+    ),
+  ),
+  rule(mediaCalls.upload, signedIn, async () => ({
+    upload: { purpose: 'listing' as const },
+    file: { name: 'photo.jpg', data: await jpeg() },
+  })),
+  rule(
+    mediaCalls.download,
+    ['seller', 'operator'],
+    on(async ({ cast }) => ({ id: photoIdOf(await upload(cast.seller, 'identity')) ?? '' })),
+  ),
+];
+
+const buying = [
+  rule(searchCalls.remember, signedIn, () => ({ body: { query: MARKUP } })),
+  rule(searchCalls.forget, signedIn, () => ({ query: { query: MARKUP } })),
+  rule(
+    favouriteCalls.add,
+    signedIn,
+    on((s) => s.listing()),
+  ),
+  rule(
+    favouriteCalls.remove,
+    signedIn,
+    on((s) => s.listing()),
+  ),
+  rule(
+    reportCalls.report,
+    allButSeller,
+    on((s) => s.listing(), { body: { reason: MARKUP } }),
+  ),
+  rule(paymentCalls.methods, signedIn, async (s) => ({
+    query: { listingId: (await s.listing()).id },
+  })),
+  rule(orderCalls.place, ['buyer'], async ({ listing, address }) => ({
+    body: {
+      listingId: (await listing()).id,
+      addressId: (await address()).id,
+      quantity: 1,
+      paymentMethod: 'card' as const,
+      expectedTotalJpy: 2000,
+    },
+  })),
+  rule(orderCalls.placed, signedIn, () => ({ params: { key: 'k'.repeat(200) } })),
+  rule(
+    orderCalls.get,
+    partiesAndOperator,
+    on((s) => s.paidOrder()),
+  ),
+  rule(
+    orderCalls.retryPayment,
+    ['buyer'],
+    on((s) => s.unpaidOrder(), { body: { paymentMethod: 'paypay' } }),
+  ),
+  rule(
+    orderCalls.ship,
+    ['seller'],
+    on((s) => s.paidOrder(), { body: SHIPMENT }),
+  ),
+  rule(
+    orderCalls.deliver,
+    ['buyer', 'operator'],
+    on((s) => s.shippedOrder()),
+  ),
+  rule(
+    orderCalls.confirm,
+    ['buyer'],
+    on((s) => s.shippedOrder()),
+  ),
+  rule(
+    orderCalls.cancel,
+    ['seller', 'operator'],
+    on((s) => s.paidOrder()),
+  ),
+  rule(
+    orderCalls.packingSlip,
+    ['seller'],
+    on((s) => s.paidOrder()),
+  ),
+  rule(
+    orderCalls.receipt,
+    ['buyer'],
+    on((s) => s.paidOrder()),
+  ),
+  rule(
+    payoutCalls.refundAccount,
+    ['buyer'],
+    on((s) => s.refund()),
+  ),
+  rule(payoutCalls.setRefundAccount, ['buyer'], async ({ refund, freshCode }, actor) => ({
+    params: { id: (await refund()).id },
+    body: { ...ACCOUNT, ...REFUND_ACCOUNT, code: await freshCode(actor) },
+  })),
+  rule(
+    reviewCalls.leave,
+    ['buyer'],
+    on((s) => s.completedOrder(), { body: { stars: 4 } }),
+  ),
+  rule(reviewCalls.ofSeller, everyone, on(theSeller)),
+];
+
+const talking = [
+  rule(
+    messageCalls.aboutListing,
+    allButSeller,
+    on((s) => s.listing()),
+  ),
+  rule(
+    messageCalls.aboutOrder,
+    parties,
+    on((s) => s.paidOrder()),
+  ),
+  rule(
+    messageCalls.get,
+    parties,
+    on((s) => s.conversation()),
+  ),
+  rule(
+    messageCalls.read,
+    parties,
+    on((s) => s.conversation()),
+  ),
+  rule(
+    messageCalls.send,
+    parties,
+    on((s) => s.conversation(), { body: { text: MARKUP } }),
+  ),
+  rule(
+    messageCalls.block,
+    signedIn,
+    on(({ shop }) => shop.user()),
+  ),
+  rule(messageCalls.unblock, signedIn, on(theSeller)),
+  rule(disputeCalls.open, ['buyer'], async (scene) => ({
+    body: {
+      orderId: (await scene.shippedOrder()).id,
+      reason: 'damaged' as const,
+      description: MARKUP,
+    },
+  })),
+  rule(
+    disputeCalls.get,
+    partiesAndOperator,
+    on((s) => s.dispute()),
+  ),
+  rule(disputeCalls.shipReturn, ['buyer'], async ({ dispute, cast }) => {
+    const params = { id: (await dispute()).id };
+    await cast.operator.send(disputeCalls.requestReturn, { params, body: { reason: 'Broken' } });
+    return { params, body: SHIPMENT };
+  }),
+];
+
+/** From loopback. The sandbox's own test covers the key that other devices need. */
+const sandbox = [
+  rule(sandboxCalls.user, everyone, () => ({ body: { email: newEmail() } })),
+  rule(sandboxCalls.advanceClock, everyone, () => ({ body: { advanceSeconds: 0 } })),
+  rule(sandboxCalls.mail, everyone, () => ({ query: { to: newEmail() } })),
+  rule(sandboxCalls.payment, everyone, async ({ shop }) => ({
+    params: { orderId: (await shop.sale('pending_payment')).order.id },
+    body: { outcome: 'paid' as const },
+  })),
+];
+
+const open = [
+  serviceCalls.health,
+  searchCalls.listings,
+  searchCalls.suggestions,
+  sandboxCalls.clock,
+];
+
+/** These name no record: they act on the caller's own. */
+const own = [
+  accountCalls.me,
+  accountCalls.sendConfirmationCode,
+  accountCalls.deletionCheck,
+  addressCalls.list,
+  favouriteCalls.list,
+  favouriteCalls.ids,
+  listingCalls.mine,
+  listingCalls.summary,
+  messageCalls.list,
+  notificationCalls.list,
+  notificationCalls.unread,
+  notificationCalls.markAllRead,
+  notificationCalls.toggles,
+  notificationCalls.setToggles,
+  orderCalls.list,
+  payoutCalls.banks,
+  payoutCalls.account,
+  payoutCalls.earnings,
+  payoutCalls.list,
+  searchCalls.history,
+  searchCalls.clearHistory,
+  sellerCalls.myVerification,
+  sellerCalls.myPapers,
+  sellerCalls.importListings,
+  sheetCalls.progress,
+  sheetCalls.template,
+  sheetCalls.export,
+];
+
+export const userRules = [
+  ...accounts,
+  ...sellerRules,
+  ...buying,
+  ...talking,
+  ...sandbox,
+  ...open.map((call) => rule(call, everyone)),
+  ...own.map((call) => rule(call, signedIn)),
+];
