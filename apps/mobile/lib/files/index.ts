@@ -1,3 +1,2 @@
 export { pickDocument } from './pickDocument';
 export { saveFile } from './saveFile';
-

@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { defineCall, id, idParams, instant, pageOf, pageQuery, paragraphs } from '../common';
+import {
+  decisionReason,
+  defineCall,
+  id,
+  idParams,
+  instant,
+  pageOf,
+  pageQuery,
+  paragraphs,
+} from '../common';
 import { message, MESSAGE_LENGTH, messagePhotos } from '../messages';
 import { carriers, order, shipment } from '../orders';
 
@@ -46,8 +55,6 @@ export const dispute = disputeSummary.extend({
 });
 export type Dispute = z.output<typeof dispute>;
 
-const reason = paragraphs(1, 500);
-
 export const disputeCalls = {
   open: defineCall({
     method: 'POST',
@@ -80,7 +87,7 @@ export const disputeCalls = {
     summary: 'Ask the buyer for a tracked return before a refund. The reason joins the thread',
     access: 'operator',
     params: idParams,
-    body: z.object({ reason }),
+    body: z.object({ reason: decisionReason }),
     answer: dispute,
   }),
   shipReturn: defineCall({
@@ -98,7 +105,7 @@ export const disputeCalls = {
     summary: 'Refund the buyer in full, or release the money to the seller',
     access: 'operator',
     params: idParams,
-    body: z.object({ outcome: z.enum(['refund', 'release'], 'required'), reason }),
+    body: z.object({ outcome: z.enum(['refund', 'release'], 'required'), reason: decisionReason }),
     answer: dispute,
   }),
 };

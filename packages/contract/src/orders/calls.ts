@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  decisionReason,
   defineCall,
   id,
   idParams,
@@ -7,7 +8,6 @@ import {
   line,
   pageOf,
   pageQuery,
-  paragraphs,
   wholeNumber,
 } from '../common';
 import { listingLimits } from '../listings';
@@ -28,7 +28,7 @@ export type NewOrder = z.output<typeof newOrder>;
 const onOrder = { method: 'POST', access: 'party', params: idParams, answer: order } as const;
 
 /** An operator's reason goes into the log of decisions. */
-const withReason = z.object({ reason: paragraphs(1, 500).optional() }).nullish();
+const withReason = z.object({ reason: decisionReason.optional() }).nullish();
 
 const printable = {
   method: 'GET',

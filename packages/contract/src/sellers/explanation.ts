@@ -1,11 +1,9 @@
 import { z } from 'zod';
-import { paragraphs } from '../common';
-
-export const REASON_LENGTH = 500;
+import { decisionReason, paragraphs, REASON_LENGTH } from '../common';
 
 /** Why something was decided or reported. Each reader sees a preset in their own language. */
 export const explanation = z.object({
-  reason: paragraphs(1, REASON_LENGTH).describe('A preset code, or free text'),
+  reason: decisionReason.describe('A preset code, or free text'),
   note: paragraphs(0, REASON_LENGTH).optional().describe('Free text that adds to a preset'),
 });
 export type Explanation = z.output<typeof explanation>;

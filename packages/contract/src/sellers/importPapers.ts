@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { person } from '../accounts';
-import { id, instant, line, typed, withoutSeparators } from '../common';
+import { id, instant, line, typed, typedDay, withoutSeparators } from '../common';
 import { importStatuses, listing, type Category } from '../listings';
 import { mediaUrl } from '../media';
-import { typedDay } from './typedDay';
 
 export const importLimits = { photos: 10, listingsAtOnce: 100 } as const;
 

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { person, sellerType } from '../accounts';
-import { id, instant, line } from '../common';
+import { id, instant, line, typedDay } from '../common';
 import { mediaUrl } from '../media';
 import { disclosure, disclosureInput } from './disclosure';
 import { registrationNo } from './registrationNo';
-import { typedDay } from './typedDay';
 
 export const idDocuments = [
   'residence_card',

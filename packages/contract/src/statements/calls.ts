@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { defineCall, id, idParams, line, pageOf, pageQuery, paragraphs } from '../common';
+import { decisionReason, defineCall, id, idParams, line, pageOf, pageQuery } from '../common';
 import { bankAccountInput } from '../payouts';
 import { reversalCalls } from './reversal';
 import { bankOverview, likelyOrder, statementImport, statementLine } from './statement';
 
 const reading = { method: 'GET', access: 'operator' } as const;
 const deciding = { method: 'POST', access: 'operator', params: idParams } as const;
-const withReason = z.object({ reason: paragraphs(1, 500) });
+const withReason = z.object({ reason: decisionReason });
 
 export const statementCalls = {
   upload: defineCall({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { person } from '../accounts';
 import {
+  decisionReason,
   defineCall,
   flag,
   id,
@@ -8,7 +9,6 @@ import {
   instant,
   pageOf,
   pageQuery,
-  paragraphs,
   wholeNumber,
 } from '../common';
 import { orderSummary } from '../orders';
@@ -38,7 +38,7 @@ export type Reversal = z.output<typeof reversal>;
 
 export const reversalDecision = z.object({
   borneBy: z.enum(reversalBearers, 'required'),
-  reason: paragraphs(1, 500),
+  reason: decisionReason,
 });
 
 export const newChargeback = z.object({

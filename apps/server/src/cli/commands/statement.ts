@@ -19,7 +19,7 @@ export function addStatementCommand(program: Command): void {
     .command('statement')
     .description("Import the bank's statement and match its credits to orders")
     .argument('<file>', "the bank's CSV or Zengin file", typedPath)
-.option('--json', 'print the answer of POST /operator/statements')
+    .option('--json', 'print the answer of POST /operator/statements')
     .action(async (path: string, { json }: { json?: boolean }) => {
       const file = { name: basename(path), data: await readStatementFile(path) };
       await withInstallation(async (context) => {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { japanDay, typed, withoutSeparators } from '../common';
+import { typed } from './fields';
+import { withoutSeparators } from './typedInput';
 
 /** The year before each era's first. Driving licences and customs papers are dated by era. */
 const ERAS: Record<string, number> = {
@@ -41,10 +42,3 @@ export function readDay(text: string): string | undefined {
 }
 
 export const typedDay = typed(readDay, 'invalid_date');
-
-export const MIN_SELLER_AGE = 18;
-
-export function isOldEnoughToSell(birthDate: string, now: Date): boolean {
-  const comingOfAge = `${Number(birthDate.slice(0, 4)) + MIN_SELLER_AGE}${birthDate.slice(4)}`;
-  return comingOfAge <= japanDay(now);
-}

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { isOldEnoughToSell, readDay } from './typedDay';
+import { readDay } from './typedDay';
 
 describe('a day as people type it', () => {
   test.each([
@@ -28,14 +28,4 @@ describe('a day as people type it', () => {
     '"%s" is not a day',
     (text) => expect(readDay(text)).toBeUndefined(),
   );
-});
-
-test('a person may sell from the start of their 18th birthday in Japan', () => {
-  expect(isOldEnoughToSell('2009-02-01', new Date('2027-01-31T14:59:59Z'))).toBe(false);
-  expect(isOldEnoughToSell('2009-02-01', new Date('2027-01-31T15:00:00Z'))).toBe(true);
-});
-
-test('someone born on 29 February may sell from 1 March', () => {
-  expect(isOldEnoughToSell('2008-02-29', new Date('2026-02-28T03:00:00Z'))).toBe(false);
-  expect(isOldEnoughToSell('2008-02-29', new Date('2026-03-01T03:00:00Z'))).toBe(true);
 });
