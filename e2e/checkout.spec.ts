@@ -5,10 +5,9 @@ import {
   orderCalls,
   type Listing,
 } from '@marketplace/contract';
-import type { Page } from '@playwright/test';
 import { expect, screenshot, test, type Shop } from './support';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { button } from './support/selling';
+import { placeAndOpenPayment } from './support/steps';
 
 async function scene(shop: Shop, fields: Partial<Listing> = {}) {
   const [buyer, seller] = [await shop.user(), await shop.user('individual')];
@@ -28,12 +27,6 @@ async function scene(shop: Shop, fields: Partial<Listing> = {}) {
       await seller.api(listingCalls.edit, { params, body: { version, ...changes } });
     },
   };
-}
-
-async function placeAndOpenPayment(page: Page): Promise<Page> {
-  const opened = page.waitForEvent('popup');
-  await button(page, 'Place order').click();
-  return opened;
 }
 
 test('Acceptance 5, Checkout totals: 2 × ¥1,500 with ¥500 shipping is ¥3,500, and the payout ¥3,200', async ({

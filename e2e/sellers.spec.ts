@@ -1,54 +1,20 @@
 import { accountCalls, languages, reviewCalls, sellerCalls } from '@marketplace/contract';
 import type { Page } from '@playwright/test';
-import { expect, freshEmail, jpeg, screenshot, test, type Shop } from './support';
+import { expect, freshEmail, jpeg, screenshot, test } from './support';
+import {
+  approve,
+  choosePhoto,
+  giveDetails,
+  openNewestCase,
+  photographId,
+  signIn,
+  submitApplication,
+} from './support/steps';
 
 const press = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true }).last().click();
 const fill = (page: Page, label: string, text: string) =>
   page.getByRole('textbox', { name: label, exact: true }).fill(text);
-
-async function choosePhoto(page: Page, field = 0) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose photos' }).nth(field).click();
-  await (await chooser).setFiles(await jpeg());
-}
-
-async function signIn(page: Page, shop: Shop, email: string) {
-  await page.getByLabel('Email address').fill(email);
-  await press(page, 'Send code');
-  await page.getByLabel('6-digit code').fill(await shop.code(email));
-}
-
-async function giveDetails(page: Page, legalName: string) {
-  await fill(page, 'Legal name', legalName);
-  await fill(page, 'Date of birth', '8/3/1995');
-  await expect(page.getByText('8 March 1995')).toBeVisible();
-}
-
-async function photographId(page: Page) {
-  await choosePhoto(page, 0);
-  await expect(page.getByRole('button', { name: 'Remove photo 1' })).toHaveCount(1);
-  await choosePhoto(page, 1);
-  await expect(page.getByRole('button', { name: 'Remove photo 1' })).toHaveCount(2);
-}
-
-async function submitApplication(page: Page) {
-  await press(page, 'Submit for review');
-  await expect(page.getByRole('heading', { name: 'We’re checking your details' })).toBeVisible();
-}
-
-/** The queue is oldest first, and other tests leave cases in it. */
-async function openNewestCase(desk: Page, name: RegExp) {
-  await desk.goto('/console');
-  await desk.getByRole('button', { name: /^Verifications/ }).click();
-  await desk.getByRole('button', { name }).last().click();
-}
-
-async function approve(desk: Page) {
-  await press(desk, 'Approve');
-  await desk.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
-  await expect(desk).toHaveURL('/console/verifications');
-}
 
 async function describeListing(page: Page, title: string, category: string) {
   await choosePhoto(page);
