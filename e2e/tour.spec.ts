@@ -35,7 +35,7 @@ const tours: Record<DemoRole, (actor: Actor, shop: Shop) => Promise<Stops>> = {
     const [listing] = (
       await shop.api(searchCalls.listings, { query: { q: 'coffee', officialImport: true } })
     ).items;
-    const { order } = await shop.sale('shipped', { buyer });
+    const [order] = (await buyer.api(orderCalls.list)).items;
     return {
       home: '/',
       results: '/search?q=コーヒー',
@@ -44,8 +44,8 @@ const tours: Record<DemoRole, (actor: Actor, shop: Shop) => Promise<Stops>> = {
       report: `/listings/${listing?.id}/report`,
       seller: `/sellers/${listing?.sellerId}`,
       checkout: `/checkout/${listing?.id}`,
-      'open-dispute': `/orders/${order.id}/dispute`,
-      review: `/orders/${order.id}/review`,
+      'open-dispute': `/orders/${order?.id}/dispute`,
+      review: `/orders/${order?.id}/review`,
       ...(await orderStops(buyer, 'buyer')),
       ...plain(
         'search categories/fashion favourites orders messages addresses addresses/edit verification account profile settings notifications settings/delete-account help/protection help/fees help/prohibited help/terms sandbox',
