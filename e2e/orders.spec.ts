@@ -88,7 +88,6 @@ test('a declined card is retried by PayPay within the countdown', async ({ shop,
   const payment = await openPayment(page);
   await expect(payment.getByRole('heading', { name: 'Pay with PayPay' })).toBeVisible();
   await button(payment, 'Pay').click();
-  await payment.close();
   await expect(page.getByText('Chợ Việt is holding ¥2,000')).toBeVisible();
 });
 
