@@ -126,11 +126,14 @@ describe.runIf(process.platform === 'linux')('under a memory cap', () => {
 
   test('workbooks of almost as many elements as are read', async () => {
     const template = await api(sheetCalls.template, { query: { format: 'xlsx' } });
-    const rows = Array.from(
-      { length: 700_000 },
-      (_, index) => `<row r="${index + 1}"><c r="A${index + 1}"/></row>`,
-    );
-    await refused(sendSheet(workbookOfRows(template, rows.join(''))), 'sheet_no_headings');
+    const rows = (count, row) =>
+      workbookOfRows(
+        template,
+        Array.from({ length: count }, (_, index) => row(index + 1)).join(''),
+      );
+    const formatted = (number) => `<row r="${number}"><c r="XFD${number}"/></row>`;
+    await refused(sendSheet(rows(600_000, formatted)), 'sheet_no_headings');
+    await refused(sendSheet(rows(700_000, () => '<row/>')), 'sheet_too_large');
     await refused(sendSheet(workbookOfStyles(template, 1_400_000)), 'sheet_empty');
   });
 

@@ -6,6 +6,8 @@ import type { Cell } from './cells';
 
 const MAX_UNPACKED_BYTES = 32 * 1024 * 1024;
 const MAX_PARTS = 2000;
+/** The reader copies all earlier rows at each step, which stalls it for minutes on a longer tab. */
+const MAX_TAB_ROWS = 99_999;
 const MAX_CELLS = 3_000_000;
 /** A full sheet has about a million. */
 const MAX_ELEMENTS = 1_500_000;
@@ -39,7 +41,9 @@ async function unpack(bytes: Buffer) {
     if (size > MAX_UNPACKED_BYTES || parts.size > MAX_PARTS) refuse('sheet_too_large');
     await setImmediate();
   }
-  return Object.fromEntries([...parts].map(([name, chunks]) => [name, Buffer.concat(chunks)]));
+  return Object.fromEntries(
+    [...parts].map(([name, chunks]) => [name, withoutFarEmptyRows(Buffer.concat(chunks))]),
+  );
 }
 
 const ADDRESS = /\sr\s*=\s*["'](?:([A-Z]{0,3})(\d{1,7})["']((?: s="\d+")?\/>)?)?/g;
@@ -47,12 +51,24 @@ const ADDRESS = /\sr\s*=\s*["'](?:([A-Z]{0,3})(\d{1,7})["']((?: s="\d+")?\/>)?)?
 const columnNumber = (letters: string) =>
   [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
 
+/** Formatting a whole column can leave empty rows down to the millionth. */
+function withoutFarEmptyRows(part: Buffer): Buffer {
+  const text = part.toString('latin1');
+  const start = text.search(/<row r="\d{6}/);
+  const end = text.lastIndexOf('</sheetData>');
+  if (start < 0 || end < start || /<(?:v|is)\b/.test(text.slice(start, end))) return part;
+  return Buffer.concat([part.subarray(0, start), part.subarray(end)]);
+}
+
 /** The reader fills the whole rectangle up to the farthest value, so two cells can cost gigabytes. */
 function cellsSpanned(part: Buffer) {
   if (!part.includes('sheetData')) return 0;
+  const text = part.toString('latin1');
+  if (text.split(/<(?:[\w.-]+:)?row\b/, MAX_TAB_ROWS + 2).length > MAX_TAB_ROWS + 1)
+    return Infinity;
   let [lastRow, rows, columns] = [0, 0, 0];
-  for (const [, letters, digits, blank] of part.toString('latin1').matchAll(ADDRESS)) {
-    if (!digits) return Infinity;
+  for (const [, letters, digits, blank] of text.matchAll(ADDRESS)) {
+    if (!digits || Number(digits) > MAX_TAB_ROWS) return Infinity;
     lastRow = Math.max(lastRow, Number(digits));
     if (letters && !blank) [rows, columns] = [lastRow, Math.max(columns, columnNumber(letters))];
   }
