@@ -60,6 +60,14 @@ export const asPerson = ({ id, displayName, avatarUrl, deletedAt }: PublicColumn
   deleted: deletedAt !== null,
 });
 
+const selectPerson = lookUp((db) => {
+  const { id, displayName, avatarUrl, deletedAt } = users;
+  return db.select({ id, displayName, avatarUrl, deletedAt }).from(users).where(byId);
+});
+
+export const loadPerson = async (context: Context, id: string): Promise<Person> =>
+  asPerson(only(await selectPerson(context, { id })));
+
 const ratingOf = ({ ratingSum, ratingCount }: UserRow) => ({
   ratingAvg: ratingCount && Math.round((ratingSum / ratingCount) * 100) / 100,
   ratingCount,

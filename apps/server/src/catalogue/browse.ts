@@ -2,14 +2,13 @@ import type { ListingSort, Received, searchCalls } from '@marketplace/contract';
 import { asc, desc, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { listings } from '../listings/tables';
-import { asCard } from '../listings/views';
 import type { Context } from '../platform/context';
 import { prepared } from '../platform/database';
 import { readCursor, toPage } from '../platform/paging';
 import { currentGlossary } from '../search/glossary/additions';
 import { matchingSerials, matchingValues } from '../search/matching';
 import { type Strictness, textQuery, type TextQuery } from '../search/textQuery';
-import { cardColumns } from './cards';
+import { cardsOf, rowVersion } from './cards';
 
 const sortOrders = {
   newest: [desc(listings.serial)],
@@ -17,19 +16,19 @@ const sortOrders = {
   price_desc: [desc(listings.priceJpy), desc(listings.serial)],
 };
 
-const selectCards = (sort: ListingSort, inCategory: boolean) =>
+const selectMatches = (sort: ListingSort, inCategory: boolean) =>
   prepared((db) =>
     db
-      .select({ ...cardColumns, serial: listings.serial })
+      .select({ serial: listings.serial, priceJpy: listings.priceJpy, rowVersion })
       .from(listings)
       .where(sql`${listings.serial} = any(array(${matchingSerials(sort, inCategory)}))`)
       .orderBy(...sortOrders[sort]),
   );
 
 const forEachSort = (inCategory: boolean) => ({
-  newest: selectCards('newest', inCategory),
-  price_asc: selectCards('price_asc', inCategory),
-  price_desc: selectCards('price_desc', inCategory),
+  newest: selectMatches('newest', inCategory),
+  price_asc: selectMatches('price_asc', inCategory),
+  price_desc: selectMatches('price_desc', inCategory),
 });
 const wholeShop = forEachSort(false);
 const oneCategory = forEachSort(true);
@@ -60,7 +59,7 @@ export async function browse(
       strictness,
     });
     const { items, nextPage } = toPage(rows, limit, cursorOf);
-    return { items: items.map(asCard), nextPage, ...remarks };
+    return { items: await cardsOf(context, items), nextPage, ...remarks };
   }
 
   if (!q) return find(NO_TEXT, 'strict');

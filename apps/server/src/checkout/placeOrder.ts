@@ -19,7 +19,7 @@ import type { ListingRow } from '../listings/tables';
 import { hasBadge } from '../listings/views';
 import { setOrderClock } from '../orders/moveOrder';
 import { notifyAwaitingPayment } from '../orders/notices';
-import { lockOrder, roleIn, updateOrder } from '../orders/orders';
+import { loadOrder, lockOrder, roleIn, updateOrder } from '../orders/orders';
 import { type OrderRow, orders } from '../orders/tables';
 import { actionsOf } from '../orders/timing';
 import { attemptsOf, closeAttempts, openAttempt } from '../payments/attempts';
@@ -107,7 +107,7 @@ function requireOnSale(
 
 const selectByKey = prepared((db) =>
   db
-    .select()
+    .select({ id: orders.id })
     .from(orders)
     .where(
       and(
@@ -135,7 +135,7 @@ export async function placeOrder(
     addressesOf(tx, buyerId),
     unpaidLimitsOf(tx, buyerId),
   ]);
-  if (original) return original;
+  if (original) return loadOrder(tx, original.id);
 
   if (!buyer.phone) refuseField('phone', 'phone_required');
   if (!offeredMethods(tx).includes(paymentMethod))

@@ -68,12 +68,12 @@ const addStock = prepared((db) =>
       everOrdered: true,
     })
     .where(byId)
-    .returning(),
+    .returning({ stock: listings.stock }),
 );
 
 /** Takes units for an order (negative), or gives a cancelled order's back. */
 export async function moveStock(tx: Transaction, id: string, units: number): Promise<void> {
-  const listing = only(await addStock(tx, { id, units }));
-  const soldOutOrBack = listing.stock === 0 || listing.stock === units;
-  if (soldOutOrBack) await indexListings(tx, [listing]);
+  const { stock } = only(await addStock(tx, { id, units }));
+  const soldOutOrBack = stock === 0 || stock === units;
+  if (soldOutOrBack) await indexListings(tx, [await lockListing(tx, id)]);
 }

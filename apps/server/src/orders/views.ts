@@ -1,5 +1,5 @@
 import { type OrderRole, waitsForAccount } from '@marketplace/contract';
-import { asPerson, loadUser } from '../accounts/users';
+import { loadPerson } from '../accounts/users';
 import { attemptsOf, pagePath } from '../payments/attempts';
 import { refundsOf } from '../payments/refunds';
 import type { AttemptRow } from '../payments/tables';
@@ -39,14 +39,14 @@ export async function asOrder(context: Context, order: OrderRow, role: OrderRole
   const [[attempt], refunds, buyer, seller] = await Promise.all([
     attemptsOf(context, order.id),
     forSeller ? [] : refundsOf(context, order.id),
-    loadUser(context, order.buyerId),
-    loadUser(context, order.sellerId),
+    loadPerson(context, order.buyerId),
+    loadPerson(context, order.sellerId),
   ]);
   const needsAccount = role === 'buyer' && refunds.some(waitsForAccount);
   return {
     ...asOrderSummary(order, role, now, needsAccount),
-    buyer: asPerson(buyer),
-    seller: asPerson(seller),
+    buyer,
+    seller,
     addressSnapshot: forSeller && !order.paidAt ? null : order.addressSnapshot,
     // With the reference code, a seller could put their own name on the buyer's payment.
     paymentRef:

@@ -3,9 +3,9 @@ import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { loadUser } from '../accounts/users';
 import { newId } from '../platform/columns';
 import { type Context, transact, type Transaction } from '../platform/context';
-import { lookUp, only, prepared, preparedForFields, preparedWrite } from '../platform/database';
+import { lookUp, only, preparedForFields, preparedWrite } from '../platform/database';
 import { refuseField } from '../platform/errors';
-import { defineJob, schedule, unschedule } from '../platform/jobs';
+import { defineJob, schedule, scheduleEach, unschedule } from '../platform/jobs';
 import type { KnownPayment } from '../platform/paymentProvider';
 import { newToken } from '../platform/vault';
 import { providerFor, providerNamed } from './providers';
@@ -134,17 +134,17 @@ export async function setAttemptState(
   if (state === 'paid') await unschedule(tx, followAttemptJob, id);
 }
 
-const closeOpen = prepared((db) =>
-  db
-    .update(attempts)
-    .set({ state: 'closed' })
-    .where(and(byOrder, eq(attempts.state, 'open')))
-    .returning({ id: attempts.id }),
-);
+const closeOpen = preparedWrite((db) => {
+  const closed = db.$with('closed').as(
+    db
+      .update(attempts)
+      .set({ state: 'closed' })
+      .where(and(byOrder, eq(attempts.state, 'open')))
+      .returning({ key: attempts.id, dueAt: sql`${placeholder('now')}::timestamptz`.as('due_at') }),
+  );
+  return scheduleEach(db, followAttemptJob, closed);
+});
 
 /** Gives up on an order's open attempts, and has them cancelled at their providers. */
-export async function closeAttempts(tx: Transaction, orderId: string): Promise<void> {
-  for (const { id } of await closeOpen(tx, { orderId })) {
-    await schedule(tx, followAttemptJob, { key: id, dueAt: tx.now });
-  }
-}
+export const closeAttempts = (tx: Transaction, orderId: string): Promise<void> =>
+  closeOpen(tx, { orderId, now: tx.now });

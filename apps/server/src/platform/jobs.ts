@@ -75,7 +75,7 @@ export async function schedule(context: Context, job: Job, task: Task): Promise<
   await upsertTask(context, { ...job, payload: null, ...task });
 }
 
-/** A statement that runs `rows`, and schedules a new task for each that it gives. */
+/** A statement that runs `rows`, and schedules a task for each that it gives. */
 export const scheduleEach = (
   db: Db,
   job: Job,
@@ -87,7 +87,8 @@ export const scheduleEach = (
     // In the order of the table's columns.
     .select(
       sql`select ${job.name}, ${rows.key}, ${job.lane}, null, ${rows.dueAt}, 0, null, null from ${rows}`,
-    );
+    )
+    .onConflictDoUpdate(replaceTask);
 
 export async function scheduleAll({ db }: Context, job: Job, tasks: Task[]): Promise<void> {
   for (const chunk of inChunks(tasks)) {
