@@ -5,7 +5,6 @@ import { View, type ScrollView } from 'react-native';
 import { FadeIn, IconButton, Screen, Steps, useIsTab } from '@/components/ui';
 import { useConfirmDiscard } from '@/hooks/listingForm/useConfirmDiscard';
 import { useDraftEditor } from '@/hooks/listingForm/useDraftEditor';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { hasWork, steps, type Draft } from '@/lib/listings/draft';
 import { DetailsStep } from './DetailsStep';
 import { PhotosStep } from './PhotosStep';
@@ -37,7 +36,6 @@ export function ListingSteps({
   const back = previous && (() => editor.setStep(previous));
   const kind = draft.editing ? 'edit' : 'new';
 
-  useAndroidBack(back);
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [index]);

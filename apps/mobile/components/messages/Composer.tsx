@@ -18,6 +18,7 @@ import { tones } from '@/constants/theme';
 import { usePhotoUploads } from '@/hooks/photos/usePhotoUploads';
 import { useAction } from '@/hooks/useCall';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOnline } from '@/hooks/useOnline';
 import { PhraseSheet } from './PhraseSheet';
 
@@ -37,6 +38,7 @@ export function Composer({ id, kind, role }: ComposerProps) {
   const action = useAction(messageCalls.send, {
     invalidates: [messageCalls.read, messageCalls.list, disputeCalls.get],
   });
+  useLeaveGuard(text.trim() !== '');
   const unanswered = useRef<{ content: string; key: string }>(null);
 
   /** The same content keeps its key until it is answered, so a retry never sends it twice. */

@@ -4,6 +4,7 @@ import { use, useEffect, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useGoBack } from '@/hooks/useGoBack';
 import { IconButton } from './Button';
 import { GradientHeader } from './GradientHeader';
@@ -81,6 +82,7 @@ export function Screen(props: ScreenProps) {
   const insets = useSafeAreaInsets();
   const bottom = useIsTab() ? 0 : insets.bottom;
 
+  useAndroidBack(props.onBack);
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (

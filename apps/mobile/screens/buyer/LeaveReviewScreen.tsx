@@ -1,6 +1,6 @@
 import { newReview, orderCalls, REVIEW_LENGTH, reviewCalls } from '@marketplace/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StarsInput } from '@/components/reviews/Stars';
 import {
@@ -17,6 +17,7 @@ import {
 import { useAction, useCall } from '@/hooks/useCall';
 import { useGoBack } from '@/hooks/useGoBack';
 import { usePersonName } from '@/hooks/usePersonName';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 export default function LeaveReviewScreen({ route }: StaticScreenProps<{ orderId: string }>) {
@@ -28,6 +29,8 @@ export default function LeaveReviewScreen({ route }: StaticScreenProps<{ orderId
   const leave = useAction(reviewCalls.leave);
   const { control, submit } = useSchemaForm(newReview, { stars: 0, comment: '' });
   const { field: stars, fieldState } = useController({ control, name: 'stars' });
+  const { isDirty, isSubmitting } = useFormState({ control });
+  useLeaveGuard(isDirty && !isSubmitting);
 
   const send = submit(async (body) => {
     await leave.mutateAsync({ params, body });

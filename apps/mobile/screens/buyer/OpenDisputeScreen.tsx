@@ -6,12 +6,13 @@ import {
   newDispute,
 } from '@marketplace/contract';
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PhotosField } from '@/components/photos/PhotosField';
 import { FormField, Notice, RadioGroup, Screen, SubmitButton } from '@/components/ui';
 import { usePhotoUploads } from '@/hooks/photos/usePhotoUploads';
 import { useAction } from '@/hooks/useCall';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 export default function OpenDisputeScreen({ route }: StaticScreenProps<{ orderId: string }>) {
@@ -24,6 +25,8 @@ export default function OpenDisputeScreen({ route }: StaticScreenProps<{ orderId
     description: '',
   });
   const { field: reason, fieldState } = useController({ control, name: 'reason' });
+  const { isDirty, isSubmitting } = useFormState({ control });
+  useLeaveGuard(isDirty && !isSubmitting);
 
   const send = submit(async (body) => {
     const { id } = await open.mutateAsync({ body: { ...body, photoUrls: photos.urls } });
