@@ -128,6 +128,7 @@ test('an edit, a pause, a last sale and its cancellation show in the next answer
   expect(await shown({ q: 'coffee' })).toEqual([]);
   expect(await shown({ q: 'honey', minPriceJpy: 1600 })).toMatchObject([{ priceJpy: 1600 }]);
   await edit({ priceJpy: 1599 });
+  expect(await shown()).toMatchObject([{ priceJpy: 1599 }]);
   expect(await shown({ minPriceJpy: 1600 })).toEqual([]);
   await edit({ paused: true });
   expect(await shown()).toEqual([]);
