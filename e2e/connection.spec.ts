@@ -48,15 +48,15 @@ test('with the server out of reach, a restart shows the saved pages, and the app
   open,
 }) => {
   const seller = await shop.user('individual');
-  await shop.publish(seller, { title: 'Nón lá Huế' });
+  await shop.publish(seller, { title: 'Túi cói Ninh Bình' });
   const page = await open('/');
-  await expect(page.getByText('Nón lá Huế')).toBeVisible();
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Nón lá Huế'));
+  await expect(page.getByText('Túi cói Ninh Bình')).toBeVisible();
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Túi cói Ninh Bình'));
 
   await page.route('**/api/**', (route) => route.abort('timedout'));
   await page.reload();
   await expect(banner(page)).toBeVisible();
-  await expect(page.getByText('Nón lá Huế')).toBeVisible();
+  await expect(page.getByText('Túi cói Ninh Bình')).toBeVisible();
 
   await shop.publish(seller, { title: 'Đèn lồng Hội An' });
   await page.unroute('**/api/**');
