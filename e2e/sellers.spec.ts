@@ -1,6 +1,6 @@
 import { accountCalls, languages, reviewCalls, sellerCalls } from '@marketplace/contract';
 import type { Page } from '@playwright/test';
-import { expect, freshEmail, jpeg, screenshot, test } from './support';
+import { expect, freshEmail, screenshot, test } from './support';
 import {
   approve,
   choosePhoto,
