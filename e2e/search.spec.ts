@@ -43,12 +43,12 @@ test('filters narrow, show as chips, and are reset when nothing matches', async 
   open,
 }) => {
   const seller = await shop.user('individual');
-  await shop.publish(seller, { title: 'Nón lá mới', priceJpy: 3000 });
-  await shop.publish(seller, { title: 'Nón lá cũ', priceJpy: 800, condition: 'used_good' });
+  await shop.publish(seller, { title: 'Sáo trúc mới', priceJpy: 3000 });
+  await shop.publish(seller, { title: 'Sáo trúc cũ', priceJpy: 800, condition: 'used_good' });
   const page = await open('/search');
-  await search(page, 'conical hats');
-  const hats = card(page, 'Nón lá');
-  await expect(hats).toHaveCount(2);
+  await search(page, 'bamboo flutes');
+  const flutes = card(page, 'Sáo trúc');
+  await expect(flutes).toHaveCount(2);
 
   await page.getByRole('button', { name: 'Filters' }).click();
   await page.getByRole('checkbox', { name: 'Used', exact: true }).click();
@@ -62,11 +62,11 @@ test('filters narrow, show as chips, and are reset when nothing matches', async 
   await screenshot(page, 'search-no-match');
 
   await page.getByRole('button', { name: 'Remove filter: From ¥2,500' }).click();
-  await expect(hats).toHaveText([/Nón lá cũ/]);
+  await expect(flutes).toHaveText([/Sáo trúc cũ/]);
 
-  await search(page, 'nón lá mới');
+  await search(page, 'sáo trúc mới');
   await page.getByRole('button', { name: 'Reset filters' }).click();
-  await expect(hats).toHaveText([/Nón lá mới/]);
+  await expect(flutes).toHaveText([/Sáo trúc mới/]);
 });
 
 test('on a 360 × 640 phone, the maximum price and Apply stay in view', async ({ open }) => {
