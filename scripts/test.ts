@@ -37,7 +37,7 @@ const suites: Record<string, { command: string; needs: Need[] }> = {
   browser: { command: 'npx playwright test', needs: [chromium, ensureWebBuild] },
   drills: {
     command: 'npx vitest run --project drills',
-    needs: [postgresPrograms, seaweed, ensureWebBuild],
+    needs: [database, postgresPrograms, seaweed, ensureWebBuild],
   },
 };
 
