@@ -1,8 +1,7 @@
 import { DAY, listingCalls, orderCalls, type NewOrder } from '@marketplace/contract';
 import type { Page } from '@playwright/test';
 import { expect, screenshot, test, type Shop } from './support';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { button } from './support/selling';
 
 const permissions = ['clipboard-read', 'clipboard-write'];
 const clipboard = (page: Page) => page.evaluate(() => navigator.clipboard.readText());

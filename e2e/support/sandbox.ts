@@ -1,32 +1,17 @@
 import { spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import pg from 'pg';
+import { createPostgresDatabase } from '../../apps/server/src/testing/databases';
 
 export const projectRoot = path.resolve(import.meta.dirname, '../..');
-
-async function runSql(url: string, statement: string) {
-  const client = new pg.Client(url);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-}
-
-async function createDatabase(clusterUrl: string) {
-  const name = `e2e_${randomUUID().replaceAll('-', '')}`;
-  await runSql(clusterUrl, `create database ${name}`);
-  const url = new URL(clusterUrl);
-  url.pathname = name;
-  return { url: url.href, drop: () => runSql(clusterUrl, `drop database ${name} with (force)`) };
-}
 
 /** Starts a sandbox of its own: on PostgreSQL given `TEST_DATABASE_URL`, else on PGlite. */
 export async function startSandbox({ demoShop }: { demoShop: boolean }) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'marketplace-e2e-'));
   const cluster = process.env.TEST_DATABASE_URL;
-  const database = cluster ? await createDatabase(cluster) : undefined;
+  const database = cluster ? await createPostgresDatabase(cluster) : undefined;
   const server = spawn(
     process.execPath,
     ['--import', 'tsx', 'apps/server/src/cli/main.ts', 'sandbox', ...(demoShop ? [] : ['--empty'])],
