@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import {
   chownSync,
@@ -12,6 +12,7 @@ import {
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import pg from 'pg';
 import { aptInstall, findProgram, isRoot } from './commands';
 
 const DEBIAN = '/usr/lib/postgresql';
@@ -44,11 +45,29 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
+/** Runs statements on a connection of their own, and answers the rows if there is one statement. */
+export async function query<Row extends object>(url: string, text: string): Promise<Row[]> {
+  const client = new pg.Client(url);
+  await client.connect();
+  const { rows } = await client.query<Row>(text).finally(() => client.end());
+  return rows;
+}
+
+export const databaseUrl = (serverUrl: string, name: string): string =>
+  Object.assign(new URL(serverUrl), { pathname: name }).href;
+
+/** Answers the new database's address. */
+export async function createDatabase(serverUrl: string, name: string, options = '') {
+  await query(serverUrl, `create database ${name} ${options}`);
+  return databaseUrl(serverUrl, name);
+}
+
 const idOfNobody = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
 
 /**
  * Starts a server on loopback, which ends with this process. `settings` are `name=value`. Its data
- * is thrown away, unless it is given a folder to keep.
+ * is thrown away, unless it is given a folder to keep. A server that a killed run left there is
+ * stopped first.
  */
 export async function startPostgres(programs: string, settings: string[] = [], kept?: string) {
   const folder = kept ?? mkdtempSync(join(tmpdir(), 'marketplace-postgres-'));
@@ -80,12 +99,16 @@ export async function startPostgres(programs: string, settings: string[] = [], k
     );
   /** With no checkpoint, as in a crash. */
   const stop = () => exec('pg_ctl', 'stop', '-w', '-m', 'immediate');
+  const isRunning = () =>
+    spawnSync(join(programs, 'pg_ctl'), ['-D', data, 'status'], { ...owner, cwd: folder })
+      .status === 0;
 
   if (!existsSync(data))
     exec('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
+  if (isRunning()) stop();
   start();
   function remove() {
-    if (existsSync(join(data, 'postmaster.pid'))) stop();
+    if (isRunning()) stop();
     if (!kept) rmSync(folder, { recursive: true, force: true });
   }
   process.once('exit', remove);
