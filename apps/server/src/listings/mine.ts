@@ -1,16 +1,18 @@
 import {
   type ListingSummary,
   type ListingTab,
-  LOW_STOCK,
+  listingStatuses,
   type PageQuery,
   statusesOfTab,
 } from '@marketplace/contract';
-import { and, count, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, max, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { loadUser } from '../accounts/users';
 import type { Context } from '../platform/context';
+import { lookUp } from '../platform/database';
 import { readCursor, toPage } from '../platform/paging';
-import { listings } from './tables';
+import { isLow, listings } from './tables';
+import { countIn, talliesOf } from './tallies';
 import { asOwnListing } from './views';
 
 export async function listOwnListings(
@@ -40,55 +42,50 @@ export async function listOwnListings(
   return { items: items.map((listing) => asOwnListing(listing, seller)), nextPage };
 }
 
-const isLow = and(
-  eq(listings.status, 'active'),
-  eq(listings.everOrdered, true),
-  sql`${listings.stock} <= ${LOW_STOCK}`,
-);
+const { id, title, stock, version, serial } = listings;
+const own = eq(listings.sellerId, sql.placeholder('sellerId'));
 
-export async function summariseListings(
-  { db }: Context,
-  sellerId: string,
-): Promise<ListingSummary> {
-  const own = eq(listings.sellerId, sellerId);
-  const { id, title, stock, version, status, priceJpy, serial } = listings;
-  const groups = await db
-    .select({
-      status,
-      count: count(),
-      low: sql`count(*) filter (where ${isLow})`.mapWith(Number),
-      units: sql`sum(${stock})`.mapWith(Number),
-      valueJpy: sql`sum(${stock} * ${priceJpy})`.mapWith(Number),
-      newest: sql`max(${serial})`.mapWith(Number),
-    })
-    .from(listings)
-    .where(own)
-    .groupBy(status);
-
-  const lowest = await db
+const selectLowest = lookUp((db) =>
+  db
     .select({ id, title, stock, version })
     .from(listings)
     .where(and(own, isLow))
-    .orderBy(stock, serial)
-    .limit(3);
+    .orderBy(listings.lowStock, serial)
+    .limit(3),
+);
 
-  const [last = null] = await db
+const selectLastTerms = lookUp((db) => {
+  const newestOfEachStatus = listingStatuses.map((status) =>
+    db
+      .select({ serial: max(serial) })
+      .from(listings)
+      .where(and(own, eq(listings.status, status))),
+  );
+  return db
     .select({
       shipFromPrefecture: listings.shipFromPrefecture,
       shippingFeeJpy: listings.shippingFeeJpy,
     })
     .from(listings)
-    .where(eq(serial, Math.max(0, ...groups.map(({ newest }) => newest))));
+    .where(eq(serial, sql`greatest(${sql.join(newestOfEachStatus, sql`, `)})`));
+});
 
+export async function summariseListings(
+  context: Context,
+  sellerId: string,
+): Promise<ListingSummary> {
+  const [tallies, lowest, [last = null]] = await Promise.all([
+    talliesOf(context, sellerId),
+    selectLowest(context, { sellerId }),
+    selectLastTerms(context, { sellerId }),
+  ]);
   const countOf = (tab: ListingTab) =>
-    groups
-      .filter((group) => statusesOfTab[tab].includes(group.status))
-      .reduce((sum, group) => sum + group.count, 0);
+    countIn(tallies.filter(({ status }) => statusesOfTab[tab].includes(status)));
   const {
     low = 0,
     units = 0,
     valueJpy = 0,
-  } = groups.find((group) => group.status === 'active') ?? {};
+  } = tallies.find(({ status }) => status === 'active') ?? {};
 
   return {
     counts: {

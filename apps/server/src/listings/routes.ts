@@ -6,6 +6,7 @@ import { bestBeforeWorker } from './bestBefore';
 import { lockOwnListing } from './listings';
 import { listOwnListings, summariseListings } from './mine';
 import { editListing, publishListing } from './publishing';
+import { tallyMerger } from './tallies';
 import { asOwnListing, showListing } from './views';
 
 export const listingsModule: Module = {
@@ -31,5 +32,5 @@ export const listingsModule: Module = {
     ),
     route(listingCalls.summary, (context, { viewer }) => summariseListings(context, viewer.id)),
   ],
-  workers: [bestBeforeWorker],
+  workers: [bestBeforeWorker, tallyMerger],
 };

@@ -5,6 +5,7 @@ import {
   importStatuses,
   languages,
   listingStatuses,
+  LOW_STOCK,
   sellerTypes,
   type Translations,
 } from '@marketplace/contract';
@@ -23,6 +24,9 @@ import {
 } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { idColumn, moment, yen } from '../platform/columns';
+
+/** Literal, so that the planner can match it to its partial index. */
+export const isLow = sql`low_stock is not null and status = 'active'`;
 
 export const listings = pgTable(
   'listings',
@@ -71,6 +75,10 @@ export const listings = pgTable(
       when paused then 'paused'
       when stock = 0 then 'sold_out'
       else 'active' end`),
+    /** The stock while it is low. An index on `stock` itself would make each sale write every index. */
+    lowStock: integer().generatedAlwaysAs(
+      sql.raw(`case when ever_ordered and stock <= ${LOW_STOCK} then stock end`),
+    ),
 
     version: integer().notNull().default(1),
     /** The `version` that the seller's last edit made. Later ones came from sales. */
@@ -85,6 +93,10 @@ export const listings = pgTable(
   },
   (table) => [
     index().on(table.sellerId, table.status, table.serial),
+    index().on(table.sellerId, table.lowStock, table.serial).where(isLow),
+    index()
+      .on(table.sellerId, table.id)
+      .where(sql`deleted_at is null`),
     uniqueIndex()
       .on(table.sellerId, table.idempotencyKey)
       .where(sql`idempotency_key is not null`),
@@ -102,3 +114,26 @@ export const listings = pgTable(
   ],
 );
 export type ListingRow = typeof listings.$inferSelect;
+
+/**
+ * A seller's figures for a status are the sums of these rows. A trigger adds one for each change of a
+ * listing, so sales wait on no shared row, and due work merges them.
+ */
+export const listingTallies = pgTable(
+  'listing_tallies',
+  {
+    sellerId: uuid().notNull(),
+    status: text({ enum: listingStatuses }).notNull(),
+    listings: integer().notNull(),
+    low: integer().notNull(),
+    units: bigint({ mode: 'number' }).notNull(),
+    valueJpy: yen().notNull(),
+    merged: boolean().notNull().default(false),
+  },
+  (table) => [
+    index().on(table.sellerId),
+    index()
+      .on(table.merged)
+      .where(sql`not merged`),
+  ],
+);

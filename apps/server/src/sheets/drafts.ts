@@ -1,9 +1,10 @@
 import type { BatchOutcome, SheetProgress } from '@marketplace/contract';
-import { and, count, eq, gt, min, ne, sql } from 'drizzle-orm';
+import { and, count, eq, gt, min, sql } from 'drizzle-orm';
 import { isPastBestBefore, watchBestBefore } from '../listings/bestBefore';
 import { putOnSale } from '../listings/listings';
 import { deleteListing } from '../listings/publishing';
 import { listings } from '../listings/tables';
+import { countIn, talliesOf } from '../listings/tallies';
 import type { Context, Transaction } from '../platform/context';
 import { only } from '../platform/database';
 import { draftsOf } from './namedPhotos';
@@ -13,16 +14,12 @@ const PUBLISHED_AT_ONCE = 250;
 
 const hasPhoto = sql`${listings.photoUrls} <> '[]'`;
 
-export async function progressOf({ db }: Context, sellerId: string): Promise<SheetProgress> {
+export async function progressOf(context: Context, sellerId: string): Promise<SheetProgress> {
+  const { db } = context;
   const counts = await db
     .select({ drafts: count(), ready: count(sql`case when ${hasPhoto} then 1 end`) })
     .from(listings)
     .where(draftsOf(sellerId));
-  // Apart, because the index alone can count these.
-  const own = await db.$count(
-    listings,
-    and(eq(listings.sellerId, sellerId), ne(listings.status, 'deleted')),
-  );
   const photos = await db
     .select({
       name: min(namedPhotos.name).mapWith(String),
@@ -33,7 +30,7 @@ export async function progressOf({ db }: Context, sellerId: string): Promise<She
     .where(draftsOf(sellerId))
     .groupBy(namedPhotos.key)
     .orderBy(namedPhotos.key);
-  return { ...only(counts), listings: own, photos };
+  return { ...only(counts), listings: countIn(await talliesOf(context, sellerId)), photos };
 }
 
 /** Publishes the next drafts that have a photo. */
