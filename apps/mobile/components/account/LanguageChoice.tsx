@@ -1,10 +1,10 @@
-import { languages, type Language } from '@marketplace/contract';
+import { languages, languageTraits, type Language } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { RadioGroup } from '@/components/ui';
 import { useLanguage } from '@/hooks/useLanguage';
 
 /** Each language in its own words, so that it can be found from any other. */
-const ownNames: Record<Language, string> = { vi: 'Tiếng Việt', ja: '日本語', en: 'English' };
+const ownName = (language: Language) => languageTraits[language].names[language];
 
 export function LanguageChoice({ onChange }: { onChange: (language: Language) => void }) {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function LanguageChoice({ onChange }: { onChange: (language: Language) =>
     <RadioGroup
       hideLabel
       label={t('account.language.label')}
-      options={languages.map((value) => ({ value, label: ownNames[value] }))}
+      options={languages.map((value) => ({ value, label: ownName(value) }))}
       value={useLanguage()}
       onChange={onChange}
     />

@@ -1,4 +1,4 @@
-import { languages, newGlossaryAddition, searchCalls } from '@marketplace/contract';
+import { glossaryLanguages, newGlossaryAddition, searchCalls } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormField, Panel, SubmitButton, Text, toast } from '@/components/ui';
@@ -35,7 +35,7 @@ export function AdditionForm() {
       <Text variant="small" tone="muted">
         {t('browse.glossary.explanation')}
       </Text>
-      {languages.map((language) => (
+      {glossaryLanguages.map((language) => (
         <FormField
           key={language}
           control={control}

@@ -1,4 +1,4 @@
-import { languages, searchCalls, type GlossaryAddition } from '@marketplace/contract';
+import { glossaryLanguages, searchCalls, type GlossaryAddition } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorText, IconButton, Panel, Text, useConfirm } from '@/components/ui';
@@ -8,7 +8,7 @@ export function AdditionRow({ addition }: { addition: GlossaryAddition }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const remove = useAction(searchCalls.removeFromGlossary);
-  const written = languages.filter((language) => addition[language].length > 0);
+  const written = glossaryLanguages.filter((language) => addition[language].length > 0);
   const [name] = written.flatMap((language) => addition[language]);
   const title = t('browse.glossary.remove', { name });
 

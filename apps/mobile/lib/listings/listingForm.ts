@@ -4,6 +4,7 @@ import {
   languages,
   listingFields,
   readDay,
+  recordOf,
   type Category,
   type Condition,
   type FoodFacts,
@@ -50,11 +51,7 @@ export function toValues(from: Partial<Listing> & Pick<Listing, 'language'>): Li
       allergens: foodFacts?.allergens ?? null,
       originProvince: foodFacts?.originProvince ?? '',
     },
-    translations: {
-      vi: wording(translations?.vi),
-      ja: wording(translations?.ja),
-      en: wording(translations?.en),
-    },
+    translations: recordOf(languages, (language) => wording(translations?.[language])),
   };
 }
 

@@ -1,3 +1,5 @@
+import { languageTraits } from '@marketplace/contract';
+
 export const common = {
   add: 'Add',
   back: 'Back',
@@ -52,11 +54,7 @@ export const common = {
     sandbox: 'The sandbox sends no real mail, so the code shows here.',
     use: 'Use {{code}}',
   },
-  language: {
-    vi: 'Vietnamese',
-    ja: 'Japanese',
-    en: 'English',
-  },
+  language: languageTraits.en.names,
   category: {
     agriculture: 'Farm produce',
     daily: 'Daily essentials',

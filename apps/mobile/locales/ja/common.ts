@@ -1,3 +1,4 @@
+import { languageTraits } from '@marketplace/contract';
 import type { common as en } from '../en/common';
 import type { Translation } from '../translation';
 
@@ -55,11 +56,7 @@ export const common: Translation<typeof en> = {
     sandbox: 'テスト環境ではメールを送信しないため、コードをここに表示します。',
     use: '{{code}} を入力',
   },
-  language: {
-    vi: 'ベトナム語',
-    ja: '日本語',
-    en: '英語',
-  },
+  language: languageTraits.ja.names,
   category: {
     agriculture: '農産物',
     daily: '日用品',

@@ -1,3 +1,4 @@
+import { languageTraits } from '@marketplace/contract';
 import type { common as en } from '../en/common';
 import type { Translation } from '../translation';
 
@@ -55,11 +56,7 @@ export const common: Translation<typeof en> = {
     sandbox: 'Bản thử nghiệm không gửi email thật nên mã sẽ hiện ở đây.',
     use: 'Dùng mã {{code}}',
   },
-  language: {
-    vi: 'Tiếng Việt',
-    ja: 'Tiếng Nhật',
-    en: 'Tiếng Anh',
-  },
+  language: languageTraits.vi.names,
   category: {
     agriculture: 'Nông sản',
     daily: 'Hàng thiết yếu',

@@ -9,6 +9,7 @@ import {
 } from '@marketplace/contract';
 import { and, eq } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
+import { wording } from '../locales';
 import { type Context, transact, type Transaction, type Viewer } from '../platform/context';
 import { refuseField } from '../platform/errors';
 import { queueMail } from '../platform/mail';
@@ -22,25 +23,6 @@ const TRIES = 5;
 
 const codesSent: RateLimit = { name: 'codes_sent', most: 10, window: HOUR };
 const wrongCodes: RateLimit = { name: 'wrong_codes', most: 20, window: DAY };
-
-const codeNames: Record<Purpose, Record<Language, string>> = {
-  sign_in: {
-    vi: 'Mã đăng nhập Chợ Việt',
-    ja: 'Chợ Việt ログインコード',
-    en: 'Your Chợ Việt sign-in code',
-  },
-  confirm: {
-    vi: 'Mã xác nhận Chợ Việt',
-    ja: 'Chợ Việt 確認コード',
-    en: 'Your Chợ Việt confirmation code',
-  },
-};
-
-const advice: Record<Language, string> = {
-  vi: 'Mã có hiệu lực trong 10 phút. Đừng cho ai biết mã này, kể cả người tự xưng là nhân viên Chợ Việt. Nếu bạn không yêu cầu mã, hãy bỏ qua email này.',
-  ja: 'このコードの有効期限は10分です。運営を名乗る相手であっても、コードは教えないでください。お心当たりがない場合は、このメールを破棄してください。',
-  en: 'The code works for 10 minutes. Never share it, even with someone who says they work for us. If you did not ask for it, ignore this email.',
-};
 
 /** A new code replaces the one before it. */
 export async function sendCode(
@@ -61,8 +43,9 @@ export async function sendCode(
       .insert(emailCodes)
       .values({ emailDigest: tx.vault.digest(email), purpose, ...fresh })
       .onConflictDoUpdate({ target: [emailCodes.emailDigest, emailCodes.purpose], set: fresh });
-    const subject = `${codeNames[purpose][language]}: ${code}`;
-    await queueMail(tx, { to: email, subject, text: `${code}\n\n${advice[language]}` });
+    const { codeNames, codeAdvice } = wording[language].account;
+    const subject = `${codeNames[purpose]}: ${code}`;
+    await queueMail(tx, { to: email, subject, text: `${code}\n\n${codeAdvice}` });
   });
   return { expiresInSeconds: CODE_LIFE / SECOND };
 }

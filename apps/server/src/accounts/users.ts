@@ -1,6 +1,7 @@
 import type { Language, Person } from '@marketplace/contract';
 import { eq, sql } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
+import { wording } from '../locales';
 import type { Context, Transaction } from '../platform/context';
 import { lookUp, only, prepared } from '../platform/database';
 import { refuse } from '../platform/errors';
@@ -34,15 +35,13 @@ export async function updateUser(
   );
 }
 
-// A name made from the email address would publish part of it.
-const newcomerNames: Record<Language, string> = { vi: 'Thành viên', ja: 'ユーザー', en: 'Member' };
-
 export async function findOrCreateUser(
   { db, clock }: Context,
   email: string,
   language: Language = 'en',
 ): Promise<UserRow> {
-  const displayName = `${newcomerNames[language]} ${randomInt(1000, 10_000)}`;
+  // A name made from the email address would publish part of it.
+  const displayName = `${wording[language].account.newcomer} ${randomInt(1000, 10_000)}`;
   const rows = await db
     .insert(users)
     .values({ email, displayName, language, spokenLanguages: [language], createdAt: clock.now() })

@@ -81,20 +81,7 @@ async function lockOpenDispute(
   return { order, dispute };
 }
 
-const notifyReturnWanted = defineNotice<{ title: string }>('dispute.return_requested', 'money', {
-  vi: ({ title }) => [
-    'Hãy gửi trả hàng',
-    `Để được hoàn tiền, hãy gửi trả “${title}” bằng dịch vụ có theo dõi và nhập mã vận đơn trong mục khiếu nại.`,
-  ],
-  ja: ({ title }) => [
-    '商品の返送をお願いします',
-    `返金の前に、「${title}」を追跡できる方法で返送し、申し立ての画面に追跡番号をご入力ください。`,
-  ],
-  en: ({ title }) => [
-    'Please return the item',
-    `Before a refund, send “${title}” back by a tracked service and enter its number in the dispute.`,
-  ],
-});
+const notifyReturnWanted = defineNotice('dispute.return_requested', 'money');
 
 export async function requestReturn(
   tx: Transaction,
@@ -128,20 +115,7 @@ export async function requestReturn(
   return updateDispute(tx, id, { returnRequestedAt: tx.now });
 }
 
-const notifyReturnShipped = defineNotice<{ title: string }>('dispute.return_shipped', 'money', {
-  vi: ({ title }) => [
-    'Người mua đã gửi trả hàng',
-    `“${title}” đang được gửi trả. Khi nhận được, hãy báo trong mục khiếu nại.`,
-  ],
-  ja: ({ title }) => [
-    '購入者が商品を返送しました',
-    `「${title}」が返送されました。届きましたら申し立ての画面でお知らせください。`,
-  ],
-  en: ({ title }) => [
-    'The buyer has sent the item back',
-    `“${title}” is on its way back. Say so in the dispute when it arrives.`,
-  ],
-});
+const notifyReturnShipped = defineNotice('dispute.return_shipped', 'money');
 
 export async function shipReturn(
   tx: Transaction,

@@ -6,6 +6,7 @@ import { eraseFavourites } from '../favourites/favourites';
 import { eraseImportPapers } from '../imports/departure';
 import { changeListings } from '../listings/listings';
 import { listings } from '../listings/tables';
+import { wording } from '../locales';
 import { erasePhotosOf } from '../media/photoUse';
 import { media } from '../media/tables';
 import { eraseMessagesOf } from '../messages/departure';
@@ -21,7 +22,6 @@ import { eraseReviewTextOf } from '../reviews/departure';
 import { clearHistory } from '../search/history';
 import { sealIdentity } from '../sellers/departure';
 import { erasePayerNames } from '../statements/departure';
-import { farewell } from './farewell';
 import { findOpenOrders } from './openOrders';
 
 /** Buyers' orders go on showing the photos of what they bought. */
@@ -92,5 +92,5 @@ export async function eraseAccount(tx: Transaction, viewer: Viewer): Promise<voi
   await sealIdentity(tx, user);
   for (const erase of erasers) await erase(tx, user.id);
   await erasePhotosOf(tx, user.id, ['avatar', 'identity', 'import', 'dispute']);
-  await queueMail(tx, { to: viewer.email, ...farewell[user.language] });
+  await queueMail(tx, { to: viewer.email, ...wording[user.language].account.farewell });
 }

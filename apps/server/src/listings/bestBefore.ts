@@ -26,20 +26,7 @@ export function watchBestBefore(tx: Transaction, rows: ListingRow[]): Promise<vo
   return scheduleAll(tx, bestBeforeJob, tasks);
 }
 
-const notifyPaused = defineNotice<{ title: string }>('listing.best_before_passed', 'listings', {
-  vi: ({ title }) => [
-    'Tin đăng đã tạm dừng',
-    `“${title}” đã quá hạn sử dụng. Hãy cập nhật hạn của lô hàng mới để bán tiếp.`,
-  ],
-  ja: ({ title }) => [
-    '出品を一時停止しました',
-    `「${title}」の賞味期限が過ぎました。販売を再開するには、新しい在庫の賞味期限を入力してください。`,
-  ],
-  en: ({ title }) => [
-    'Your listing is paused',
-    `“${title}” is past its best-before date. Enter the date of fresh stock to sell it again.`,
-  ],
-});
+const notifyPaused = defineNotice('listing.best_before_passed', 'listings');
 
 export const bestBeforeWorker = worker(bestBeforeJob, (context, { key }) =>
   transact(context, async (tx) => {

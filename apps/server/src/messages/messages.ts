@@ -11,26 +11,9 @@ import { type ConversationRow, conversations, type MessageRow, messages } from '
 /** A dispute is answered whole, so it is bounded. Each author has a share that no other can use up. */
 export const MAX_DISPUTE_MESSAGES_EACH = 100;
 
-const notifyMessage = defineNotice<{ title: string }>('message.new', 'messages', {
-  vi: ({ title }) => ['Bạn có tin nhắn mới', `Có tin nhắn mới về “${title}”.`],
-  ja: ({ title }) => ['新しいメッセージがあります', `「${title}」についてメッセージが届きました。`],
-  en: ({ title }) => ['You have a new message', `There is a new message about “${title}”.`],
-});
+const notifyMessage = defineNotice('message.new', 'messages');
 
-const notifyDisputeMessage = defineNotice<{ title: string }>('dispute.message', 'money', {
-  vi: ({ title }) => [
-    'Khiếu nại có tin nhắn mới',
-    `Có tin nhắn mới trong khiếu nại về “${title}”.`,
-  ],
-  ja: ({ title }) => [
-    '申し立てに新しいメッセージがあります',
-    `「${title}」の申し立てにメッセージが届きました。`,
-  ],
-  en: ({ title }) => [
-    'New message in your dispute',
-    `There is a new message in the dispute about “${title}”.`,
-  ],
-});
+const notifyDisputeMessage = defineNotice('dispute.message', 'money');
 
 interface Writing extends NewMessage {
   authorId: string;

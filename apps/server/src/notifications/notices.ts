@@ -1,16 +1,15 @@
-import type { Language, NoticeTopic } from '@marketplace/contract';
+import { formatDeadline, formatYen, type Language, type NoticeTopic } from '@marketplace/contract';
 import { eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { wording } from '../locales';
+import type { NoticeKind, NoticeParams, Worded } from '../locales/noticeKinds';
 import { newId } from '../platform/columns';
 import type { Transaction } from '../platform/context';
 import { lookUp, preparedWrite } from '../platform/database';
 import { defineJob, scheduleEach, worker } from '../platform/jobs';
-import { type NoticeRow, notices } from './tables';
+import { notices } from './tables';
 
-type Wording<Params> = Record<Language, (params: Params) => [title: string, text: string]>;
-
-// Notices are stored unworded, so that the inbox follows its reader's language.
-const kinds = new Map<string, { topic: NoticeTopic; wording: Wording<never> }>();
+const topics = new Map<NoticeKind, NoticeTopic>();
 
 const noticeMail = defineJob('notice.mail', 'mail');
 
@@ -36,28 +35,32 @@ const insertNotice = preparedWrite((db) => {
 });
 
 /**
- * Declares a kind of notice, and answers the function that writes one in the transaction of its
- * cause. A user gets one notice of a kind for each `cause`. `Params` must survive JSON.
+ * Answers the function that writes a notice of this kind in the transaction of its cause. A user
+ * gets one notice of a kind for each `cause`.
  */
-export function defineNotice<Params extends object>(
-  kind: string,
-  topic: NoticeTopic,
-  wording: Wording<Params>,
-) {
-  kinds.set(kind, { topic, wording });
+export function defineNotice<Kind extends NoticeKind>(kind: Kind, topic: NoticeTopic) {
+  topics.set(kind, topic);
   return async (
     tx: Transaction,
-    notice: { userId: string; cause: string; link: string; params: Params },
+    notice: { userId: string; cause: string; link: string; params: NoticeParams[Kind] },
   ) => {
     await insertNotice(tx, { id: newId(), kind, at: tx.now, ...notice });
   };
 }
 
-export function wordNotice({ kind, params }: NoticeRow, language: Language) {
-  const definition = kinds.get(kind);
-  if (!definition) throw new Error(`No notice is of kind ${kind}`);
-  const [title, text] = definition.wording[language](params as never);
-  return { topic: definition.topic, title, text };
+/** Notices are stored unworded, so that the inbox follows its reader's language. */
+export function wordNotice<Kind extends NoticeKind>(
+  { kind, params }: { kind: Kind; params: NoticeParams[Kind] },
+  language: Language,
+) {
+  const topic = topics.get(kind);
+  if (!topic) throw new Error(`No notice is of kind ${kind}`);
+  const worded: Worded<NoticeParams> = wording[language].notices;
+  const [title, text] = worded[kind](params, {
+    yen: (amountJpy) => formatYen(amountJpy, language),
+    time: (deadline) => formatDeadline(deadline, language),
+  });
+  return { topic, title, text };
 }
 
 const selectWithReader = lookUp((db) =>

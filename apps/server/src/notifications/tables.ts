@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
+import type { NoticeKind, NoticeParams } from '../locales/noticeKinds';
 import { idColumn, moment } from '../platform/columns';
 
 export const notices = pgTable(
@@ -10,9 +11,9 @@ export const notices = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
-    kind: text().notNull(),
+    kind: text().$type<NoticeKind>().notNull(),
     cause: text().notNull(),
-    params: jsonb().notNull(),
+    params: jsonb().$type<NoticeParams[NoticeKind]>().notNull(),
     /** The app's path to the notice's subject. */
     link: text().notNull(),
     at: moment().notNull(),
@@ -26,4 +27,3 @@ export const notices = pgTable(
       .where(sql`read_at is null`),
   ],
 );
-export type NoticeRow = typeof notices.$inferSelect;

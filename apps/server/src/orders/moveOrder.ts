@@ -13,7 +13,7 @@ import { holdForReversals } from '../payments/reversedMoney';
 import type { Transaction } from '../platform/context';
 import { refuse } from '../platform/errors';
 import { defineJob, schedule, unschedule } from '../platform/jobs';
-import { notifyOfMove } from './moveNotices';
+import { notifyOfMove } from './notices';
 import { type OrderChanges, updateOrder } from './orders';
 import type { OrderRow } from './tables';
 import { allowedRows, nextWakeUp } from './timing';

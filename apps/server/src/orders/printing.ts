@@ -8,12 +8,12 @@ import {
   type orderCalls,
 } from '@marketplace/contract';
 import { asPerson, loadUser } from '../accounts/users';
+import { wording } from '../locales';
 import type { Context } from '../platform/context';
 import { refuse } from '../platform/errors';
 import { Html, html } from '../platform/html';
 import type { Download, Request } from '../platform/route';
 import { loadOrder, roleIn } from './orders';
-import { printWording } from './printWording';
 import type { OrderRow } from './tables';
 import { actionsOf } from './timing';
 
@@ -28,7 +28,7 @@ th+*,td+*{text-align:right;white-space:nowrap}tfoot{font-size:13pt;font-weight:7
 type Fact = [name: string, ...lines: string[]];
 
 function goodsTable(order: OrderRow, language: Language) {
-  const words = printWording[language];
+  const words = wording[language].printing;
   const yen = (amountJpy: number) => formatYen(amountJpy, language);
   return html`<table>
     <thead>
@@ -79,7 +79,7 @@ const printable =
     if (!actionsOf(order, roleIn(order, viewer), context.clock.now()).includes(action))
       refuse('action_not_allowed', { details: { status: order.status } });
     const language = query.language ?? viewer.language;
-    const words = printWording[language];
+    const words = wording[language].printing;
     const { title, facts, note } = paperOf(order, language);
     const allFacts: Fact[] = [
       [words.number, String(order.number)],
@@ -113,7 +113,7 @@ const printable =
   };
 
 export const packingSlip = printable('print_slip', ({ addressSnapshot: to }, language) => {
-  const words = printWording[language];
+  const words = wording[language].printing;
   return {
     title: words.packingSlip,
     facts: to ? [[words.shipTo, to.name, ...addressLines(to), to.phone]] : [],
@@ -122,7 +122,7 @@ export const packingSlip = printable('print_slip', ({ addressSnapshot: to }, lan
 });
 
 export const receipt = printable('print_receipt', (order, language) => {
-  const words = printWording[language];
+  const words = wording[language].printing;
   return {
     title: words.receipt,
     facts: [

@@ -1,4 +1,4 @@
-import { formatYen, isOnline, later, MINUTE } from '@marketplace/contract';
+import { isOnline, later, MINUTE } from '@marketplace/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { post } from '../ledger/ledger';
 import { defineNotice } from '../notifications/notices';
@@ -13,35 +13,9 @@ import { type RefundRow, refunds } from './tables';
 
 const providerRefundJob = defineJob('refund.provider', 'provider');
 
-const notifyNeedsAccount = defineNotice<{ amountJpy: number }>('refund.needs_details', 'money', {
-  vi: ({ amountJpy }) => [
-    'Cần tài khoản để hoàn tiền',
-    `Hãy cho chúng tôi biết tài khoản ngân hàng để hoàn lại ${formatYen(amountJpy, 'vi')} cho bạn.`,
-  ],
-  ja: ({ amountJpy }) => [
-    '返金先の口座をご登録ください',
-    `${formatYen(amountJpy, 'ja')}を返金します。お振込先の口座をご登録ください。`,
-  ],
-  en: ({ amountJpy }) => [
-    'Where should your refund go?',
-    `Give us a bank account and we will return ${formatYen(amountJpy, 'en')} to you.`,
-  ],
-});
+const notifyNeedsAccount = defineNotice('refund.needs_details', 'money');
 
-export const notifyRefundSent = defineNotice<{ amountJpy: number }>('refund.sent', 'money', {
-  vi: ({ amountJpy }) => [
-    'Đã hoàn tiền',
-    `Chúng tôi đã hoàn lại ${formatYen(amountJpy, 'vi')}. Có thể mất vài ngày để tiền về tới bạn.`,
-  ],
-  ja: ({ amountJpy }) => [
-    '返金しました',
-    `${formatYen(amountJpy, 'ja')}を返金しました。反映まで数日かかる場合があります。`,
-  ],
-  en: ({ amountJpy }) => [
-    'Your refund has been sent',
-    `We have returned ${formatYen(amountJpy, 'en')}. It may take a few days to show.`,
-  ],
-});
+export const notifyRefundSent = defineNotice('refund.sent', 'money');
 
 export const refundNotice = ({ id, buyerId, orderId, amountJpy }: RefundRow) => ({
   userId: buyerId,

@@ -1,22 +1,18 @@
-import type { BankFailure, Language, TransferFailure, TransferKind } from '@marketplace/contract';
+import type { BankFailure, TransferFailure, TransferKind } from '@marketplace/contract';
 import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { post, postAll } from '../ledger/ledger';
 import type { LedgerAccount } from '../ledger/tables';
+import { wording } from '../locales';
+import type { NoticeParams } from '../locales/noticeKinds';
+import { wordNotice } from '../notifications/notices';
 import { orders } from '../orders/tables';
 import { notifyRefundSent } from '../payments/refunds';
 import type { Transaction } from '../platform/context';
 import { schedule } from '../platform/jobs';
 import { queueMail } from '../platform/mail';
 import { eraseBankDetails } from './departure';
-import {
-  contactAdvice,
-  notifyPayoutFailed,
-  notifyPayoutSent,
-  notifyRefundFailed,
-  payoutFailedWords,
-  payoutSentWords,
-} from './notices';
+import { notifyPayoutFailed, notifyPayoutSent, notifyRefundFailed } from './notices';
 import { creditReturnFailed } from './returns';
 import {
   payoutAccounts,
@@ -35,10 +31,11 @@ const dueAccounts: Record<TransferKind, LedgerAccount> = {
 };
 
 /** Only a departed seller has a contact here. They have no inbox, so they get plain mail. */
-async function mailDeparted(
+async function mailDeparted<Kind extends 'payout.sent' | 'payout.failed'>(
   tx: Transaction,
   sellerId: string,
-  words: (language: Language) => string[],
+  kind: Kind,
+  params: NoticeParams[Kind],
 ) {
   const [row] = await tx.db
     .select()
@@ -46,8 +43,9 @@ async function mailDeparted(
     .where(eq(payoutAccounts.sellerId, sellerId));
   if (!row?.contact) return;
   const { email, language } = tx.vault.openJson(row.contact);
-  const [subject = '', ...paragraphs] = words(language);
-  await queueMail(tx, { to: email, subject, text: paragraphs.join('\n\n') });
+  const { title, text } = wordNotice({ kind, params }, language);
+  const advice = kind === 'payout.failed' ? [wording[language].account.departedAdvice] : [];
+  await queueMail(tx, { to: email, subject: title, text: [text, ...advice].join('\n\n') });
 }
 
 async function departedAmong({ db }: Transaction, rows: TransferRow[]): Promise<Set<string>> {
@@ -83,9 +81,7 @@ export async function recordSent(tx: Transaction, chosen: SQL): Promise<number> 
     if (!payeeId) continue;
     const notice = { userId: payeeId, cause: id, params: { amountJpy } };
     if (departed.has(payeeId)) {
-      if (kind === 'payout') {
-        await mailDeparted(tx, payeeId, (language) => payoutSentWords[language]({ amountJpy }));
-      }
+      if (kind === 'payout') await mailDeparted(tx, payeeId, 'payout.sent', { amountJpy });
       await eraseBankDetails(tx, payeeId);
     } else if (kind === 'payout') await notifyPayoutSent(tx, { ...notice, link: '/earnings' });
     else await notifyRefundSent(tx, { ...notice, link: `/orders/${orderId}` });
@@ -132,10 +128,7 @@ export const recordFailure: Record<TransferKind, Fail> = {
     }
     const params = { amountJpy, failure };
     await notifyPayoutFailed(tx, { userId: payeeId, cause: id, link: '/payout-account', params });
-    await mailDeparted(tx, payeeId, (language) => [
-      ...payoutFailedWords[language](params),
-      contactAdvice[language],
-    ]);
+    await mailDeparted(tx, payeeId, 'payout.failed', params);
   },
 
   async refund(tx, transfer, failure) {

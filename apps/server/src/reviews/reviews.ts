@@ -11,17 +11,7 @@ import { refuse } from '../platform/errors';
 import { readCursor, toPage } from '../platform/paging';
 import { reviews } from './tables';
 
-const notifyReviewed = defineNotice<{ title: string; stars: number }>('review.received', 'orders', {
-  vi: ({ title, stars }) => ['Bạn có đánh giá mới', `Người mua “${title}” đã chấm ${stars}/5 sao.`],
-  ja: ({ title, stars }) => [
-    '評価が届きました',
-    `「${title}」の購入者から星${stars}つの評価が届きました。`,
-  ],
-  en: ({ title, stars }) => [
-    'You have a new review',
-    `The buyer of “${title}” gave you ${stars} out of 5.`,
-  ],
-});
+const notifyReviewed = defineNotice('review.received', 'orders');
 
 export async function leaveReview(
   tx: Transaction,

@@ -1,4 +1,4 @@
-import { type Language, languages, MINUTE, type Suggestion } from '@marketplace/contract';
+import { type Language, glossaryLanguages, MINUTE, type Suggestion } from '@marketplace/contract';
 import { count, desc, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { type Database, prepared } from '../platform/database';
@@ -60,7 +60,7 @@ const begins = (term: Term, typed: Unit[]) =>
 
 const suggest = (text: string, language: Language, { spellings }: Meaning): Suggestion => ({
   text,
-  translations: languages.flatMap((other) =>
+  translations: glossaryLanguages.flatMap((other) =>
     other === language ? [] : (spellings[other][0] ?? []),
   ),
 });
@@ -69,11 +69,12 @@ export async function suggestions(context: Context, text: string, reader: Langua
   const listed = await popularity(context);
   const typed = fold(text);
   if (typed.length === 0) {
+    const shown = glossaryLanguages.find((language) => language === reader) ?? 'en';
     return builtInMeanings
       .filter((meaning) => meaning.kind === 'good' && meaning.isProduct && listed(meaning) > 0)
       .sort((a, b) => listed(b) - listed(a))
       .slice(0, MOST)
-      .map((meaning) => suggest(meaning.spellings[reader][0] ?? '', reader, meaning));
+      .map((meaning) => suggest(meaning.spellings[shown][0] ?? '', shown, meaning));
   }
 
   const accent = typed.at(-1)?.accented;

@@ -1,4 +1,4 @@
-import { languages } from '@marketplace/contract';
+import { glossaryLanguages } from '@marketplace/contract';
 import { fold, hasAccents, spell, type Unit } from './fold';
 import { builtInGlossary } from './glossary/builtIn';
 import {
@@ -69,7 +69,9 @@ function otherSpellings(units: Unit[], { start, end, terms }: Phrase): string[] 
   return terms
     .filter(({ meaning }) => isSearchable(meaning))
     .flatMap(({ language, meaning }) =>
-      languages.flatMap((other) => (other === language ? [] : (meaning.spellings[other][0] ?? []))),
+      glossaryLanguages.flatMap((other) =>
+        other === language ? [] : (meaning.spellings[other][0] ?? []),
+      ),
     )
     .filter((text) => spell(fold(text)) !== typed);
 }

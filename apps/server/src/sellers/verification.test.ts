@@ -39,7 +39,7 @@ describe('applying', () => {
     await approve(application);
     expect(await publish(user)).toMatchObject({ status: 'active', sellerType: 'individual' });
     await shop.advance();
-    expect((await shop.mail(user.email))[0].subject).toBe('Bạn đã được xác minh');
+    expect((await shop.mail(user.email))[0].subject).toBe('Bạn đã xác minh danh tính thành công');
   });
 
   test('the name and birth date are stored encrypted', async () => {

@@ -6,6 +6,7 @@ import {
   prefectureName,
   type SheetColumn,
   sheetColumns,
+  translationColumns,
   type Translations,
 } from '@marketplace/contract';
 import type { ListingRow } from '../listings/tables';
@@ -18,12 +19,6 @@ import {
   storageWords,
   yesOrNoWords,
 } from './words';
-
-const translationColumns = {
-  vi: ['titleVi', 'descriptionVi'],
-  ja: ['titleJa', 'descriptionJa'],
-  en: ['titleEn', 'descriptionEn'],
-} as const;
 
 /** A listing as a row. */
 export function valuesOf(listing: ListingRow): SheetValues {
@@ -103,9 +98,9 @@ const defined = <T extends object>(record: T): Partial<T> =>
 
 /** Cells as a listing's fields. Food facts and translations are laid over what the listing has. */
 export function fieldsOf(values: SheetValues, listing?: ListingRow): Partial<ListingFields> {
-  const { id, version, bestBefore, storage, netAmount, allergens, originProvince, ...rest } =
+  const { id, version, bestBefore, storage, netAmount, allergens, originProvince, ...plain } =
     values;
-  const { titleVi, descriptionVi, titleJa, descriptionJa, titleEn, descriptionEn, ...plain } = rest;
+  for (const column of Object.values(translationColumns).flat()) delete plain[column];
   const fields: Partial<ListingFields> = plain;
 
   const food = defined({ bestBefore, storage, netAmount, allergens, originProvince });

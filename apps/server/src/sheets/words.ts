@@ -2,16 +2,17 @@ import {
   type allergens,
   type Category,
   type Condition,
+  keysOf,
   type Language,
+  languages,
+  languageTraits,
   prefectures,
   type SheetColumn,
   sheetColumns,
   sheetHeadings,
   type storages,
 } from '@marketplace/contract';
-
-/** The words that a sheet is written with, then others that it may be read with. */
-type Words = readonly [vi: string, ja: string, en: string, ...others: string[]];
+import { wording } from '../locales';
 
 /** The same whatever the case, width, accents, spaces or punctuation. */
 const wordKey = (text: string) =>
@@ -27,35 +28,31 @@ export interface Vocabulary<T extends string> {
   list(language: Language): string[];
 }
 
-const POSITION = { vi: 0, ja: 1, en: 2 } as const;
-
-function vocabulary<T extends string>(words: Record<T, Words>): Vocabulary<T> {
-  const values = Object.keys(words).filter((value): value is T => value in words);
+/** A sheet is written in one language's words, and read in those of any, or in `synonyms`. */
+function vocabulary<T extends string>(
+  wordsIn: (language: Language) => Record<T, string>,
+  synonyms: Partial<Record<NoInfer<T>, string[]>>,
+): Vocabulary<T> {
+  const write = (value: T, language: Language) => wordsIn(language)[value];
   const meanings = new Map(
-    values.flatMap((value) => [value, ...words[value]].map((word) => [wordKey(word), value])),
+    keysOf(wordsIn('en')).flatMap((value) =>
+      [
+        value,
+        ...languages.map((language) => write(value, language)),
+        ...(synonyms[value] ?? []),
+      ].map((word) => [wordKey(word), value]),
+    ),
   );
-  const write = (value: T, language: Language) => words[value][POSITION[language]];
   return {
     read: (text) => meanings.get(wordKey(text)),
     write,
-    list: (language) => values.map((value) => write(value, language)),
+    list: (language) => Object.values(wordsIn(language)),
   };
 }
 
-export const categoryWords = vocabulary<Category>({
-  agriculture: [
-    'Nông sản',
-    '農産物',
-    'Farm produce',
-    '農産品',
-    'agricultural products',
-    'produce',
-    'nông nghiệp',
-  ],
+export const categoryWords = vocabulary<Category>((language) => wording[language].sheets.category, {
+  agriculture: ['農産品', 'agricultural products', 'produce', 'nông nghiệp'],
   daily: [
-    'Hàng thiết yếu',
-    '日用品',
-    'Daily essentials',
     '生活必需品',
     '生活用品',
     'thiết yếu',
@@ -66,9 +63,6 @@ export const categoryWords = vocabulary<Category>({
     'essentials',
   ],
   handicraft: [
-    'Thủ công mỹ nghệ',
-    '伝統工芸品',
-    'Handicrafts',
     '工芸品',
     '手工芸品',
     '伝統工芸',
@@ -78,11 +72,8 @@ export const categoryWords = vocabulary<Category>({
     'crafts',
     'traditional handicrafts',
   ],
-  fashion: ['Thời trang', 'ファッション', 'Fashion', '衣類', '衣料品', 'fashion items'],
+  fashion: ['衣類', '衣料品', 'fashion items'],
   regional: [
-    'Đặc sản vùng miền',
-    'ご当地名産品',
-    'Regional specialities',
     '地方の特産品',
     '特産品',
     '地域特産品',
@@ -94,51 +85,50 @@ export const categoryWords = vocabulary<Category>({
   ],
 });
 
-export const conditionWords = vocabulary<Condition>({
-  new: ['Mới', '新品', 'New', '新品・未使用', '未使用', 'hàng mới'],
-  used_like_new: ['Như mới', '未使用に近い', 'Like new', 'ほぼ新品', '新品同様'],
-  used_good: ['Còn tốt', '目立った傷や汚れなし', 'Good', '良好', 'tốt'],
-  used_fair: [
-    'Có hao mòn',
-    '傷や汚れあり',
-    'Fair',
-    'やや傷や汚れあり',
-    '使用感あり',
-    '可',
-    'khá',
-    'tạm được',
-  ],
+export const conditionWords = vocabulary<Condition>(
+  (language) => wording[language].sheets.condition,
+  {
+    new: ['新品・未使用', '未使用', 'hàng mới'],
+    used_like_new: ['ほぼ新品', '新品同様'],
+    used_good: ['良好', 'tốt'],
+    used_fair: ['やや傷や汚れあり', '使用感あり', '可', 'khá', 'tạm được'],
+  },
+);
+
+export const languageWords = vocabulary((language) => languageTraits[language].names, {
+  vi: ['vn'],
+  ja: ['jp'],
 });
 
-export const languageWords = vocabulary<Language>({
-  vi: ['Tiếng Việt', 'ベトナム語', 'Vietnamese', 'vn'],
-  ja: ['Tiếng Nhật', '日本語', 'Japanese', 'jp'],
-  en: ['Tiếng Anh', '英語', 'English'],
+export const yesOrNoWords = vocabulary((language) => wording[language].sheets.yesOrNo, {
+  yes: ['true', 'y', '1', 'あり', '○', '◯', '〇', '✓'],
+  no: ['false', 'n', '0', 'なし', '×'],
 });
 
-export const yesOrNoWords = vocabulary({
-  yes: ['Có', 'はい', 'Yes', 'true', 'y', '1', 'あり', '○', '◯', '〇', '✓'],
-  no: ['Không', 'いいえ', 'No', 'false', 'n', '0', 'なし', '×'],
-});
+export const storageWords = vocabulary<(typeof storages)[number]>(
+  (language) => wording[language].sheets.storage,
+  {
+    room: ['nhiệt độ phòng', '常温保存'],
+    chilled: ['bảo quản lạnh', 'mát', '要冷蔵', 'refrigerated'],
+    frozen: ['ngăn đá', '要冷凍'],
+  },
+);
 
-export const storageWords = vocabulary<(typeof storages)[number]>({
-  room: ['Nhiệt độ thường', '常温', 'Room temperature', 'nhiệt độ phòng', '常温保存'],
-  chilled: ['Ngăn mát', '冷蔵', 'Chilled', 'bảo quản lạnh', 'mát', '要冷蔵', 'refrigerated'],
-  frozen: ['Đông lạnh', '冷凍', 'Frozen', 'ngăn đá', '要冷凍'],
-});
-
-export const allergenWords = vocabulary<(typeof allergens)[number] | 'none'>({
-  shrimp: ['Tôm', 'えび', 'Shrimp', 'エビ', '海老', 'prawn'],
-  crab: ['Cua', 'かに', 'Crab', 'カニ', '蟹'],
-  walnut: ['Óc chó', 'くるみ', 'Walnut', 'hạt óc chó', 'クルミ', 'walnuts'],
-  wheat: ['Lúa mì', '小麦', 'Wheat', 'bột mì'],
-  buckwheat: ['Kiều mạch', 'そば', 'Buckwheat', '蕎麦'],
-  egg: ['Trứng', '卵', 'Egg', 'たまご', 'eggs'],
-  milk: ['Sữa', '乳', 'Milk', '乳成分', '牛乳'],
-  peanut: ['Đậu phộng', '落花生', 'Peanut', 'lạc', 'ピーナッツ', 'peanuts'],
-  cashew: ['Hạt điều', 'カシューナッツ', 'Cashew', 'điều', 'cashews'],
-  none: ['Không có', 'なし', 'None', 'không'],
-});
+export const allergenWords = vocabulary<(typeof allergens)[number] | 'none'>(
+  (language) => wording[language].sheets.allergen,
+  {
+    shrimp: ['エビ', '海老', 'prawn'],
+    crab: ['カニ', '蟹'],
+    walnut: ['hạt óc chó', 'クルミ', 'walnuts'],
+    wheat: ['bột mì'],
+    buckwheat: ['蕎麦'],
+    egg: ['たまご', 'eggs'],
+    milk: ['乳成分', '牛乳'],
+    peanut: ['lạc', 'ピーナッツ', 'peanuts'],
+    cashew: ['điều', 'cashews'],
+    none: ['không'],
+  },
+);
 
 const prefectureCodes = new Map(
   prefectures.flatMap(({ code, japanese, latin }) =>

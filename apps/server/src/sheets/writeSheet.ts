@@ -10,10 +10,11 @@ import { stringify } from 'csv-stringify/sync';
 import { and, eq, ne } from 'drizzle-orm';
 import writeXlsxFile, { type Cell as WorkbookCell } from 'write-excel-file/node';
 import { listings } from '../listings/tables';
+import { wording } from '../locales';
 import type { Context } from '../platform/context';
 import type { Download } from '../platform/route';
 import { guardApostrophe, guardFormula } from './formulas';
-import { guideRows, guideWords, isRequired } from './guide';
+import { guideRows, isRequired } from './guide';
 import { photoCell, slotsOf } from './namedPhotos';
 import type { Cell } from './reading/cells';
 import { cellsOf, valuesOf } from './values';
@@ -85,7 +86,7 @@ function asWorkbook(rows: Cell[][], language: Language) {
       : Array.from({ length: PREPARED_ROWS }, () => blank);
   return writeXlsxFile([
     {
-      sheet: guideWords[language].listings,
+      sheet: wording[language].sheets.tabs.listings,
       data: [headings, ...body],
       stickyRowsCount: 1,
       columns: sheetColumns.map((column) => ({
@@ -93,7 +94,7 @@ function asWorkbook(rows: Cell[][], language: Language) {
       })),
     },
     {
-      sheet: guideWords[language].guide,
+      sheet: wording[language].sheets.tabs.guide,
       data: guideRows(language),
       columns: [{ width: 28 }, { width: 12 }, { width: 100 }],
     },

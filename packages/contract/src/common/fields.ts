@@ -1,10 +1,6 @@
 import { z } from 'zod';
 import { readAmount, readPhone, readPostalCode } from './typedInput';
 
-export const languages = ['vi', 'ja', 'en'] as const;
-export const language = z.enum(languages, 'required');
-export type Language = z.output<typeof language>;
-
 /** In lower case, since the database ignores an id's case and a comparison in code does not. */
 export const id = z.guid().toLowerCase();
 export const idParams = z.object({ id });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Language } from './fields';
+import { type Language, languageTraits } from './languages';
 
 /** In JIS X 0401 order: the first has code `01`. */
 const NAMES = `
@@ -24,5 +24,5 @@ export const prefectureCode = z.enum(
 
 export function prefectureName(code: string, language: Language): string {
   const prefecture = prefectures[Number(code) - 1];
-  return prefecture?.[language === 'ja' ? 'japanese' : 'latin'] ?? code;
+  return prefecture?.[languageTraits[language].script] ?? code;
 }

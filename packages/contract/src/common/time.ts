@@ -1,4 +1,4 @@
-import type { Language } from './fields';
+import { type Language, languageTraits } from './languages';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -17,30 +17,10 @@ export const japanDay = (date: Date): string =>
 
 export const startOfJapanDay = (day: string): Date => new Date(`${day}T00:00:00+09:00`);
 
-const MONTHS =
-  'January February March April May June July August September October November December'.split(
-    ' ',
-  );
-
-const dayFormats: Record<Language, (year: number, month: number, day: number) => string> = {
-  vi: (year, month, day) => `${day}/${month}/${year}`,
-  ja: (year, month, day) => `${year}年${month}月${day}日`,
-  en: (year, month, day) => `${day} ${MONTHS[month - 1]} ${year}`,
-};
-
-const japanTimeNames: Record<Language, string> = {
-  vi: ' (giờ Nhật)',
-  ja: '（日本時間）',
-  en: ' Japan time',
-};
-
-/**
- * The day in Japan of an instant, or a `YYYY-MM-DD` day as it is. `Intl` is not used, because its
- * output differs between phones and servers.
- */
+/** The day in Japan of an instant, or a `YYYY-MM-DD` day as it is. */
 export function formatDay(date: Date | string, language: Language): string {
   const shifted = later(new Date(date), JAPAN_OFFSET);
-  return dayFormats[language](
+  return languageTraits[language].day(
     shifted.getUTCFullYear(),
     shifted.getUTCMonth() + 1,
     shifted.getUTCDate(),
@@ -54,4 +34,4 @@ export function formatDayAndTime(date: Date | string, language: Language): strin
 
 /** A deadline names its zone, since a phone may be set to another. */
 export const formatDeadline = (date: Date | string, language: Language): string =>
-  formatDayAndTime(date, language) + japanTimeNames[language];
+  formatDayAndTime(date, language) + languageTraits[language].japanTime;

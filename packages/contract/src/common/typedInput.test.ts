@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { languages } from './fields';
+import { languages } from './languages';
 import { readAmount, readPhone, readPostalCode } from './typedInput';
 import { formatYen } from './yen';
 

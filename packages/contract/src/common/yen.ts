@@ -1,9 +1,7 @@
-import type { Language } from './fields';
-
-const thousandsSeparators: Record<Language, string> = { vi: '.', ja: ',', en: ',' };
+import { type Language, languageTraits } from './languages';
 
 export const formatCount = (count: number, language: Language): string =>
-  String(count).replace(/\B(?=(\d{3})+$)/g, thousandsSeparators[language]);
+  String(count).replace(/\B(?=(\d{3})+$)/g, languageTraits[language].thousandsSeparator);
 
 export const formatYen = (amountJpy: number, language: Language): string =>
   `${amountJpy < 0 ? '−' : ''}¥${formatCount(Math.abs(amountJpy), language)}`;

@@ -1,5 +1,15 @@
 import { z } from 'zod';
-import { defineCall, id, idParams, instant, languages, line, pageOf, pageQuery } from '../common';
+import {
+  defineCall,
+  id,
+  idParams,
+  instant,
+  language,
+  type Language,
+  line,
+  pageOf,
+  pageQuery,
+} from '../common';
 import { listingCard } from '../listings';
 import { listingSort, MAX_SEARCH_LENGTH, searchFilters, searchText } from './query';
 
@@ -22,6 +32,10 @@ export const searchEntry = z.object({
   at: instant,
 });
 
+/** The glossary has a column for each of these. The app can speak a language that it lacks. */
+export const glossaryLanguages = ['vi', 'ja', 'en'] as const satisfies Language[];
+export type GlossaryLanguage = (typeof glossaryLanguages)[number];
+
 export const glossaryLimits = { additions: 5000, spellings: 8, spellingLength: 40 } as const;
 
 const spellings = z
@@ -31,7 +45,7 @@ const spellings = z
 
 export const newGlossaryAddition = z
   .object({ vi: spellings, ja: spellings, en: spellings })
-  .refine((words) => languages.flatMap((language) => words[language]).length > 1, {
+  .refine((words) => glossaryLanguages.flatMap((language) => words[language]).length > 1, {
     path: ['vi'],
     error: 'two_spellings_needed',
   });
@@ -59,7 +73,7 @@ export const searchCalls = {
     path: '/search-suggestions',
     summary: 'Ways to finish a search; with no text, the goods listed most of late',
     access: 'anyone',
-    query: z.object({ q: searchText.default(''), language: z.enum(languages).default('en') }),
+    query: z.object({ q: searchText.default(''), language: language.default('en') }),
     answer: pageOf(suggestion),
   }),
   history: defineCall({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Language } from '../common';
+import { keysOf, type Language } from '../common';
 
 /** A listing sheet's columns, in the template's order, with their headings. */
 export const sheetHeadings = {
@@ -40,8 +40,12 @@ export const sheetHeadings = {
 
 export type SheetColumn = keyof typeof sheetHeadings;
 
-export const sheetColumns = Object.keys(sheetHeadings).filter(
-  (name): name is SheetColumn => name in sheetHeadings,
-);
+export const sheetColumns = keysOf(sheetHeadings);
+
+export const translationColumns = {
+  vi: ['titleVi', 'descriptionVi'],
+  ja: ['titleJa', 'descriptionJa'],
+  en: ['titleEn', 'descriptionEn'],
+} as const satisfies Record<Language, [title: SheetColumn, description: SheetColumn]>;
 
 export const sheetColumn = z.enum(sheetColumns);

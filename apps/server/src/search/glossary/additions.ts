@@ -1,4 +1,4 @@
-import { glossaryLimits, languages, type PageQuery } from '@marketplace/contract';
+import { glossaryLimits, glossaryLanguages, type PageQuery } from '@marketplace/contract';
 import { desc, eq, lt } from 'drizzle-orm';
 import { z } from 'zod';
 import { logDecision } from '../../decisions/decisions';
@@ -28,7 +28,7 @@ function goodsSpelt(text: string): Spellings[] {
 
 /** An addition that shares a spelling with a built-in good answers to all that good's names. */
 function addedTerms(addition: Spellings): Term[] {
-  const searchFor = languages.flatMap((language) => addition[language]);
+  const searchFor = glossaryLanguages.flatMap((language) => addition[language]);
   const joined = [addition, ...searchFor.flatMap(goodsSpelt)];
   const all = (language: keyof Spellings) => joined.flatMap((spellings) => spellings[language]);
   const spellings = { vi: all('vi'), ja: all('ja'), en: all('en') };
@@ -65,7 +65,7 @@ async function recordChange(
   addition: Spellings & { id: string },
 ) {
   await writeFact(tx.db, REVISION, newId());
-  const reason = languages.flatMap((language) => addition[language]).join(', ');
+  const reason = glossaryLanguages.flatMap((language) => addition[language]).join(', ');
   await logDecision(tx, {
     operatorId,
     action,

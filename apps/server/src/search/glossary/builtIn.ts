@@ -1,4 +1,4 @@
-import type { Language } from '@marketplace/contract';
+import type { GlossaryLanguage } from '@marketplace/contract';
 import { Glossary, type Meaning, type Spellings, termsOf } from './glossary';
 import { describing } from './words/describing';
 import { fashion } from './words/fashion';
@@ -20,7 +20,7 @@ import { produce } from './words/produce';
 const list = (text: string, separator = ',') =>
   text.split(separator).flatMap((item) => item.trim() || []);
 
-const spellingsOf = ({ en, vi, ja }: Record<Language, string>): Spellings => ({
+const spellingsOf = ({ en, vi, ja }: Record<GlossaryLanguage, string>): Spellings => ({
   en: list(en),
   vi: list(vi),
   ja: list(ja),

@@ -1,7 +1,7 @@
-import { type Language, languages } from '@marketplace/contract';
+import { type GlossaryLanguage, glossaryLanguages } from '@marketplace/contract';
 import { fold, hasAccents, type Unit } from '../fold';
 
-export type Spellings = Record<Language, string[]>;
+export type Spellings = Record<GlossaryLanguage, string[]>;
 
 /** What a phrase of the glossary stands for. */
 export type Meaning = { spellings: Spellings } & (
@@ -20,7 +20,7 @@ export type Meaning = { spellings: Spellings } & (
 
 export interface Term {
   text: string;
-  language: Language;
+  language: GlossaryLanguage;
   units: Unit[];
   meaning: Meaning;
 }
@@ -40,7 +40,7 @@ interface Node {
 export const isSearchable = ({ kind }: Meaning): boolean => kind === 'good' || kind === 'addition';
 
 export const termsOf = (meaning: Meaning): Term[] =>
-  languages.flatMap((language) =>
+  glossaryLanguages.flatMap((language) =>
     meaning.spellings[language].map((text) => ({ text, language, units: fold(text), meaning })),
   );
 

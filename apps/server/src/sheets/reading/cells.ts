@@ -5,7 +5,9 @@ import {
   listingLimits,
   photoName,
   readDay,
+  recordOf,
   type SheetColumn,
+  translationColumns,
   typed,
   wholeNumber,
 } from '@marketplace/contract';
@@ -56,6 +58,7 @@ const photos = text
 
 const title = text.pipe(field.title);
 const description = text.pipe(field.description);
+const translated = Object.values(translationColumns);
 
 /** Reads a row's filled cells as people write them, then holds them to the rules of any listing. */
 export const sheetValues = z
@@ -81,12 +84,14 @@ export const sheetValues = z
     netAmount: text.pipe(food.netAmount.unwrap().unwrap()),
     allergens: word(readAllergens),
     originProvince: text.pipe(food.originProvince.unwrap().unwrap()),
-    titleVi: title,
-    descriptionVi: description,
-    titleJa: title,
-    descriptionJa: description,
-    titleEn: title,
-    descriptionEn: description,
+    ...recordOf(
+      translated.map(([column]) => column),
+      () => title,
+    ),
+    ...recordOf(
+      translated.map(([, column]) => column),
+      () => description,
+    ),
     // Sellers' own lists often have a column of running numbers under this heading.
     id: text.transform((value) => id.safeParse(value.toLowerCase()).data),
     version: amount.pipe(wholeNumber(0, 2 ** 31 - 1)),

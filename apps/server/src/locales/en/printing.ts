@@ -1,0 +1,28 @@
+export const printing = {
+  packingSlip: 'Packing slip',
+  receipt: 'Receipt',
+  number: 'Order number',
+  orderedOn: 'Ordered on',
+  paidOn: 'Paid on',
+  shipTo: 'Ship to',
+  buyer: 'Received from',
+  seller: 'Seller',
+  item: 'Item',
+  unitPrice: 'Unit price',
+  quantity: 'Quantity',
+  amount: 'Amount',
+  shipping: 'Shipping',
+  total: 'Total (tax incl.)',
+  method: 'Payment method',
+  methods: {
+    card: 'Visa card',
+    paypay: 'PayPay',
+    bank_transfer: 'Bank transfer',
+    konbini: 'Convenience store',
+    apple_pay: 'Apple Pay',
+  },
+  slipNote:
+    'Please check the goods, then confirm receipt in the Chợ Việt app. If something is wrong, open a dispute first.',
+  receiptNote:
+    'Chợ Việt collected this amount on the seller’s behalf. This is not a qualified invoice for consumption tax.',
+};

@@ -1,0 +1,72 @@
+import type { OrderNotices, Worded } from '../../noticeKinds';
+
+export const orders: Worded<OrderNotices> = {
+  'order.awaiting_payment': ({ title, amountJpy, deadline }, { yen, time }) => [
+    'お支払いをお待ちしています',
+    `「${title}」の代金${yen(amountJpy)}を${time(deadline)}までにお支払いください。手順は注文画面でご確認いただけます。`,
+  ],
+  'order.underpaid': ({ title, amountJpy, deadline }, { yen, time }) => [
+    'お振込金額が不足しています',
+    `「${title}」の代金が${yen(amountJpy)}不足しています。${time(deadline)}までに同じ照合番号でお振り込みください。`,
+  ],
+  'order.expired': ({ title }) => [
+    '注文がキャンセルされました',
+    `お支払い期限を過ぎたため、「${title}」の注文をキャンセルしました。この注文の代金はお支払いにならないでください。`,
+  ],
+  'order.payment_held': ({ title, amountJpy }, { yen }) => [
+    'お支払いを確認しました',
+    `「${title}」の代金${yen(amountJpy)}は、商品が届くまで運営がお預かりします。`,
+  ],
+  'order.sold': ({ title, deadline }, { time }) => [
+    '商品が売れました',
+    `「${title}」のお支払いが完了しました。${time(deadline)}までに発送してください。`,
+  ],
+  'order.payment_undone': ({ title }) => [
+    '入金が取り消されました',
+    `「${title}」のお振込の記録が取り消されました。注文画面で状況をご確認ください。`,
+  ],
+  'order.do_not_ship': ({ title }) => [
+    '発送をお待ちください',
+    `「${title}」の入金が取り消されました。お支払いを確認でき次第、改めてお知らせします。`,
+  ],
+  'order.ship_soon': ({ title }) => [
+    '発送期限が近づいています',
+    `「${title}」をお早めに発送してください。期限を過ぎると、購入者が注文をキャンセルできるようになります。`,
+  ],
+  'order.shipped': ({ title }) => [
+    '商品が発送されました',
+    `「${title}」が発送されました。追跡番号は注文画面でご確認いただけます。`,
+  ],
+  'order.tracking_corrected': ({ title }) => [
+    '追跡番号が修正されました',
+    `出品者が「${title}」の追跡番号を修正しました。新しい番号は注文画面でご確認いただけます。`,
+  ],
+  'order.delivered': ({ title, deadline }, { time }) => [
+    '商品が届きました',
+    `「${title}」が届きました。問題の申し立てがなければ、${time(deadline)}までに売上金が確定します。`,
+  ],
+  'order.release_soon': ({ title, deadline }, { time }) => [
+    '購入者保護がまもなく終了します',
+    `「${title}」の代金は${time(deadline)}に出品者へ支払われます。商品に不備がある場合は、それまでに問題の申し立てを行ってください。`,
+  ],
+  'order.released': ({ title }) => [
+    '取引が完了しました',
+    `「${title}」の代金が出品者に支払われました。`,
+  ],
+  'order.earned': ({ title, amountJpy }, { yen }) => [
+    '取引が完了しました',
+    `「${title}」の売上金${yen(amountJpy)}が確定しました。`,
+  ],
+  'order.disputed': ({ title }) => [
+    '購入者から問題の申し立てがありました',
+    `「${title}」の代金は、運営が判断するまでお預かりします。申し立ての画面からご返信ください。`,
+  ],
+  'order.refunding': ({ title, amountJpy }, { yen }) => [
+    '返金が決まりました',
+    `「${title}」の代金${yen(amountJpy)}を返金します。`,
+  ],
+  'order.sale_refunded': ({ title }) => [
+    '注文が返金となりました',
+    `「${title}」の取引は終了し、購入者に返金されます。未発送の場合は発送しないでください。`,
+  ],
+};

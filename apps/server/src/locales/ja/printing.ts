@@ -1,0 +1,30 @@
+import type { printing as en } from '../en/printing';
+
+export const printing: typeof en = {
+  packingSlip: '納品書',
+  receipt: '領収書',
+  number: '注文番号',
+  orderedOn: '注文日',
+  paidOn: '支払日',
+  shipTo: 'お届け先',
+  buyer: '宛名',
+  seller: '出品者',
+  item: '商品',
+  unitPrice: '単価',
+  quantity: '数量',
+  amount: '金額',
+  shipping: '送料',
+  total: '合計（税込）',
+  method: '支払い方法',
+  methods: {
+    card: 'Visaカード',
+    paypay: 'PayPay',
+    bank_transfer: '銀行振込',
+    konbini: 'コンビニ払い',
+    apple_pay: 'Apple Pay',
+  },
+  slipNote:
+    '中身をお確かめのうえ、Chợ Việtアプリで受取確認をお願いします。商品に不備がある場合は、受取確認の前に問題の申し立てを行ってください。',
+  receiptNote:
+    '上記の金額を、出品者に代わりChợ Việtが領収しました。本書は適格請求書ではありません。',
+};

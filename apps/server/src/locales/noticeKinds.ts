@@ -1,0 +1,93 @@
+import type { BankFailure } from '@marketplace/contract';
+
+/*
+ * Each kind of notice, with the parameters that it is stored with. Inboxes keep both for good, so
+ * a released kind is never renamed or removed, and a parameter added to one is optional.
+ */
+
+type None = Record<string, never>;
+type Title = { title: string };
+type Amount = { amountJpy: number };
+type Reason = { reason: string };
+type Bounce = Amount & { failure: BankFailure };
+type MaskedAccount = { number: string };
+type Permit = { permitNo: string; count: number };
+
+/** `deadline` is the order's next one, and `amountJpy` the sum that matters to the reader. */
+export type OrderNotices = Record<
+  | 'order.awaiting_payment'
+  | 'order.underpaid'
+  | 'order.expired'
+  | 'order.payment_held'
+  | 'order.sold'
+  | 'order.payment_undone'
+  | 'order.do_not_ship'
+  | 'order.ship_soon'
+  | 'order.shipped'
+  | 'order.tracking_corrected'
+  | 'order.delivered'
+  | 'order.release_soon'
+  | 'order.released'
+  | 'order.earned'
+  | 'order.disputed'
+  | 'order.refunding'
+  | 'order.sale_refunded',
+  Title & Amount & { deadline: string }
+>;
+
+export interface PaymentNotices {
+  'refund.account_rejected': Reason;
+  'refund.account_set': MaskedAccount;
+  'refund.failed': Bounce;
+  'refund.needs_details': Amount;
+  'refund.sent': Amount;
+  'transfer.reordered': Title;
+  'transfer.taken_back': Title & Amount;
+}
+
+export interface PayoutNotices {
+  'payout.account_set': MaskedAccount;
+  'payout.failed': Bounce;
+  'payout.sent': Amount;
+  'reversal.borne': Title & Amount & Reason;
+  'reversal.held': Title & Amount;
+  'reversal.released': Title & Amount;
+}
+
+export interface SellingNotices {
+  import_approved: Permit;
+  import_rejected: Permit;
+  'listing.best_before_passed': Title;
+  listing_hidden: Title;
+  listing_reported: Title;
+  listing_restored: Title;
+  seller_reinstated: None;
+  seller_suspended: Reason;
+  verification_approved: None;
+  /** The reason stays in the app: mail is no place for what an ID says. */
+  verification_rejected: None;
+}
+
+export interface MessageNotices {
+  'dispute.message': Title;
+  'dispute.return_requested': Title;
+  'dispute.return_shipped': Title;
+  'message.new': Title;
+  'review.received': Title & { stars: number };
+}
+
+export type NoticeParams = OrderNotices &
+  PaymentNotices &
+  PayoutNotices &
+  SellingNotices &
+  MessageNotices;
+export type NoticeKind = keyof NoticeParams;
+
+interface Formats {
+  yen: (amountJpy: number) => string;
+  time: (deadline: string) => string;
+}
+
+export type Worded<Kinds> = {
+  [Kind in keyof Kinds]: (params: Kinds[Kind], formats: Formats) => [title: string, text: string];
+};

@@ -1,0 +1,17 @@
+import { account } from './account';
+import { messages } from './notices/messages';
+import { orders } from './notices/orders';
+import { payments } from './notices/payments';
+import { payouts } from './notices/payouts';
+import { selling } from './notices/selling';
+import { paymentPages } from './paymentPages';
+import { printing } from './printing';
+import { sheets } from './sheets';
+
+export default {
+  account,
+  notices: { ...messages, ...orders, ...payments, ...payouts, ...selling },
+  paymentPages,
+  printing,
+  sheets,
+};

@@ -1,0 +1,30 @@
+import type { printing as en } from '../en/printing';
+
+export const printing: typeof en = {
+  packingSlip: 'Phiếu giao hàng',
+  receipt: 'Biên nhận',
+  number: 'Mã đơn hàng',
+  orderedOn: 'Ngày đặt',
+  paidOn: 'Ngày thanh toán',
+  shipTo: 'Giao đến',
+  buyer: 'Người trả tiền',
+  seller: 'Người bán',
+  item: 'Sản phẩm',
+  unitPrice: 'Đơn giá',
+  quantity: 'Số lượng',
+  amount: 'Thành tiền',
+  shipping: 'Phí vận chuyển',
+  total: 'Tổng cộng (đã gồm thuế)',
+  method: 'Cách thanh toán',
+  methods: {
+    card: 'Thẻ Visa',
+    paypay: 'PayPay',
+    bank_transfer: 'Chuyển khoản ngân hàng',
+    konbini: 'Cửa hàng tiện lợi (konbini)',
+    apple_pay: 'Apple Pay',
+  },
+  slipNote:
+    'Hãy kiểm tra hàng rồi xác nhận đã nhận hàng trong ứng dụng Chợ Việt. Nếu có vấn đề, hãy khiếu nại trước.',
+  receiptNote:
+    'Chợ Việt đã thu số tiền này thay cho người bán. Đây không phải hóa đơn khấu trừ thuế tiêu dùng.',
+};
