@@ -88,9 +88,11 @@ export async function eraseAccount(tx: Transaction, viewer: Viewer): Promise<voi
   });
   if ((await findOpenOrders(tx, user.id)).length > 0) refuse('account_has_open_orders');
 
-  await settleDeparture(tx, user);
+  const keepsEmail = await settleDeparture(tx, user);
   await sealIdentity(tx, user);
   for (const erase of erasers) await erase(tx, user.id);
   await erasePhotosOf(tx, user.id, ['avatar', 'identity', 'import', 'dispute']);
-  await queueMail(tx, { to: viewer.email, ...wording[user.language].account.farewell });
+  const { subject, text, emailKept } = wording[user.language].account.farewell;
+  const paragraphs = keepsEmail ? [text, emailKept] : [text];
+  await queueMail(tx, { to: viewer.email, subject, text: paragraphs.join('\n\n') });
 }

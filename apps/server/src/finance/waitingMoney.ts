@@ -3,6 +3,7 @@ import { eq, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { users } from '../accounts/tables';
 import { sellerBalances } from '../ledger/tables';
+import { departedContacts } from '../notifications/tables';
 import { payoutAccounts } from '../payouts/tables';
 import { payability, payoutWait } from '../payouts/weeklyRun';
 import type { Context } from '../platform/context';
@@ -34,7 +35,7 @@ const sources = [
 
 const columns = sql.raw('(id, kind, reason, amount_jpy, since, order_id, user_id)');
 
-export async function listWaitingMoney({ db }: Context, { page, limit }: PageQuery) {
+export async function listWaitingMoney({ db, vault }: Context, { page, limit }: PageQuery) {
   const after = readCursor(z.tuple([z.iso.datetime(), z.guid()]), page);
   const isLater = after ? sql`(since, id) > (${after[0]}, ${after[1]})` : sql`true`;
   const firstOf = (source: SQL) =>
@@ -50,18 +51,25 @@ export async function listWaitingMoney({ db }: Context, { page, limit }: PageQue
       orderId: sql<string | null>`waiting.order_id`,
       userId: users.id,
       name: users.displayName,
+      contact: departedContacts.contact,
       ...payability,
     })
     .from(sql`(${sql.join(sources.map(firstOf), sql` union all `)}) waiting`)
     .leftJoin(users, sql`${users.id} = waiting.user_id`)
     .leftJoin(payoutAccounts, eq(payoutAccounts.sellerId, users.id))
+    .leftJoin(departedContacts, eq(departedContacts.userId, users.id))
     .orderBy(sql`waiting.since, waiting.id`)
     .limit(limit + 1);
 
   const items = rows.map((row) => {
     const isSellers = row.kind === 'balance' || (row.kind === 'payout' && row.reason === 'export');
     const wait = isSellers ? payoutWait(row, row.amountJpy) : null;
-    return { ...row, reason: wait ?? row.reason, departed: row.deletedAt !== null };
+    return {
+      ...row,
+      reason: wait ?? row.reason,
+      departed: row.deletedAt !== null,
+      contactEmail: row.contact && vault.openJson(row.contact).email,
+    };
   });
   return toPage(items, limit, ({ since, id }) => [since, id]);
 }

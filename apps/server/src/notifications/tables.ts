@@ -1,8 +1,10 @@
+import type { Language } from '@marketplace/contract';
 import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import type { NoticeKind, NoticeParams } from '../locales/noticeKinds';
 import { idColumn, moment } from '../platform/columns';
+import type { Sealed } from '../platform/vault';
 
 export const notices = pgTable(
   'notices',
@@ -27,3 +29,13 @@ export const notices = pgTable(
       .where(sql`read_at is null`),
   ],
 );
+
+/** Where to write to someone who has deleted their account, while money is or may come to be theirs. */
+export const departedContacts = pgTable('departed_contacts', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  contact: text().$type<Sealed<{ email: string; language: Language }>>().notNull(),
+  /** Kept until then even with nothing owed. */
+  keepUntil: moment().notNull(),
+});

@@ -1,6 +1,7 @@
 import { isOnline, later, MINUTE } from '@marketplace/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { post } from '../ledger/ledger';
+import { mailDeparted } from '../notifications/departed';
 import { defineNotice } from '../notifications/notices';
 import { isOutgoingPaused } from '../pause/pause';
 import { type Context, transact, type Transaction } from '../platform/context';
@@ -17,12 +18,18 @@ const notifyNeedsAccount = defineNotice('refund.needs_details', 'money');
 
 export const notifyRefundSent = defineNotice('refund.sent', 'money');
 
-export const refundNotice = ({ id, buyerId, orderId, amountJpy }: RefundRow) => ({
+const refundNotice = ({ id, buyerId, orderId, amountJpy }: RefundRow) => ({
   userId: buyerId,
   cause: id,
   link: `/orders/${orderId}`,
   params: { amountJpy },
 });
+
+async function askForAccount(tx: Transaction, refund: RefundRow): Promise<void> {
+  const notice = refundNotice(refund);
+  await notifyNeedsAccount(tx, notice);
+  await mailDeparted(tx, notice.userId, 'refund.needs_details', notice.params);
+}
 
 type NewRefund = Pick<
   RefundRow,
@@ -55,7 +62,7 @@ export async function openRefund(tx: Transaction, input: NewRefund): Promise<voi
   const owed = await setOffReversals(tx, refund);
   if (!owed) return;
   if (online) await schedule(tx, providerRefundJob, { key: id, dueAt: tx.now });
-  else await notifyNeedsAccount(tx, refundNotice(owed));
+  else await askForAccount(tx, owed);
 }
 
 const selectOfOrder = lookUp((db) =>
@@ -91,7 +98,7 @@ async function fallBackOnTransfer(tx: Transaction, refund: RefundRow) {
     .update(refunds)
     .set({ route: 'transfer', status: 'needs_details' })
     .where(eq(refunds.id, owed.id));
-  await notifyNeedsAccount(tx, refundNotice(owed));
+  await askForAccount(tx, owed);
 }
 
 export const providerRefundWorker = worker(providerRefundJob, async (context, { key }) => {

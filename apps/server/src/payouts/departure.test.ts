@@ -1,4 +1,4 @@
-import { accountCalls, orderCalls, payoutCalls, statementCalls } from '@marketplace/contract';
+import { orderCalls, payoutCalls, statementCalls } from '@marketplace/contract';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { ACCOUNT, moneyOf, readTransfers } from '../testing/money';
@@ -7,9 +7,6 @@ import { payoutAccounts } from './tables';
 
 const shop = useShop();
 const money = moneyOf(shop);
-
-const leave = async (actor: Actor) =>
-  actor.call(accountCalls.deleteAccount, { body: { code: await money.freshCode(actor) } });
 
 const accountsKept = ({ id }: Actor) =>
   shop.context.db.$count(payoutAccounts, eq(payoutAccounts.sellerId, id));
@@ -28,9 +25,9 @@ async function sellerOwed270() {
 
 test('a departed seller is paid under ¥1,000, and then their email and bank details go', async () => {
   const seller = await sellerOwed270();
-  await expect(leave(seller)).rejects.toMatchObject({ code: 'payout_account_required' });
+  await expect(money.leave(seller)).rejects.toMatchObject({ code: 'payout_account_required' });
   await money.setAccount(seller);
-  await leave(seller);
+  await money.leave(seller);
   await money.nextWeek();
 
   const { operator, file, params, lines, send } = await money.exportBatch();
@@ -54,7 +51,7 @@ test('a departed seller is paid under ¥1,000, and then their email and bank det
 test('bank details go at once when nothing is owed', async () => {
   const seller = await shop.seller();
   await money.setAccount(seller);
-  await leave(seller);
+  await money.leave(seller);
   expect(await accountsKept(seller)).toBe(0);
 });
 
@@ -69,7 +66,7 @@ test("an operator can correct a departed seller's account, and nobody else's", a
     });
   await expect(correct()).rejects.toMatchObject({ status: 404 });
 
-  await leave(seller);
+  await money.leave(seller);
   await money.nextWeek();
   await (await money.exportBatch()).fail(seller, 'wrong_account');
   expect((await shop.mail(seller.email))[0]?.text).toContain('reply to this email');
@@ -91,7 +88,7 @@ test('details wait for an undecided reversal, and go if it takes all that was ow
   const body = { orderNumber: order.number, amountJpy: 3500 };
   await operator.call(statementCalls.recordChargeback, { body });
   await money.setAccount(seller);
-  await leave(seller);
+  await money.leave(seller);
   await money.nextWeek();
   expect(await accountsKept(seller)).toBe(1);
 

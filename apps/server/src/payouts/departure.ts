@@ -1,13 +1,18 @@
-import { and, eq, gt, isNotNull, isNull, not } from 'drizzle-orm';
+import { DAY, later } from '@marketplace/contract';
+import { and, eq, gt, isNull, lte, ne, not, notExists, notInArray } from 'drizzle-orm';
 import type { UserRow } from '../accounts/tables';
 import { balanceOf } from '../ledger/ledger';
+import { departedContacts } from '../notifications/tables';
 import { orders } from '../orders/tables';
-import { reversals } from '../payments/tables';
+import { refunds, reversals } from '../payments/tables';
 import { type Context, transact, type Transaction } from '../platform/context';
 import { refuse } from '../platform/errors';
 import { recurring } from '../platform/jobs';
 import { nextCutOff } from './calendar';
 import { isUnsettled, payoutAccounts, refundAccounts, transfers } from './tables';
+
+/** How long a cancelled order may still be paid for, or a refund come back from the bank. */
+const LATE_MONEY_WINDOW = 30 * DAY;
 
 /** Money kept back for an undecided reversal counts, since it may yet be released. */
 export async function isOwedMoney(context: Context, sellerId: string): Promise<boolean> {
@@ -24,15 +29,44 @@ export async function isOwedMoney(context: Context, sellerId: string): Promise<b
   return holds.length > 0;
 }
 
+async function mayGetLateMoney({ db, now }: Transaction, buyerId: string): Promise<boolean> {
+  const since = later(now, -LATE_MONEY_WINDOW);
+  const cancelled = and(
+    eq(orders.buyerId, buyerId),
+    eq(orders.status, 'cancelled'),
+    gt(orders.paymentDeadline, since),
+  );
+  const refunded = and(
+    eq(transfers.payeeId, buyerId),
+    eq(transfers.kind, 'refund'),
+    gt(transfers.sentAt, since),
+  );
+  return (await db.$count(orders, cancelled)) > 0 || (await db.$count(transfers, refunded)) > 0;
+}
+
 /** For someone whose account is deleted. What money still on its way needs is kept. */
 export async function eraseBankDetails(tx: Transaction, userId: string): Promise<void> {
+  const { db } = tx;
   if (await isOwedMoney(tx, userId)) return;
-  await tx.db.delete(payoutAccounts).where(eq(payoutAccounts.sellerId, userId));
-  await tx.db.delete(refundAccounts).where(eq(refundAccounts.buyerId, userId));
-  await tx.db
+  const isUnsent = and(eq(refunds.buyerId, userId), ne(refunds.status, 'sent'));
+  const unsent = db.select({ id: refunds.id }).from(refunds).where(isUnsent);
+  await db.delete(payoutAccounts).where(eq(payoutAccounts.sellerId, userId));
+  await db
+    .delete(refundAccounts)
+    .where(and(eq(refundAccounts.buyerId, userId), notInArray(refundAccounts.refundId, unsent)));
+  await db
     .update(transfers)
     .set({ account: null })
     .where(and(eq(transfers.payeeId, userId), not(isUnsettled)));
+  await db
+    .delete(departedContacts)
+    .where(
+      and(
+        eq(departedContacts.userId, userId),
+        lte(departedContacts.keepUntil, tx.now),
+        notExists(unsent),
+      ),
+    );
 }
 
 /** Whether money is owed with no account for it, or only one that the bank has refused. */
@@ -45,24 +79,28 @@ export async function needsPayoutAccount(context: Context, userId: string): Prom
   return !account || account.problem !== null;
 }
 
-/** Call it as an account is deleted, while `user` still has its email. */
-export async function settleDeparture(tx: Transaction, user: UserRow): Promise<void> {
+/**
+ * Call it as an account is deleted, while `user` still has its email. Answers whether that is kept
+ * for now, to ask where money should go.
+ */
+export async function settleDeparture(tx: Transaction, user: UserRow): Promise<boolean> {
   const { id, email, language } = user;
   if (await needsPayoutAccount(tx, id)) refuse('payout_account_required');
-  await tx.db
-    .update(payoutAccounts)
-    .set({ contact: email && tx.vault.sealJson({ email, language }) })
-    .where(eq(payoutAccounts.sellerId, id));
+  const awaitsLateMoney = await mayGetLateMoney(tx, id);
+  const keepsEmail = email !== null && (awaitsLateMoney || (await isOwedMoney(tx, id)));
+  if (keepsEmail) {
+    await tx.db.insert(departedContacts).values({
+      userId: id,
+      contact: tx.vault.sealJson({ email, language }),
+      keepUntil: later(tx.now, awaitsLateMoney ? LATE_MONEY_WINDOW : 0),
+    });
+  }
   await eraseBankDetails(tx, id);
+  return keepsEmail;
 }
 
-/** For a departed seller whose last payout never came to be sent, as when a reversal took it. */
+/** For those to whom nothing came to be sent: no late money came, or a reversal took the payout. */
 export const departedSweeper = recurring('payouts.erase_departed', nextCutOff, async (context) => {
-  const departed = await context.db
-    .select({ sellerId: payoutAccounts.sellerId })
-    .from(payoutAccounts)
-    .where(isNotNull(payoutAccounts.contact));
-  for (const { sellerId } of departed) {
-    await transact(context, (tx) => eraseBankDetails(tx, sellerId));
-  }
+  const departed = await context.db.select({ id: departedContacts.userId }).from(departedContacts);
+  for (const { id } of departed) await transact(context, (tx) => eraseBankDetails(tx, id));
 });

@@ -3,14 +3,11 @@ import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { post, postAll } from '../ledger/ledger';
 import type { LedgerAccount } from '../ledger/tables';
-import { wording } from '../locales';
-import type { NoticeParams } from '../locales/noticeKinds';
-import { wordNotice } from '../notifications/notices';
+import { mailDeparted } from '../notifications/departed';
 import { orders } from '../orders/tables';
 import { notifyRefundSent } from '../payments/refunds';
 import type { Transaction } from '../platform/context';
 import { schedule } from '../platform/jobs';
-import { queueMail } from '../platform/mail';
 import { eraseBankDetails } from './departure';
 import { notifyPayoutFailed, notifyPayoutSent, notifyRefundFailed } from './notices';
 import { creditReturnFailed } from './returns';
@@ -29,24 +26,6 @@ const dueAccounts: Record<TransferKind, LedgerAccount> = {
   refund: 'refunds_due',
   return: 'refunds_due',
 };
-
-/** Only a departed seller has a contact here. They have no inbox, so they get plain mail. */
-async function mailDeparted<Kind extends 'payout.sent' | 'payout.failed'>(
-  tx: Transaction,
-  sellerId: string,
-  kind: Kind,
-  params: NoticeParams[Kind],
-) {
-  const [row] = await tx.db
-    .select()
-    .from(payoutAccounts)
-    .where(eq(payoutAccounts.sellerId, sellerId));
-  if (!row?.contact) return;
-  const { email, language } = tx.vault.openJson(row.contact);
-  const { title, text } = wordNotice({ kind, params }, language);
-  const advice = kind === 'payout.failed' ? [wording[language].account.departedAdvice] : [];
-  await queueMail(tx, { to: email, subject: title, text: [text, ...advice].join('\n\n') });
-}
 
 async function departedAmong({ db }: Transaction, rows: TransferRow[]): Promise<Set<string>> {
   const payeeIds = rows.flatMap(({ payeeId }) => payeeId ?? []);
@@ -81,7 +60,9 @@ export async function recordSent(tx: Transaction, chosen: SQL): Promise<number> 
     if (!payeeId) continue;
     const notice = { userId: payeeId, cause: id, params: { amountJpy } };
     if (departed.has(payeeId)) {
-      if (kind === 'payout') await mailDeparted(tx, payeeId, 'payout.sent', { amountJpy });
+      await mailDeparted(tx, payeeId, kind === 'payout' ? 'payout.sent' : 'refund.sent', {
+        amountJpy,
+      });
       await eraseBankDetails(tx, payeeId);
     } else if (kind === 'payout') await notifyPayoutSent(tx, { ...notice, link: '/earnings' });
     else await notifyRefundSent(tx, { ...notice, link: `/orders/${orderId}` });
@@ -144,12 +125,14 @@ export const recordFailure: Record<TransferKind, Fail> = {
         .set({ problem: failure === 'not_processed' ? null : failure })
         .where(eq(refundAccounts.refundId, id));
     }
+    const params = { amountJpy, failure };
     await notifyRefundFailed(tx, {
       userId: buyerId,
       cause: transfer.id,
       link: `/refunds/${id}`,
-      params: { amountJpy, failure },
+      params,
     });
+    await mailDeparted(tx, buyerId, 'refund.failed', params);
   },
 
   async return(tx, transfer, failure) {

@@ -1,6 +1,5 @@
 import {
   accountProblems,
-  type Language,
   transferFailures,
   transferKinds,
   transferStatuses,
@@ -31,8 +30,6 @@ export const payoutAccounts = pgTable('payout_accounts', {
     .references(() => users.id),
   account: sealedAccount().notNull(),
   problem: text({ enum: accountProblems }),
-  /** Kept from a deleted account until its last payout is sent. */
-  contact: text().$type<Sealed<{ email: string; language: Language }>>(),
 });
 
 export const refundAccounts = pgTable(

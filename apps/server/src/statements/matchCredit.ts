@@ -4,6 +4,7 @@ import { users } from '../accounts/tables';
 import { createOrder } from '../checkout/placeOrder';
 import { isPastBestBefore } from '../listings/bestBefore';
 import { lockListing } from '../listings/listings';
+import { mailDeparted } from '../notifications/departed';
 import { lockOrder, updateOrder } from '../orders/orders';
 import { receiveMoney } from '../orders/receiveMoney';
 import { type OrderRow, orders } from '../orders/tables';
@@ -58,20 +59,15 @@ async function lockCurrentOrder(tx: Transaction, id: string): Promise<OrderRow> 
   return order.replacedBy ? lockCurrentOrder(tx, order.replacedBy) : order;
 }
 
+/** The lock keeps the account from being deleted while money is put in its name. */
 const lockBuyer = prepared((db) =>
   db
-    .select({ deletedAt: users.deletedAt })
+    .select({ id: users.id, deletedAt: users.deletedAt })
     .from(users)
     .innerJoin(orders, eq(orders.buyerId, users.id))
     .where(eq(orders.id, sql.placeholder('orderId')))
     .for('share', { of: users }),
 );
-
-/** The lock keeps the account from being deleted while money is put in its name. */
-async function isBuyerGone(tx: Transaction, orderId: string): Promise<boolean> {
-  const [buyer = refuse('not_found')] = await lockBuyer(tx, { orderId });
-  return buyer.deletedAt !== null;
-}
 
 function outcomeOf(before: OrderRow, after: OrderRow, amountJpy: number): MatchedOutcome {
   const countedJpy = after.receivedJpy - before.receivedJpy;
@@ -82,7 +78,9 @@ function outcomeOf(before: OrderRow, after: OrderRow, amountJpy: number): Matche
 
 /** Moves a credit from suspense to an order. Whatever does not pay for the order is refunded. */
 export async function matchCredit(tx: Transaction, credit: LineRow, orderId: string) {
-  if (await isBuyerGone(tx, orderId)) {
+  const [buyer = refuse('not_found')] = await lockBuyer(tx, { orderId });
+  if (buyer.deletedAt) {
+    await mailDeparted(tx, buyer.id, 'refund.needs_details', { amountJpy: credit.amountJpy });
     return updateLine(tx, credit.id, {
       outcome: 'suspense',
       suspenseReason: 'buyer_gone',

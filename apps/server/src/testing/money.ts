@@ -64,6 +64,9 @@ export function moneyOf(shop: ReturnType<typeof useShop>) {
     exportBatch,
     nextWeek: () => shop.advance(7 * DAY),
 
+    leave: async (actor: Actor) =>
+      actor.call(accountCalls.deleteAccount, { body: { code: await freshCode(actor) } }),
+
     setAccount: async (seller: Actor, changes: AccountChanges = {}) =>
       seller.call(payoutCalls.setAccount, {
         body: { ...ACCOUNT, ...changes, code: await freshCode(seller) },

@@ -69,6 +69,7 @@ export const waitingMoney = z.object({
   orderId: id.nullable(),
   userId: id.nullable(),
   name: z.string().nullable(),
-  departed: z.boolean().describe('The seller has deleted their account'),
+  departed: z.boolean().describe('The user has deleted their account'),
+  contactEmail: z.string().nullable().describe('Where a departed user was asked for an account'),
 });
 export type WaitingMoney = z.output<typeof waitingMoney>;

@@ -9,7 +9,9 @@ export const account = {
   farewell: {
     subject: 'Your Chợ Việt account has been deleted',
     text: 'We have deleted your account, your listings and your personal data. Any earnings still owed to you are sent in the next payout. You can join again with this address at any time.',
+    emailKept:
+      'Money may still be due to you, so we keep this email address, encrypted, only to write to you about that. We erase it once nothing more can be due.',
   },
   departedAdvice:
-    'As your Chợ Việt account is deleted, reply to this email and an operator will make any correction.',
+    'As your Chợ Việt account is deleted, reply to this email with any new bank details (bank, branch, account type, number and holder’s name), and an operator will enter them.',
 };
