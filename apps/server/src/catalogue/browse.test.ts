@@ -14,7 +14,7 @@ import { type ListingRow, listings } from '../listings/tables';
 import { transact } from '../platform/context';
 import { inChunks } from '../platform/database';
 import { indexListings } from '../search/searchIndex';
-import { searchIndex } from '../search/tables';
+import { SAMPLE_ONE_IN, searchIndex } from '../search/tables';
 import { placeOrder, publish, useShop } from '../testing/shop';
 
 type Query = Sent<typeof searchCalls.listings>['query'];
@@ -33,6 +33,8 @@ describe('a shop too large to walk through', () => {
   beforeAll(async () => {
     const sellers = [await shop.business(), await shop.seller()];
     const values = Array.from({ length: 2500 }, (_, n) => ({
+      // Far apart, as in a large shop, and with a third of them in the sample.
+      serial: (n + 1) * SAMPLE_ONE_IN - (n % 3),
       sellerId: sellers[n % 2].id,
       sellerType: sellers[n % 2].sellerType,
       title: n % 97 === 0 ? 'Võng' : n < 300 ? 'Áo dài' : 'Trà',
@@ -49,10 +51,7 @@ describe('a shop too large to walk through', () => {
       updatedAt: shop.context.clock.now(),
     }));
     await transact(shop.context, async (tx) => {
-      // Serials far apart spread over many bands, and make the sample suggest a far larger shop.
-      await tx.db.execute(
-        sql`alter table listings alter serial set increment by 32 restart with 32`,
-      );
+      await tx.db.execute(sql`alter table listings alter serial restart with 400000`);
       for (const chunk of inChunks(values)) {
         rows.push(...(await tx.db.insert(listings).values(chunk).returning()));
       }
@@ -84,6 +83,15 @@ describe('a shop too large to walk through', () => {
       { maxPriceJpy: 350, sellerType: 'individual' },
       (row) => row.priceJpy <= 350 && row.sellerType === 'individual',
     ],
+    [
+      { q: 'áo dài', minPriceJpy: 9001, maxPriceJpy: 17_999, limit: 20 },
+      (row) => row.title === 'Áo dài' && row.priceJpy > 9000 && row.priceJpy < 18_000,
+    ],
+    [
+      { category: 'regional', minPriceJpy: 10_000 },
+      (row) => row.category === 'regional' && row.priceJpy >= 10_000,
+    ],
+    [{ q: 'trà áo dài' }, () => false],
     [{ minPriceJpy: 2000, maxPriceJpy: 1000 }, () => false],
   ];
 

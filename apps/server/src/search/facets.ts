@@ -1,25 +1,16 @@
-import { conditions, listingLimits, type SearchFilters } from '@marketplace/contract';
-import { allOf, anyOf, token } from './tsquery';
+import { conditions, type SearchFilters } from '@marketplace/contract';
+import { anyOf, token } from './tsquery';
 
 /*
- * Filters are tokens too, so that one index answers words and filters together. So are bands of
+ * Filters are tokens too, so that one index answers words and filters together. So are stretches of
  * each sort order, which let a search read its matches a slice at a time instead of all at once.
  */
 
 export const SERIAL_BAND = '@s';
-export const PRICE_BAND = '@p';
 export const SERIALS_IN_BAND = 16_384;
-const PRICE_BAND_RATIO = 1.2;
+const bandOf = (serial: number) => Math.floor(serial / SERIALS_IN_BAND);
 
-export const priceBand = (priceJpy: number): number =>
-  Math.floor(
-    Math.log(Math.max(1, priceJpy / listingLimits.minPriceJpy)) / Math.log(PRICE_BAND_RATIO),
-  );
-
-/** One listing in so many is marked, so that matches can be estimated without reading them. */
-export const SAMPLE = { token: '@sample', oneIn: 128 };
-
-const SPAN_WIDTHS = [1_000_000, 100_000, 10_000, 1000, 100, 10, 1];
+export const SPAN_WIDTHS = [1_000_000, 100_000, 10_000, 1000, 100, 10, 1];
 const priceSpan = (priceJpy: number, width: number) => `@${width}x${Math.floor(priceJpy / width)}`;
 
 const OFFICIAL_IMPORT = '@import';
@@ -36,9 +27,7 @@ export interface Facets {
 }
 
 export const facetTokens = (listing: Facets): string[] => [
-  SERIAL_BAND + Math.floor(listing.serial / SERIALS_IN_BAND),
-  PRICE_BAND + priceBand(listing.priceJpy),
-  ...(listing.serial % SAMPLE.oneIn === 0 ? [SAMPLE.token] : []),
+  SERIAL_BAND + bandOf(listing.serial),
   ...SPAN_WIDTHS.map((width) => priceSpan(listing.priceJpy, width)),
   facet('category', listing.category),
   facet('condition', listing.condition),
@@ -49,10 +38,15 @@ export const facetTokens = (listing: Facets): string[] => [
 
 export type Filters = SearchFilters & { sellerId?: string };
 
+export const serialBands = (min: number, max: number): string[] =>
+  Array.from(
+    { length: bandOf(max) - bandOf(min) + 1 },
+    (_, index) => SERIAL_BAND + (bandOf(min) + index),
+  );
+
 /** The fewest spans that make up a price range exactly. */
-function priceSpans({ minPriceJpy = 0, maxPriceJpy = listingLimits.maxPriceJpy }: Filters) {
+export function priceSpans(minPriceJpy: number, maxPriceJpy: number): string[] {
   const spans: string[] = [];
-  if (minPriceJpy === 0 && maxPriceJpy === listingLimits.maxPriceJpy) return spans;
   for (let from = minPriceJpy; from <= maxPriceJpy;) {
     const width =
       SPAN_WIDTHS.find((each) => from % each === 0 && from + each - 1 <= maxPriceJpy) ?? 1;
@@ -62,7 +56,8 @@ function priceSpans({ minPriceJpy = 0, maxPriceJpy = listingLimits.maxPriceJpy }
   return spans;
 }
 
-export function facetQuery(filters: Filters): string {
+/** A `tsquery` for each filter but the price. */
+export function facetQueries(filters: Filters): string[] {
   const { category, condition, sellerId, sellerType, officialImport } = filters;
   const grades = conditions.filter(
     (grade) => grade === condition || (condition === 'used' && grade !== 'new'),
@@ -73,7 +68,6 @@ export function facetQuery(filters: Filters): string {
     sellerId ? [facet('seller', sellerId.toLowerCase())] : [],
     sellerType ? [facet('sellerType', sellerType)] : [],
     officialImport ? [OFFICIAL_IMPORT] : [],
-    priceSpans(filters),
   ];
-  return allOf(choices.map((choice) => anyOf(choice.map(token))));
+  return choices.flatMap((choice) => anyOf(choice.map(token)) || []);
 }

@@ -1,4 +1,5 @@
 import { categories, type SearchFilters } from '@marketplace/contract';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   customType,
@@ -14,6 +15,10 @@ import { users } from '../accounts/tables';
 import { idColumn, moment, yen } from '../platform/columns';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+/** Matches are estimated from one listing in so many. A prime, since sellers upload in round numbers. */
+export const SAMPLE_ONE_IN = 127;
+export const isSampled = sql.raw(`serial % ${SAMPLE_ONE_IN} = 0`);
 
 /** One row for each listing on sale. */
 export const searchIndex = pgTable(
@@ -33,6 +38,10 @@ export const searchIndex = pgTable(
     index().on(table.recipe),
     // A pending list would be read whole by every search.
     index().using('gin', table.tokens).with({ fastupdate: 'off' }),
+    index('search_index_sample_index')
+      .using('gin', table.tokens)
+      .with({ fastupdate: 'off' })
+      .where(isSampled),
   ],
 );
 

@@ -16,8 +16,8 @@ import { allOf, anyOf, token } from './tsquery';
 export type Strictness = 'strict' | 'loose';
 
 export interface TextQuery {
-  /** Empty for a text with nothing to search by, such as "?". */
-  tsquery: string;
+  /** All must match. There are none for a text with nothing to search by, such as "?". */
+  tsqueries: string[];
   /** The glossary's words for it in the other languages. */
   alsoSearched: string[];
   accentsIgnored: boolean;
@@ -58,7 +58,9 @@ function widened(units: Unit[], terms: Term[], strictness: Strictness): string {
       if (meaning.kind === 'good') return allOf(meaning.needs.map(goodToken).map(token));
       if (meaning.kind !== 'addition') return [];
       // Listings carry no mark for an addition, so each of its spellings is searched for.
-      return meaning.searchFor.map((text) => textQuery(text, builtInGlossary, strictness).tsquery);
+      return meaning.searchFor.map((text) =>
+        allOf(textQuery(text, builtInGlossary, strictness).tsqueries),
+      );
     }),
     ...(together ? compounds.map(phraseToken).map(token) : [written(units)]),
   ]);
@@ -102,7 +104,7 @@ export function textQuery(text: string, glossary: Glossary, strictness: Strictne
   const meaningful = parts.filter(({ filler }) => !filler);
   const alsoSearched = new Set(phrases.flatMap((phrase) => otherSpellings(units, phrase)));
   return {
-    tsquery: allOf((meaningful.length ? meaningful : parts).map(({ tsquery }) => tsquery)),
+    tsqueries: (meaningful.length ? meaningful : parts).flatMap(({ tsquery }) => tsquery || []),
     alsoSearched: [...alsoSearched].slice(0, MAX_ALSO_SEARCHED),
     accentsIgnored: strictness === 'loose' && hasAccents(typed),
   };

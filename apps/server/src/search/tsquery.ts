@@ -2,9 +2,11 @@
 
 export const token = (text: string): string => `'${text.replace(/['\\]/g, '$&$&')}'`;
 
+/** Nested to the right, so that PostgreSQL stops at the first part that decides. */
 function join(parts: string[], operator: string): string {
-  const distinct = [...new Set(parts)].filter(Boolean);
-  return distinct.length > 1 ? `(${distinct.join(operator)})` : distinct.join('');
+  return [...new Set(parts)]
+    .filter(Boolean)
+    .reduceRight((rest, part) => (rest ? `(${part}${operator}${rest})` : part), '');
 }
 
 export const allOf = (parts: string[]): string => join(parts, '&');

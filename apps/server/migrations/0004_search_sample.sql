@@ -1,0 +1,1 @@
+CREATE INDEX "search_index_sample_index" ON "search_index" USING gin ("tokens") WITH (fastupdate=off) WHERE serial % 127 = 0;
