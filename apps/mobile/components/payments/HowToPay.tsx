@@ -2,9 +2,11 @@ import { isOnline, type Order } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useTimeLeft } from '@/hooks/orders/useTimeLeft';
+import { useSandbox } from '@/hooks/useSandbox';
 import { BankInstructions } from './BankInstructions';
 import { KonbiniInstructions } from './KonbiniInstructions';
 import { OnlinePayment } from './OnlinePayment';
+import { SandboxPayment } from './SandboxPayment';
 
 interface HowToPayProps {
   order: Order;
@@ -17,6 +19,7 @@ interface HowToPayProps {
 export function HowToPay({ order, receivedAt, onPaying }: HowToPayProps) {
   const { t } = useTranslation(undefined, { keyPrefix: 'payments' });
   const timeLeft = useTimeLeft(order.paymentDeadline ?? order.now, order.now, receivedAt);
+  const sandbox = useSandbox();
   const { payment } = order;
   if (!payment) return null;
   if (timeLeft === 0) return <Notice tone="warning" message={t('online.timeUp')} />;
@@ -27,17 +30,18 @@ export function HowToPay({ order, receivedAt, onPaying }: HowToPayProps) {
       )
     );
   }
-  if (payment.konbini) {
-    return <KonbiniInstructions slip={payment.konbini} amountJpy={order.totalJpy} />;
-  }
-  if (payment.bankAccount && payment.referenceCode) {
-    return (
-      <BankInstructions
-        account={payment.bankAccount}
-        referenceCode={payment.referenceCode}
-        payment={payment}
-      />
-    );
-  }
-  return <Notice message={t('preparing')} />;
+  const { konbini, bankAccount, referenceCode, missingJpy } = payment;
+  const instructions = konbini ? (
+    <KonbiniInstructions slip={konbini} amountJpy={order.totalJpy} />
+  ) : (
+    bankAccount &&
+    referenceCode && <BankInstructions account={bankAccount} {...{ referenceCode, payment }} />
+  );
+  if (!instructions) return <Notice message={t('preparing')} />;
+  return (
+    <>
+      {instructions}
+      {sandbox && <SandboxPayment key={missingJpy} {...{ order, missingJpy }} />}
+    </>
+  );
 }

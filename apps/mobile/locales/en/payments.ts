@@ -56,6 +56,11 @@ export const payments = {
     delay:
       'Your bank’s fee is extra. A transfer shows here once we have checked our bank statement.',
   },
+  sandbox: {
+    lead: 'No money is real in the sandbox, so you can pretend to pay here.',
+    till: 'Pretend to pay at the till',
+    transfer: 'Pretend to transfer',
+  },
   refunds: {
     title: 'Refunds',
     reasons: {

@@ -58,6 +58,11 @@ export const payments: Translation<typeof en> = {
       '{{received}}の入金を確認しました。不足分の{{missing}}を同じ照合番号でお振り込みください。',
     delay: '振込手数料は別途ご負担ください。運営が入金明細を確認した時点で、ここに反映されます。',
   },
+  sandbox: {
+    lead: 'テスト環境では実際のお金は動きません。ここでお支払いを試せます。',
+    till: 'レジで支払ったことにする',
+    transfer: '振り込んだことにする',
+  },
   refunds: {
     title: '返金',
     reasons: {

@@ -57,6 +57,11 @@ export const payments: Translation<typeof en> = {
     partPaid: 'Đã nhận {{received}}, còn thiếu {{missing}}. Hãy chuyển nốt với cùng mã tham chiếu.',
     delay: 'Bạn chịu phí chuyển khoản. Khoản tiền sẽ hiện ở đây sau khi Chợ Việt đối chiếu sao kê.',
   },
+  sandbox: {
+    lead: 'Bản thử nghiệm không dùng tiền thật, nên bạn có thể trả thử tại đây.',
+    till: 'Trả thử tại quầy',
+    transfer: 'Chuyển khoản thử',
+  },
   refunds: {
     title: 'Hoàn tiền',
     reasons: {

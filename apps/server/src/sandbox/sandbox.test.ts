@@ -1,6 +1,7 @@
-import { SANDBOX_KEY_HEADER } from '@marketplace/contract';
+import { orderCalls, SANDBOX_KEY_HEADER, sandboxCalls } from '@marketplace/contract';
 import { expect, test } from 'vitest';
 import { claimMode } from '../platform/facts';
+import { saleIn } from '../testing/sales';
 import { useShop } from '../testing/shop';
 
 const shop = useShop();
@@ -34,4 +35,18 @@ test("production refuses a sandbox's database", async () => {
   await expect(claimMode(shop.context.db, 'production')).rejects.toThrow(
     'This is a sandbox database',
   );
+});
+
+test('a pretended transfer may be too little, and a second makes it up', async () => {
+  const { buyer, order, params } = await saleIn(shop, 'pending_payment', {
+    paymentMethod: 'bank_transfer',
+  });
+  const transfer = (amountJpy) =>
+    buyer.call(sandboxCalls.payment, {
+      params: { orderId: order.id },
+      body: { outcome: 'paid', amountJpy },
+    });
+  await transfer(order.totalJpy - 220);
+  expect((await buyer.call(orderCalls.get, { params })).payment.missingJpy).toBe(220);
+  expect((await transfer(undefined)).status).toBe('paid');
 });
