@@ -40,6 +40,7 @@ export const listingOnSale: Listing = {
   foodFacts: null,
   officialImport: false,
   importCheck: null,
+  returnsTerms: null,
   priceJpy: 1500,
   shippingFeeJpy: 500,
   stock: 5,

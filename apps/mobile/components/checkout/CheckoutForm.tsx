@@ -5,6 +5,7 @@ import { AmountRows } from '@/components/orders/AmountRows';
 import { Button, ErrorText, Field, Panel, Screen } from '@/components/ui';
 import type { CheckoutAttempt } from '@/hooks/checkout/useCheckoutAttempt';
 import { useCheckoutChoices } from '@/hooks/checkout/useCheckoutChoices';
+import type { CheckoutReads } from '@/hooks/checkout/useCheckoutReads';
 import type { PlaceOrder } from '@/hooks/checkout/usePlaceOrder';
 import { useSignedInUser } from '@/hooks/useSession';
 import { AddressChoice } from './AddressChoice';
@@ -16,15 +17,16 @@ import { TotalLine } from './TotalLine';
 
 interface CheckoutFormProps {
   listing: Listing;
+  reads: CheckoutReads;
   addressId?: string;
   attempt: CheckoutAttempt;
   placing: PlaceOrder;
 }
 
-export function CheckoutForm({ listing, addressId, attempt, placing }: CheckoutFormProps) {
+export function CheckoutForm({ listing, reads, addressId, attempt, placing }: CheckoutFormProps) {
   const { t } = useTranslation();
   const needsPhone = useSignedInUser().phone === null;
-  const choices = useCheckoutChoices(listing, addressId, attempt.sent);
+  const choices = useCheckoutChoices(listing, reads, addressId, attempt.sent);
   const { quantity, totalJpy, address, paymentMethod, konbiniChain } = choices;
   const [typedPhone, setTypedPhone] = useState<string>();
   const [tried, setTried] = useState(false);

@@ -3,7 +3,6 @@ import {
   isOnline,
   MINUTE,
   paymentTerms,
-  sellerCalls,
   SHIPPING_WINDOW,
   type Listing,
   type PaymentMethod,
@@ -12,10 +11,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Notice, Panel, Text } from '@/components/ui';
-import { useCall } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
 
-function Term({ name, lines }: { name: string; lines: (string | undefined)[] }) {
+function Term({ name, lines }: { name: string; lines: (string | null)[] }) {
   return (
     <View>
       <Text variant="label">{name}</Text>
@@ -40,9 +38,7 @@ export function FinalTerms({
   const format = useFormat();
   const navigation = useNavigation();
   const business = listing.sellerType === 'business';
-  const seller = { id: listing.sellerId };
-  const page = useCall(sellerCalls.page, { params: seller }, { enabled: business });
-  const terms = page.data?.disclosure?.returnsTerms;
+  const terms = listing.returnsTerms;
   const days = SHIPPING_WINDOW / DAY;
 
   function whenToPay(method: PaymentMethod): string {
@@ -74,7 +70,7 @@ export function FinalTerms({
           variant="neutral"
           size="small"
           label={t('sellerDetails')}
-          onPress={() => navigation.navigate('Seller', seller)}
+          onPress={() => navigation.navigate('Seller', { id: listing.sellerId })}
         />
       )}
     </Panel>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ItemSummary } from '@/components/orders/ItemSummary';
 import { Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { useLanguage } from '@/hooks/useLanguage';
 import { Stepper } from './Stepper';
 
 interface ItemCardProps {
@@ -15,9 +16,14 @@ interface ItemCardProps {
 export function ItemCard({ listing, quantity, onQuantity }: ItemCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const language = useLanguage();
   return (
     <View className="gap-3 rounded-panel border border-line bg-fill p-4">
-      <ItemSummary title={listing.title} coverUrl={listing.photoUrls[0]}>
+      <ItemSummary
+        title={listing.title}
+        translatedTitle={listing.translatedTitles[language]}
+        coverUrl={listing.photoUrls[0]}
+      >
         <Text variant="small" tone="muted">
           {t('checkout.soldBy', { name: listing.seller.displayName })}
         </Text>

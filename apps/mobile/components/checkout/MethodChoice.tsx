@@ -11,10 +11,10 @@ import { Panel, QueryState, RadioGroup, Select, Skeleton, Text } from '@/compone
 import type { CheckoutChoices } from '@/hooks/checkout/useCheckoutChoices';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
-import { methodIcons, worksOnThisDevice } from '@/lib/orders/methods';
+import { methodIcons } from '@/lib/orders/methods';
 
 export function MethodChoice({
-  choices: { methods, paymentMethod, konbiniChain, pick },
+  choices: { methods, offers, paymentMethod, konbiniChain, pick },
 }: {
   choices: CheckoutChoices;
 }) {
@@ -37,8 +37,8 @@ export function MethodChoice({
   return (
     <Panel title={title}>
       <QueryState query={methods} skeleton={<Skeleton className="h-60" />}>
-        {({ items }) =>
-          items.length === 0 ? (
+        {() =>
+          offers.length === 0 ? (
             <Text tone="muted">{t('checkout.noMethods')}</Text>
           ) : (
             <RadioGroup
@@ -46,15 +46,13 @@ export function MethodChoice({
               label={title}
               value={paymentMethod}
               onChange={(paymentMethod) => pick({ paymentMethod })}
-              options={items
-                .filter(({ method }) => worksOnThisDevice(method))
-                .map(({ method, bar }) => ({
-                  value: method,
-                  label: t(`common.paymentMethod.${method}`),
-                  icon: methodIcons[method],
-                  description: describe(method, bar),
-                  disabled: bar !== null,
-                }))}
+              options={offers.map(({ method, bar }) => ({
+                value: method,
+                label: t(`common.paymentMethod.${method}`),
+                icon: methodIcons[method],
+                description: describe(method, bar),
+                disabled: bar !== null,
+              }))}
             />
           )
         }

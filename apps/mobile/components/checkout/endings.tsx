@@ -3,18 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import type { CheckoutAttempts } from '@/hooks/checkout/useCheckoutAttempt';
 import type { PlaceOrder } from '@/hooks/checkout/usePlaceOrder';
-import { useGoBack } from '@/hooks/useGoBack';
 
-export function NotForSale({ own, soldOut }: { own: boolean; soldOut: boolean }) {
+export function NotForSale({ why }: { why: 'own' | 'soldOut' | 'offSale' }) {
   const { t } = useTranslation();
-  const goBack = useGoBack();
+  const navigation = useNavigation();
+  const own = why === 'own';
   return (
     <Screen title={t('checkout.title')}>
       <EmptyState
         icon={own ? 'pricetag-outline' : 'bag-remove-outline'}
-        title={t(`checkout.closed.${own ? 'own' : soldOut ? 'soldOut' : 'offSale'}`)}
+        title={t(`checkout.closed.${why}`)}
         message={t(`checkout.closed.${own ? 'ownHint' : 'hint'}`)}
-        action={{ label: t('checkout.closed.back'), onPress: goBack }}
+        action={{
+          label: t('browse.keepBrowsing'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
+        }}
       />
     </Screen>
   );

@@ -4,13 +4,21 @@ import { Text, Thumbnail } from '@/components/ui';
 
 interface ItemSummaryProps {
   title: string;
+  /** The seller's own title in the reader's language. */
+  translatedTitle?: string;
   coverUrl?: string | null;
   /** Cuts a long title short, as in a list. */
   titleLines?: number;
   children: ReactNode;
 }
 
-export function ItemSummary({ title, coverUrl, titleLines, children }: ItemSummaryProps) {
+export function ItemSummary({
+  title,
+  translatedTitle,
+  coverUrl,
+  titleLines,
+  children,
+}: ItemSummaryProps) {
   return (
     <View className="flex-row gap-3">
       <Thumbnail url={coverUrl} />
@@ -18,6 +26,11 @@ export function ItemSummary({ title, coverUrl, titleLines, children }: ItemSumma
         <Text weight="semibold" numberOfLines={titleLines}>
           {title}
         </Text>
+        {translatedTitle ? (
+          <Text variant="small" numberOfLines={titleLines}>
+            {translatedTitle}
+          </Text>
+        ) : null}
         {children}
       </View>
     </View>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, PressablePanel, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { useLanguage } from '@/hooks/useLanguage';
 import { ItemSummary } from './ItemSummary';
 import { OrderStatusChip } from './OrderStatusChip';
 
@@ -12,6 +13,7 @@ const prompts = ['give_refund_account', 'ship', 'confirm', 'review'] satisfies O
 export function OrderCard({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const language = useLanguage();
   const navigation = useNavigation();
   const { nextDeadline } = order;
   // Konbini and bank orders are paid outside the app, so they have no `pay` action.
@@ -29,7 +31,12 @@ export function OrderCard({ order }: { order: OrderSummary }) {
           {t('orders.number', { number: order.number })} · {format.day(order.createdAt)}
         </Text>
       </View>
-      <ItemSummary title={order.titleSnapshot} coverUrl={order.coverUrl} titleLines={2}>
+      <ItemSummary
+        title={order.titleSnapshot}
+        translatedTitle={order.translatedTitles?.[language]}
+        coverUrl={order.coverUrl}
+        titleLines={2}
+      >
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Text variant="small" tone="muted">
             {format.yen(order.unitPriceJpy)} × {format.count(order.quantity)}

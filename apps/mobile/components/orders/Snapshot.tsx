@@ -21,8 +21,11 @@ export function Snapshot({ order, expanded = false }: { order: Order; expanded?:
 
   return (
     <View className="gap-3">
-      <ItemSummary title={order.titleSnapshot} coverUrl={order.coverUrl}>
-        {translation && <Text variant="small">{translation.title}</Text>}
+      <ItemSummary
+        title={order.titleSnapshot}
+        translatedTitle={translation?.title}
+        coverUrl={order.coverUrl}
+      >
         <Text variant="small" tone="muted">
           {format.yen(order.unitPriceJpy)} × {format.count(order.quantity)}
         </Text>

@@ -1,16 +1,14 @@
 import {
-  addressCalls,
+  exceedsLimit,
   orderAmounts,
-  paymentCalls,
   type KonbiniChain,
   type Listing,
   type NewOrder,
   type PaymentMethod,
 } from '@marketplace/contract';
-import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useCall } from '@/hooks/useCall';
 import { worksOnThisDevice } from '@/lib/orders/methods';
+import type { CheckoutReads } from './useCheckoutReads';
 
 interface Picked {
   quantity?: number;
@@ -19,24 +17,27 @@ interface Picked {
 }
 
 /** What the buyer has picked, over what was last sent, over what a returning buyer would want. */
-export function useCheckoutChoices(listing: Listing, addressId?: string, sent?: NewOrder) {
+export function useCheckoutChoices(
+  listing: Listing,
+  { addresses, methods }: CheckoutReads,
+  addressId?: string,
+  sent?: NewOrder,
+) {
   const [picked, setPicked] = useState<Picked>({});
   const wanted = { ...sent, ...picked };
   const quantity = Math.min(wanted.quantity ?? 1, listing.stock);
   const { totalJpy } = orderAmounts(listing.priceJpy, quantity, listing.shippingFeeJpy);
 
-  const addresses = useCall(addressCalls.list, {}, { keepOffline: true });
   const book = addresses.data?.items ?? [];
   const address = book.find(({ id }) => id === (addressId ?? sent?.addressId)) ?? book[0];
 
-  const methods = useCall(
-    paymentCalls.methods,
-    { query: { listingId: listing.id, totalJpy } },
-    { placeholderData: keepPreviousData },
-  );
-  const open = (methods.data?.items ?? [])
-    .filter(({ method, bar }) => !bar && worksOnThisDevice(method))
-    .map(({ method }) => method);
+  const offers = (methods.data?.items ?? [])
+    .filter(({ method }) => worksOnThisDevice(method))
+    .map(({ method, bar }) => ({
+      method,
+      bar: exceedsLimit(method, totalJpy) ? ('method_over_limit' as const) : bar,
+    }));
+  const open = offers.filter(({ bar }) => !bar).map(({ method }) => method);
   const usual = open.find((method) => method === methods.data?.lastUsed) ?? open[0];
 
   return {
@@ -46,6 +47,7 @@ export function useCheckoutChoices(listing: Listing, addressId?: string, sent?: 
     addresses,
     address,
     methods,
+    offers,
     // A picked method that has become barred is never swapped for another unasked.
     paymentMethod: wanted.paymentMethod
       ? open.find((method) => method === wanted.paymentMethod)

@@ -38,7 +38,6 @@ export const checkout = {
     soldOut: 'This item has sold out',
     offSale: 'This item is no longer on sale',
     hint: 'If you have already ordered it, it is in your purchases.',
-    back: 'Back to the listing',
   },
   terms: {
     title: 'Before you order',

@@ -41,7 +41,6 @@ export const checkout: Translation<typeof en> = {
     soldOut: 'この商品は売り切れました',
     offSale: 'この商品は現在販売されていません',
     hint: 'すでに注文済みの場合は、購入履歴に表示されます。',
-    back: '商品ページに戻る',
   },
   terms: {
     title: 'ご注文の前に',

@@ -41,7 +41,6 @@ export const checkout: Translation<typeof en> = {
     soldOut: 'Sản phẩm đã hết hàng',
     offSale: 'Sản phẩm hiện không còn bán',
     hint: 'Nếu bạn đã đặt sản phẩm này, đơn hàng nằm trong mục Đơn mua.',
-    back: 'Quay lại tin đăng',
   },
   terms: {
     title: 'Trước khi đặt hàng',

@@ -1,4 +1,4 @@
-import { listingCalls, orderCalls } from '@marketplace/contract';
+import { orderCalls } from '@marketplace/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { CheckoutForm } from '@/components/checkout/CheckoutForm';
@@ -6,9 +6,11 @@ import { CheckoutSkeleton } from '@/components/checkout/CheckoutSkeleton';
 import { AlreadyOrdered, NotForSale } from '@/components/checkout/endings';
 import { Button, QueryState, Screen } from '@/components/ui';
 import { useCheckoutAttempt } from '@/hooks/checkout/useCheckoutAttempt';
+import { useCheckoutReads } from '@/hooks/checkout/useCheckoutReads';
 import { usePlaceOrder } from '@/hooks/checkout/usePlaceOrder';
 import { useCall } from '@/hooks/useCall';
 import { useSignedInUser } from '@/hooks/useSession';
+import { isRefusal } from '@/lib/api';
 
 export default function CheckoutScreen({
   route,
@@ -16,7 +18,8 @@ export default function CheckoutScreen({
   const { t } = useTranslation();
   const { listingId, addressId } = route.params;
   const user = useSignedInUser();
-  const query = useCall(listingCalls.get, { params: { id: listingId } }, { keepOffline: true });
+  const reads = useCheckoutReads(listingId);
+  const query = reads.listing;
   const attempts = useCheckoutAttempt(listingId);
   const placing = usePlaceOrder(attempts);
   const { attempt } = attempts;
@@ -26,10 +29,13 @@ export default function CheckoutScreen({
     { params: { key: attempt?.key ?? '' } },
     { enabled: attempt?.sent !== undefined && !underWay, staleTime: 0 },
   );
-  const listing = query.error?.code === 'listing_removed' ? undefined : query.data;
+  const listing = query.data;
 
   if (earlier.data?.orderId && !underWay) {
     return <AlreadyOrdered orderId={earlier.data.orderId} attempts={attempts} placing={placing} />;
+  }
+  if (isRefusal(query.error, 'listing_removed', 'not_found', 'invalid_input')) {
+    return <NotForSale why="offSale" />;
   }
   if (!listing || !attempt) {
     return (
@@ -45,9 +51,9 @@ export default function CheckoutScreen({
       </Screen>
     );
   }
-  const own = listing.sellerId === user.id;
-  if (own || (listing.status !== 'active' && !underWay)) {
-    return <NotForSale own={own} soldOut={listing.status === 'sold_out'} />;
+  if (listing.sellerId === user.id) return <NotForSale why="own" />;
+  if (listing.status !== 'active' && !underWay) {
+    return <NotForSale why={listing.status === 'sold_out' ? 'soldOut' : 'offSale'} />;
   }
-  return <CheckoutForm {...{ listing, addressId, attempt, placing }} />;
+  return <CheckoutForm {...{ listing, reads, addressId, attempt, placing }} />;
 }

@@ -19,10 +19,10 @@ jest.mock('expo-web-browser', () => ({
 
 const placeOrder = () => screen.getByRole('button', { name: 'Place order' });
 
-async function openCheckout({ applePay = false } = {}) {
+async function openCheckout({ applePay = false, listing = listingOnSale } = {}) {
   jest.mocked(deviceSupportsApplePay).mockReturnValue(applePay);
   jest.mocked(openBrowserAsync).mockResolvedValue({ type: WebBrowserResultType.CANCEL });
-  fakeApi.answer(listingCalls.get, listingOnSale);
+  fakeApi.answer(listingCalls.get, listing);
   fakeApi.answer(addressCalls.list, { items: [anAddress], nextPage: null });
   fakeApi.answer(paymentCalls.methods, {
     items: paymentMethods.map((method) => ({ method, bar: null })),
@@ -45,6 +45,34 @@ test.each([
     expect(screen.getByRole('radio', { name })).toBeChecked();
   },
 );
+
+test('a link asks for everything at once, before the listing has answered', async () => {
+  await renderApp(`/checkout/${listingOnSale.id}`);
+  await waitFor(() =>
+    expect(
+      [listingCalls.get, addressCalls.list, paymentCalls.methods].map(
+        (call) => fakeApi.requests(call).length,
+      ),
+    ).toEqual([1, 1, 1]),
+  );
+});
+
+test('konbini is barred as the total passes its limit, with no further request', async () => {
+  await openCheckout({
+    listing: { ...listingOnSale, priceJpy: 298_500, translatedTitles: { en: 'Da Lat coffee' } },
+  });
+  expect(screen.getByText('Da Lat coffee')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: /^Convenience/ })).toBeEnabled();
+  fireEvent.press(screen.getByRole('button', { name: 'One more' }));
+  expect(screen.getByRole('radio', { name: /Takes up to ¥299,000/ })).toBeDisabled();
+  expect(fakeApi.requests(paymentCalls.methods)).toHaveLength(1);
+});
+
+test('a link to a removed listing offers other goods, not a retry', async () => {
+  fakeApi.refuse(listingCalls.get, 'listing_removed');
+  await renderApp(`/checkout/${listingOnSale.id}`);
+  expect(await screen.findByText('This item is no longer on sale')).toBeOnTheScreen();
+});
 
 test('after a time-out the same key is sent again, and the payment page opens', async () => {
   await openCheckout();

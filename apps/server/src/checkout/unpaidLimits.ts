@@ -1,11 +1,11 @@
 import {
   DAY,
+  exceedsLimit,
   HOUR,
   isOnline,
   later,
   type MethodBar,
   type PaymentMethod,
-  paymentTerms,
 } from '@marketplace/contract';
 import { and, eq, gt, isNull, not, sql } from 'drizzle-orm';
 import { orders } from '../orders/tables';
@@ -65,7 +65,7 @@ export async function unpaidLimitsOf(context: Context, buyerId: string) {
     },
 
     barFrom(method: PaymentMethod, listingId: string, totalJpy: number): MethodBar | null {
-      if (totalJpy > (paymentTerms[method].maxTotalJpy ?? Infinity)) return 'method_over_limit';
+      if (exceedsLimit(method, totalJpy)) return 'method_over_limit';
       if (isOnline(method)) return null;
       if (suspended) return 'pay_later_suspended';
       if (payLater.some((order) => order.listingId === listingId)) return 'pay_later_order_exists';

@@ -31,7 +31,8 @@ function asPublicListing(listing: ListingRow, seller: UserRow) {
   const { importerName, importStatusAt: checkedAt } = listing;
   const importCheck =
     hasBadge(listing) && importerName && checkedAt ? { importerName, checkedAt } : null;
-  return { importCheck, seller: asSellerCard(seller), ...shown };
+  const returnsTerms = seller.disclosure?.returnsTerms ?? null;
+  return { importCheck, returnsTerms, seller: asSellerCard(seller), ...shown };
 }
 
 /** As its seller or an operator sees it. */

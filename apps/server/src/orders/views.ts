@@ -14,6 +14,9 @@ export const asOrderSummary = (
   needsAccount = false,
 ) => ({
   coverUrl: order.listingSnapshot.photoUrls[0] ?? null,
+  translatedTitles: Object.fromEntries(
+    Object.entries(order.listingSnapshot.translations).map(([code, { title }]) => [code, title]),
+  ),
   role,
   actions: actionsOf(order, role, now).concat(needsAccount ? ['give_refund_account'] : []),
   nextDeadline: nextDeadline(order, now),

@@ -106,6 +106,7 @@ export const listing = listingCard.extend({
   foodFacts: foodFacts.nullable(),
   importCheck: z.object({ importerName: z.string(), checkedAt: instant }).nullable(),
   seller: sellerCard,
+  returnsTerms: z.string().nullable().describe("From a business seller's legal disclosure"),
   version: z.number().describe('Rises with every edit and every change of stock'),
   updatedAt: instant,
   ...privateFacts.partial().shape,

@@ -53,6 +53,7 @@ export const orderSummary = z.object({
   sellerId: id,
   listingId: id,
   titleSnapshot: z.string(),
+  translatedTitles: listing.shape.translatedTitles.optional(),
   coverUrl: z.string().nullable(),
   unitPriceJpy: z.number(),
   quantity: z.number(),

@@ -22,6 +22,9 @@ export const paymentTerms: Record<PaymentMethod, { window: number; maxTotalJpy: 
   bank_transfer: { window: 120 * HOUR, maxTotalJpy: null },
 };
 
+export const exceedsLimit = (method: PaymentMethod, totalJpy: number): boolean =>
+  totalJpy > (paymentTerms[method].maxTotalJpy ?? Infinity);
+
 /** Failed tries restart an online method's window, but never past this long after the order. */
 export const LONGEST_ONLINE_WINDOW = 2 * HOUR;
 
