@@ -2,6 +2,7 @@ import type { BankAccount, BankAccountInput } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Panel, toast } from '@/components/ui';
+import { haptics } from '@/lib/haptics';
 import { AccountSummary } from './AccountSummary';
 import { AccountFormWithCode } from './BankAccountForm';
 
@@ -22,6 +23,7 @@ export function SavedAccount({ account, needsFixing, editable = true, onSave }: 
   async function save(body: BankAccountInput & { code: string }) {
     await onSave(body);
     setChanging(false);
+    haptics.success();
     toast(t('common.saved'));
   }
 

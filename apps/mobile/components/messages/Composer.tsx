@@ -20,6 +20,7 @@ import { useAction } from '@/hooks/useCall';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOnline } from '@/hooks/useOnline';
+import { haptics } from '@/lib/haptics';
 import { PhraseSheet } from './PhraseSheet';
 
 interface ComposerProps {
@@ -37,8 +38,11 @@ export function Composer({ id, kind, role }: ComposerProps) {
   const photos = usePhotoUploads({ purpose: 'dispute', limit: MAX_MESSAGE_PHOTOS });
   const action = useAction(messageCalls.send, {
     invalidates: [messageCalls.read, messageCalls.list, disputeCalls.get],
+    onSuccess: haptics.tap,
+    onError: haptics.error,
   });
-  useLeaveGuard(text.trim() !== '');
+  const hasPhotos = photos.items.length > 0;
+  useLeaveGuard(text.trim() !== '' || hasPhotos);
   const unanswered = useRef<{ content: string; key: string }>(null);
 
   /** The same content keeps its key until it is answered, so a retry never sends it twice. */
@@ -61,7 +65,6 @@ export function Composer({ id, kind, role }: ComposerProps) {
     });
 
   const busy = action.isPending || !online;
-  const hasPhotos = photos.items.length > 0;
   return (
     <>
       {(panel === 'photos' || hasPhotos) && (

@@ -14,7 +14,7 @@ function PrintRow({ id, paper }: { id: string; paper: 'packingSlip' | 'receipt' 
   const language = useLanguage();
   const print = useAction(orderCalls[paper], {
     invalidates: [],
-    onSuccess: ({ bytes }) => void printPage(new TextDecoder().decode(bytes)),
+    onSuccess: ({ bytes }) => printPage(new TextDecoder().decode(bytes)),
   });
   return (
     <>

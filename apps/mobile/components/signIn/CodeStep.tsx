@@ -1,5 +1,5 @@
 import { accountCalls, emailCode } from '@marketplace/contract';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, CodeField, SandboxCode, Text, toast } from '@/components/ui';
@@ -12,12 +12,20 @@ export function CodeStep({ email }: { email: string }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const [code, setCode] = useState('');
+  const unansweredCode = useRef<unknown>(null);
   const signIn = useAction(accountCalls.signIn, {
     invalidates: [],
-    onSuccess: startSession,
-    onError: ({ code: refusal }) => {
+    onSuccess: (session) => {
+      haptics.success();
+      return startSession(session);
+    },
+    onError: ({ code: refusal }, { body }) => {
       haptics.error();
-      if (refusal === 'wrong_code') setCode('');
+      if (refusal === 'offline') unansweredCode.current = body.code;
+      if (refusal !== 'wrong_code') return;
+      setCode('');
+      // A try whose answer was lost may have used the right code up.
+      if (body.code === unansweredCode.current) sendAgain();
     },
   });
   const resend = useAction(accountCalls.sendCode, {
@@ -28,6 +36,10 @@ export function CodeStep({ email }: { email: string }) {
       toast(t('common.code.resent'));
     },
   });
+
+  function sendAgain(): void {
+    resend.mutate({ body: { email, language } });
+  }
 
   function submit(typed: string) {
     if (!signIn.isPending) signIn.mutate({ body: { email, code: typed, language } });
@@ -66,7 +78,7 @@ export function CodeStep({ email }: { email: string }) {
         size="small"
         label={t('common.code.resend')}
         loading={resend.isPending}
-        onPress={() => resend.mutate({ body: { email, language } })}
+        onPress={sendAgain}
       />
     </>
   );

@@ -6,6 +6,7 @@ import mark from '@/assets/mark.png';
 import { DemoAccounts } from '@/components/sandbox/DemoAccounts';
 import { GradientHeader, IconButton, Image, Text } from '@/components/ui';
 import { useSandbox } from '@/hooks/useSandbox';
+import { Agreement } from './Agreement';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
@@ -61,6 +62,7 @@ export function SignInFlow({ onClose, expiredEmail }: SignInFlowProps) {
                   setSent(true);
                 }}
               />
+              {expiredEmail === undefined && <Agreement />}
               {sandbox && expiredEmail === undefined && <DemoAccounts />}
             </>
           )}

@@ -1,7 +1,8 @@
 import { orderCalls } from '@marketplace/contract';
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useCall } from '@/hooks/useCall';
+import { haptics } from '@/lib/haptics';
 import { closePaymentPage } from '@/lib/orders/paymentPage';
 import { pollDelay } from '@/lib/orders/polling';
 
@@ -20,8 +21,15 @@ export function useOrder(id: string) {
 
   useEffect(() => focusManager.subscribe(() => setWatchedSince(Date.now())), []);
 
-  const paying = query.data?.status === 'pending_payment';
-  useEffect(() => (paying ? closePaymentPage : undefined), [paying]);
+  const status = query.data?.status;
+  const lastStatus = useRef(status);
+  useEffect(() => {
+    if (lastStatus.current === 'pending_payment' && status !== 'pending_payment') {
+      closePaymentPage();
+      if (status === 'paid') haptics.success();
+    }
+    lastStatus.current = status;
+  }, [status]);
 
   function watchClosely() {
     setWatchedSince(Date.now());

@@ -15,5 +15,8 @@ export const useOrderAction = <C extends OrderCall>(call: C) =>
       haptics.success();
       showOrder(order);
     },
-    onError: () => void invalidate([orderCalls.get]),
+    onError: () => {
+      haptics.error();
+      void invalidate([orderCalls.get]);
+    },
   });

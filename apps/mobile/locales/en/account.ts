@@ -12,6 +12,7 @@ export const account = {
     expiredLead: 'Your session has ended. Sign in to carry on where you left off.',
     email: 'Email address',
     sendCode: 'Send code',
+    agreement: 'By continuing, you agree to the following.',
     codeTitle: 'Enter the code',
   },
   inbox: {

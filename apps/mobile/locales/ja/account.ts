@@ -15,6 +15,7 @@ export const account: Translation<typeof en> = {
     expiredLead: 'ログインの有効期限が切れました。ログインすると、続きから再開できます。',
     email: 'メールアドレス',
     sendCode: 'コードを送信',
+    agreement: '続けると、以下に同意したことになります。',
     codeTitle: '確認コードを入力',
   },
   inbox: {

@@ -15,6 +15,7 @@ export const account: Translation<typeof en> = {
     expiredLead: 'Phiên đăng nhập đã hết hạn. Hãy đăng nhập để tiếp tục việc đang làm.',
     email: 'Địa chỉ email',
     sendCode: 'Gửi mã',
+    agreement: 'Khi tiếp tục, bạn đồng ý với các nội dung sau.',
     codeTitle: 'Nhập mã xác nhận',
   },
   inbox: {

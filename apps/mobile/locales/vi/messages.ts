@@ -37,6 +37,9 @@ export const messages: Translation<typeof en> = {
     ask_available: 'Món này còn hàng không?',
     ask_best_before: 'Hạn sử dụng đến khi nào?',
     ask_allergens: 'Sản phẩm có thành phần nào gây dị ứng không?',
+    ask_japanese_label: 'Bao bì có nhãn tiếng Nhật không?',
+    ask_translation:
+      'Mình không đọc được mô tả. Bạn thêm bản tiếng Nhật hoặc tiếng Anh được không?',
     ask_size: 'Kích thước hoặc khối lượng là bao nhiêu?',
     ask_flaws: 'Hàng có vết xước hay hư hỏng gì không?',
     ask_more_photos: 'Bạn thêm ảnh vào tin đăng được không?',
@@ -54,6 +57,7 @@ export const messages: Translation<typeof en> = {
     deliver_evening: 'Bạn hẹn giao buổi tối giúp mình nhé.',
     deliver_weekend: 'Bạn hẹn giao cuối tuần giúp mình nhé.',
     pack_carefully: 'Bạn gói hàng cẩn thận giúp mình nhé.',
+    is_gift: 'Đây là quà tặng, bạn đừng để giấy tờ có ghi giá vào nhé.',
     not_arrived: 'Mình vẫn chưa nhận được hàng.',
     arrived: 'Mình đã nhận được hàng rồi.',
     ask_cancel: 'Bạn hủy đơn này giúp mình được không?',

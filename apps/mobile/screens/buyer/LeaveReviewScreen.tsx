@@ -19,6 +19,8 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { isRefusal } from '@/lib/api';
+import { haptics } from '@/lib/haptics';
 
 export default function LeaveReviewScreen({ route }: StaticScreenProps<{ orderId: string }>) {
   const { t } = useTranslation();
@@ -32,8 +34,14 @@ export default function LeaveReviewScreen({ route }: StaticScreenProps<{ orderId
   const { isDirty, isSubmitting } = useFormState({ control });
   useLeaveGuard(isDirty && !isSubmitting);
 
+  const unanswered = isRefusal(leave.error, 'offline');
+
   const send = submit(async (body) => {
-    await leave.mutateAsync({ params, body });
+    await leave.mutateAsync({ params, body }).catch((error: unknown) => {
+      // An earlier try arrived, though its answer did not.
+      if (!(unanswered && isRefusal(error, 'already_reviewed'))) throw error;
+    });
+    haptics.success();
     toast(t('messages.review.thanks'));
     goBack();
   });

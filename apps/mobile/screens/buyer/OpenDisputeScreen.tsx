@@ -14,19 +14,20 @@ import { usePhotoUploads } from '@/hooks/photos/usePhotoUploads';
 import { useAction } from '@/hooks/useCall';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { haptics } from '@/lib/haptics';
 
 export default function OpenDisputeScreen({ route }: StaticScreenProps<{ orderId: string }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const photos = usePhotoUploads({ purpose: 'dispute', limit: MAX_MESSAGE_PHOTOS });
-  const open = useAction(disputeCalls.open);
+  const open = useAction(disputeCalls.open, { onSuccess: haptics.success });
   const { control, submit } = useSchemaForm(newDispute, {
     orderId: route.params.orderId,
     description: '',
   });
   const { field: reason, fieldState } = useController({ control, name: 'reason' });
   const { isDirty, isSubmitting } = useFormState({ control });
-  useLeaveGuard(isDirty && !isSubmitting);
+  useLeaveGuard((isDirty || photos.items.length > 0) && !isSubmitting);
 
   const send = submit(async (body) => {
     const { id } = await open.mutateAsync({ body: { ...body, photoUrls: photos.urls } });

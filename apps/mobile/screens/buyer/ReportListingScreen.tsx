@@ -1,16 +1,20 @@
 import { reportCalls, reportReasons } from '@marketplace/contract';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ReasonFields } from '@/components/operator/ReasonFields';
 import { EmptyState, Screen, StepHeading, SubmitButton } from '@/components/ui';
 import { useExplanationForm } from '@/hooks/reasons/useExplanationForm';
 import { useAction } from '@/hooks/useCall';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { haptics } from '@/lib/haptics';
 
 export default function ReportListingScreen({ route }: StaticScreenProps<{ listingId: string }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { control, submit } = useExplanationForm(reportReasons);
-  const report = useAction(reportCalls.report);
+  const report = useAction(reportCalls.report, { onSuccess: haptics.success });
+  useLeaveGuard(useWatch({ control, name: 'words' }).trim() !== '' && !report.isSuccess);
   const send = submit((body) =>
     report.mutateAsync({ params: { id: route.params.listingId }, body }),
   );

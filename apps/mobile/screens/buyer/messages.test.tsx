@@ -149,3 +149,24 @@ test('a review sends its stars', async () => {
     ]),
   );
 });
+
+test('a review whose answer was lost is thanked for on the second try', async () => {
+  fakeApi.answer(orderCalls.get, order);
+  fakeApi.timeOut(reviewCalls.leave);
+  await renderApp(`/orders/${order.id}/review`, { language: 'vi' });
+  fireEvent.press(await screen.findByRole('radio', { name: '3 trên 5 sao' }));
+  await press('Gửi đánh giá');
+  await screen.findByRole('alert');
+  setOnline(true);
+  fakeApi.refuse(reviewCalls.leave, 'already_reviewed');
+  await press('Gửi đánh giá');
+  expect(await screen.findByText('Cảm ơn bạn đã đánh giá')).toBeOnTheScreen();
+});
+
+test('a report that has typed words is not left without a question', async () => {
+  await renderApp(`/listings/${order.listingId}/report`);
+  fireEvent.press(await screen.findByRole('radio', { name: /^Counterfeit/ }));
+  fireEvent.changeText(await screen.findByDisplayValue(''), 'The label is copied');
+  await press('Back');
+  expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});

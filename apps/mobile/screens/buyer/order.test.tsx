@@ -1,9 +1,18 @@
-import { orderCalls, type Order, type OrderAction, type OrderStatus } from '@marketplace/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  orderCalls,
+  sandboxCalls,
+  serviceCalls,
+  type Order,
+  type OrderAction,
+  type OrderStatus,
+} from '@marketplace/contract';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { printAsync } from 'expo-print';
 import { openBrowserAsync, WebBrowserResultType } from 'expo-web-browser';
 import { fakeApi, renderApp } from '@/testing';
 import { anOrder } from '@/testing/orders';
 
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-web-browser', () => ({
   ...jest.requireActual('expo-web-browser'),
   openBrowserAsync: jest.fn(),
@@ -95,30 +104,57 @@ test.each([
   },
 );
 
-test('a part payment shows what is missing, as the amount to send', async () => {
-  await showOrder({
-    paymentMethod: 'bank_transfer',
-    actions: ['cancel'],
-    payment: {
-      receivedJpy: 3000,
-      missingJpy: 500,
-      pageUrl: null,
-      lastOutcome: null,
-      konbini: null,
-      referenceCode: '12345671',
-      bankAccount: {
-        bankCode: '9999',
-        bankName: 'テスト銀行',
-        branchCode: '001',
-        branch: '本店',
-        type: 'ordinary',
-        number: '0012345',
-        holderKana: 'ｶ)ﾁﾖ-ﾍﾞﾄ',
-      },
+const partPaid: Partial<Order> = {
+  paymentMethod: 'bank_transfer',
+  actions: ['cancel'],
+  payment: {
+    receivedJpy: 3000,
+    missingJpy: 500,
+    pageUrl: null,
+    lastOutcome: null,
+    konbini: null,
+    referenceCode: '12345671',
+    bankAccount: {
+      bankCode: '9999',
+      bankName: 'テスト銀行',
+      branchCode: '001',
+      branch: '本店',
+      type: 'ordinary',
+      number: '0012345',
+      holderKana: 'ｶ)ﾁﾖ-ﾍﾞﾄ',
     },
-  });
+  },
+};
+
+test('a part payment shows what is missing, as the amount to send', async () => {
+  await showOrder(partPaid);
+  expect(screen.queryByText('Pretend to transfer')).toBeNull();
   expect(screen.getByText(/¥3,000 has arrived, and ¥500 is still missing/)).toBeOnTheScreen();
   expect(screen.getByText('0012345')).toBeOnTheScreen();
+});
+
+test('in the sandbox, a transfer of any amount is made from the order', async () => {
+  fakeApi.answer(serviceCalls.health, { status: 'ok', mode: 'sandbox' });
+  await showOrder(partPaid);
+  fireEvent.changeText(await screen.findByDisplayValue('500'), '¥300');
+  fireEvent.press(screen.getByText('Pretend to transfer'));
+  await waitFor(() =>
+    expect(fakeApi.requests(sandboxCalls.payment)).toMatchObject([{ body: { amountJpy: 300 } }]),
+  );
+});
+
+test('a print that fails says so, and one that was merely closed does not', async () => {
+  await showOrder({ status: 'paid', actions: ['print_receipt'] });
+  fakeApi.answer(orderCalls.receipt, new ArrayBuffer(0));
+  const print = (code: string) => {
+    jest.mocked(printAsync).mockRejectedValue(Object.assign(new Error(), { code }));
+    fireEvent.press(screen.getByText('Print receipt'));
+  };
+  print('ERR_PDF_NOT_RENDERED');
+  await screen.findByRole('alert');
+  print('ERR_PRINT_INCOMPLETE');
+  await waitFor(() => expect(printAsync).toHaveBeenCalledTimes(2));
+  await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
 });
 
 test('Confirm receipt sends nothing until it is confirmed once more', async () => {

@@ -27,6 +27,27 @@ test('a guest signs in on a guarded screen, after one wrong code', async () => {
   });
 });
 
+test('a code that a lost answer used up is replaced unasked', async () => {
+  await renderApp('/profile', { user: null });
+  const code = await askForCode();
+  fakeApi.timeOut(accountCalls.signIn);
+  fireEvent.changeText(code, '123456');
+  await screen.findByRole('alert');
+
+  setOnline(true);
+  fakeApi.refuse(accountCalls.signIn, 'wrong_code');
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await waitFor(() => expect(fakeApi.requests(accountCalls.sendCode)).toHaveLength(2));
+  await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+});
+
+test('the terms can be read before joining', async () => {
+  fakeApi.answer(accountCalls.legalText, { language: 'en', text: 'Article 1' });
+  await renderApp('/sign-in', { user: null });
+  fireEvent.press(await screen.findByRole('button', { name: /^Terms/ }));
+  expect(await screen.findByText('Article 1')).toBeOnTheScreen();
+});
+
 test('no code can be asked for while offline', async () => {
   await renderApp('/sign-in', { user: null, language: 'ja' });
   const button = await screen.findByRole('button', { name: 'コードを送信' });

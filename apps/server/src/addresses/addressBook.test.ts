@@ -66,11 +66,18 @@ test('a book always has exactly one default, listed first', async () => {
   expect(await names()).toEqual(['*Dormitory', 'Flat']);
 });
 
+test('an address that is sent again is not added twice', async () => {
+  const { add, names } = await emptyBook();
+  const [first, again] = await Promise.all([add({ name: 'Home' }), add({ name: 'Home' })]);
+  expect(again).toEqual(first);
+  expect(await names()).toEqual(['*Home']);
+});
+
 test('addresses added at once leave 20 and one default', async () => {
   const { add, names } = await emptyBook();
   const outcomes = await Promise.all(
-    Array.from({ length: 22 }, () =>
-      add({ name: 'Lan', isDefault: true }).catch(({ code }) => code),
+    Array.from({ length: 22 }, (_, room) =>
+      add({ name: 'Lan', line2: String(room), isDefault: true }).catch(({ code }) => code),
     ),
   );
   expect(outcomes.filter((outcome) => outcome === 'address_book_full')).toHaveLength(2);

@@ -1,5 +1,6 @@
-import type { addressInput } from '@marketplace/contract';
+import { type addressInput, addressSnapshot } from '@marketplace/contract';
 import { desc, eq, sql } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
 import type { z } from 'zod';
 import { lockUser } from '../accounts/users';
 import type { Context, Transaction } from '../platform/context';
@@ -35,14 +36,18 @@ async function makeDefault({ db }: Transaction, userId: string, id: string) {
     .where(eq(addresses.userId, userId));
 }
 
+/** A repeat, as after a lost answer, finds the address that the first try made. */
 export async function addAddress(tx: Transaction, userId: string, input: AddressInput) {
-  const { length } = await lockBook(tx, userId);
-  if (length >= MAX_ADDRESSES) refuse('address_book_full');
-  const isDefault = length === 0 || input.isDefault === true;
+  const book = await lockBook(tx, userId);
+  const fields = addressSnapshot.parse({ ...input, line2: input.line2 || null });
+  const same = book.find((address) => isDeepStrictEqual(addressSnapshot.parse(address), fields));
+  if (same) return editAddress(tx, userId, same.id, input);
+  if (book.length >= MAX_ADDRESSES) refuse('address_book_full');
+  const isDefault = book.length === 0 || input.isDefault === true;
   const added = only(
     await tx.db
       .insert(addresses)
-      .values({ ...input, line2: input.line2 || null, userId, isDefault })
+      .values({ ...fields, userId, isDefault })
       .returning(),
   );
   if (isDefault) await makeDefault(tx, userId, added.id);

@@ -46,7 +46,7 @@ export const addressCalls = {
   add: defineCall({
     method: 'POST',
     path: '/addresses',
-    summary: 'Add an address. The first becomes the default',
+    summary: 'Add an address. The first becomes the default, and a repeat adds no second one',
     access: 'user',
     body: addressInput,
     answer: address,
