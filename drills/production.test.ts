@@ -13,7 +13,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createApi } from '../e2e/support/api';
-import { freePort } from '../scripts/support/postgres';
+import { createDatabase, freePort, query } from '../scripts/support/postgres';
 import { startDeployment } from './support/deployment';
 import { cleanUp, eventually, marketplace, temporaryFolder } from './support/processes';
 import { buy, download, publish, SHIPMENT, statementPaying, upload } from './support/trade';
@@ -183,7 +183,7 @@ test('a backup taken while the shop trades restores whole, with outgoing money p
   expect((await command(['restore', folder])).output).toContain('not empty');
 
   const elsewhere = {
-    DATABASE_URL: await deployment.database.create('restored'),
+    DATABASE_URL: await createDatabase(deployment.database.url, 'restored'),
     S3_URL: '',
     DATA_DIR: temporaryFolder(),
   };
@@ -202,9 +202,9 @@ test('a backup taken while the shop trades restores whole, with outgoing money p
     totalJpy: 2000,
   });
   expect(await download(restored, idImage)).toEqual(await download(seller, idImage));
-  for (const { url } of await deployment.database.query(
-    'select photo_urls->>0 as url from listings',
+  for (const { url } of await query(
     elsewhere.DATABASE_URL,
+    'select photo_urls->>0 as url from listings',
   )) {
     expect(await download(restored, url, 'card')).toEqual(await download(seller, url, 'card'));
   }

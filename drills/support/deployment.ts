@@ -2,13 +2,17 @@ import type { SellerType } from '@marketplace/contract';
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import pg from 'pg';
 import { openSession } from '../../apps/server/src/accounts/sessions';
 import { withInstallation } from '../../apps/server/src/cli/installation';
 import { transact } from '../../apps/server/src/platform/context';
 import { readyUser } from '../../apps/server/src/sandbox/readyUser';
 import { startPayPayMock } from '../../apps/server/src/testing/payPayMock';
-import { POSTGRES_REMEDY, providePostgres, startPostgres } from '../../scripts/support/postgres';
+import {
+  POSTGRES_REMEDY,
+  providePostgres,
+  query,
+  startPostgres,
+} from '../../scripts/support/postgres';
 import { defer, type Env, temporaryFolder } from './processes';
 import { gate, S3_KEYS, startS3, startSmtp } from './services';
 
@@ -18,19 +22,11 @@ export async function startDatabase() {
   const postgres = await startPostgres(programs);
   defer(postgres.remove);
 
-  async function query<Row extends object>(statement: string, url = postgres.url): Promise<Row[]> {
-    const client = new pg.Client(url);
-    await client.connect();
-    return (await client.query<Row>(statement).finally(() => client.end())).rows;
-  }
-
-  /** Answers the address of a new, empty database. */
-  async function create(name: string): Promise<string> {
-    await query(`create database ${name}`);
-    return new URL(name, postgres.url).href;
-  }
-
-  return { ...postgres, query, create, programs };
+  return {
+    ...postgres,
+    programs,
+    query: <Row extends object>(statement: string) => query<Row>(postgres.url, statement),
+  };
 }
 
 export type Deployment = Awaited<ReturnType<typeof startDeployment>>;

@@ -4,6 +4,7 @@ import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import type { Settings } from '../platform/context';
 import { SetupError } from '../platform/errors';
+import { typedPath } from '../platform/typedPath';
 
 const needs = (what: string) => ({ error: `set it to ${what}` });
 const digits = (count: number, what: string) => {
@@ -11,9 +12,6 @@ const digits = (count: number, what: string) => {
   return z.string(hint).regex(new RegExp(`^\\d{${count}}$`), hint);
 };
 const databaseUrl = z.url({ protocol: /^postgres(ql)?$/, ...needs('a postgres:// address') });
-
-/** npm runs scripts in the project's folder, but a relative path means the one it was typed in. */
-export const typedPath = (path: string): string => resolve(process.env.INIT_CWD ?? '', path);
 
 const port = z.coerce.number(needs('a port number')).int().min(0).max(65_535);
 

@@ -1,9 +1,9 @@
 import { konbiniSlip, paymentMethod, SECOND } from '@marketplace/contract';
-import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { z } from 'zod';
 import { SetupError } from '../platform/errors';
 import type { PaymentProvider } from '../platform/paymentProvider';
+import { typedPath } from '../platform/typedPath';
 
 const TIMEOUT = 25 * SECOND;
 
@@ -87,8 +87,8 @@ export function guardAdapter(adapter: unknown, timeout = TIMEOUT): PaymentProvid
 }
 
 /** The module's default export takes the settings and answers a provider. */
-export async function loadAdapter(typedPath: string, env: NodeJS.ProcessEnv) {
-  const path = resolve(env.INIT_CWD ?? '', typedPath);
+export async function loadAdapter(given: string, env: NodeJS.ProcessEnv) {
+  const path = typedPath(given);
   try {
     const { default: create } = await import(pathToFileURL(path).href);
     if (typeof create !== 'function') throw new Error('its default export is not a function');

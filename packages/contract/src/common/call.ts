@@ -29,6 +29,12 @@ export interface Call {
 
 export const defineCall = <const C extends Call>(call: C): C => call;
 
+/** A call's path with its `params` filled in. */
+export function pathOf({ path }: Call, params: object = {}): string {
+  const values = new Map(Object.entries(params));
+  return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(values.get(name)));
+}
+
 type Part = 'params' | 'query' | 'body' | 'upload';
 
 /** A schema's input is what its sender holds, and its output is what its receiver gets. */

@@ -1,8 +1,8 @@
 import type { Command } from 'commander';
 import { backUp } from '../../backups/backUp';
 import { restore } from '../../backups/restore';
+import { typedPath } from '../../platform/typedPath';
 import { databasePlace, openFileStore, withInstallation } from '../installation';
-import { typedPath } from '../settings';
 
 export function addBackupCommands(program: Command): void {
   program

@@ -3,9 +3,9 @@ import type { Command } from 'commander';
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { refuse, SetupError } from '../../platform/errors';
+import { typedPath } from '../../platform/typedPath';
 import { importStatement } from '../../statements/importStatement';
 import { withInstallation } from '../installation';
-import { typedPath } from '../settings';
 
 async function readStatementFile(path: string): Promise<Buffer> {
   const stats = await stat(path).catch(() => undefined);

@@ -1,5 +1,5 @@
 import type { Call } from '@marketplace/contract';
-import type { Parts } from '../../sandbox/client';
+import type { Parts } from '../../sandbox/callRequest';
 import type { Actor } from '../shop';
 import { type Member, type Scene, signedIn } from './scene';
 
