@@ -1,11 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { LocalFile } from './types';
 
-/** Asks for one file of these MIME types. Answers `undefined` if none is chosen. */
-export async function pickDocument(
-  types: string[] = ['*/*'],
-): Promise<(LocalFile & { size?: number }) | undefined> {
-  const { assets } = await getDocumentAsync({ type: types, base64: false });
+/** Asks for one file of any type, since phones disagree on a CSV's. Answers `undefined` if none is chosen. */
+export async function pickDocument(): Promise<(LocalFile & { size?: number }) | undefined> {
+  const { assets } = await getDocumentAsync({ base64: false });
   const [asset] = assets ?? [];
   if (!asset) return undefined;
   const { uri, name, size, mimeType } = asset;
