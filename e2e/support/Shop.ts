@@ -78,7 +78,7 @@ export class Shop {
 
   async order(
     buyer: Actor,
-    listing: Listing,
+    listing: Pick<Listing, 'id' | 'priceJpy' | 'shippingFeeJpy'>,
     { quantity = 1, ...choices }: Partial<NewOrder> = {},
   ): Promise<Order> {
     const { items } = await buyer.api(addressCalls.list);

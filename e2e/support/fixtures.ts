@@ -9,7 +9,7 @@ import {
 import { startSandbox } from './sandbox';
 import { Shop } from './Shop';
 
-interface OpenOptions extends BrowserContextOptions {
+export interface OpenOptions extends BrowserContextOptions {
   /** Who is signed in. Left out, a guest. */
   as?: Session;
   /** By default the account's, or English. Null is a fresh install, which shows the picker. */

@@ -34,12 +34,18 @@ const phone = {
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
 
+interface AppState {
+  user?: User | null;
+  token?: string;
+  language?: Language;
+}
+
 /** Opens the whole app at a link. `user: null` is a guest. */
 export async function renderApp(
   link: string,
-  { user = aUser(), language = 'en' }: { user?: User | null; language?: Language } = {},
+  { user = aUser(), token = 'token', language = 'en' }: AppState = {},
 ): Promise<void> {
-  sessionStore.set(user && { token: 'token', user });
+  sessionStore.set(user && { token, user });
   await showLanguage(language, true);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(serverUrl(link));
   render(

@@ -1,0 +1,86 @@
+import { DAY, disputeCalls, sellerCalls, statementCalls } from '@marketplace/contract';
+import type { Chapter } from './chapter';
+import { found } from './scenes';
+
+export const deciding: Chapter = async ({ shop, visit, demo, words }) => {
+  const { bank, operator, payouts } = words;
+  const as = await demo('operator');
+  const cases = (await as.api(sellerCalls.queue)).items;
+  const identity = found(cases.find(({ kind }) => kind !== 'import'));
+  const desk = await visit(`/console/verifications/${identity.id}`, { as, onLaptop: true });
+  await desk.press(operator.reject);
+  await desk.seeAndClose('console-verifications-reject');
+  await desk.press(operator.approve);
+  await desk.seeAndClose('console-verifications-approve');
+
+  await desk.go(`/disputes/${found((await as.api(disputeCalls.queue)).items[0]).id}`);
+  await desk.see('console-disputes-one');
+  await desk.go('/console/lookup?q=buyer@demo.example');
+  await desk.see('console-lookup-found');
+
+  await desk.go('/console/statements');
+  await desk.pressRow(bank.statements.lines);
+  await desk.seeAndClose('console-statements-lines');
+  await desk.go('/console/suspense');
+  await desk.press(bank.suspense.find);
+  await desk.seeAndClose('console-suspense-assign');
+  await desk.press(bank.suspense.return);
+  await desk.seeAndClose('console-suspense-return');
+
+  const { order } = await shop.sale('shipped');
+  const body = { orderNumber: order.number, amountJpy: order.totalJpy };
+  await as.api(statementCalls.recordChargeback, { body });
+  await desk.go('/console/reversals');
+  await desk.see('console-reversals-waiting');
+  await desk.press(bank.reversals.decide);
+  await desk.seeAndClose('console-reversals-decide');
+  await desk.press(bank.reversals.record);
+  await desk.seeAndClose('console-reversals-record');
+
+  await desk.go('/console/finance');
+  await desk.press(payouts.movement.record);
+  await desk.seeAndClose('console-finance-movement');
+};
+
+/** Moves the sandbox's clock, so it comes last. */
+export const payingOut: Chapter = async ({ shop, visit, newcomer, words }) => {
+  const { common, payouts } = words;
+  const { form, operator } = payouts;
+  const sale = await shop.sale('completed', { seller: await newcomer('individual') });
+  const seller = await visit('/payout-account', { as: sale.seller });
+  await seller.press(form.kinds.other, 'tab');
+  await seller.see('payout-account-bank');
+  await seller.pressRow(`${form.bank}: `);
+  await seller.seeAndClose('payout-account-banks');
+  await seller.press(form.kinds.yucho, 'tab');
+  await seller.type(form.yuchoSymbol, '14030');
+  await seller.type(form.yuchoNumber, '12345671');
+  await seller.type(form.holder, 'Nguyễn Thị Lan');
+  await seller.press(form.review);
+  await seller.find(form.save).waitFor();
+  await seller.see('payout-account-review');
+  await seller.press(form.save);
+  await seller.press(common.code.use);
+  await seller.press(common.confirm);
+  await seller.find(payouts.account.change).waitFor();
+  await seller.see('payout-account-saved');
+
+  await shop.advanceClock(7 * DAY);
+  const desk = await visit('/console/payouts', { as: await newcomer('operator'), onLaptop: true });
+  await desk.see('console-payouts-waiting');
+  await desk.press(payouts.pause.pause);
+  await desk.seeAndClose('console-payouts-pause');
+  await desk.press(operator.export);
+  await desk.press(common.code.use);
+  await desk.page.getByRole('dialog').getByRole('button', { name: operator.freeze }).click();
+  await desk.find(operator.markRestSent).waitFor();
+  await desk.see('console-payouts-batch');
+  await desk.press(operator.failed);
+  await desk.seeAndClose('console-payouts-failed');
+
+  await seller.go('/earnings');
+  await seller.press(payouts.earnings.parts.payouts, 'tab');
+  await seller.see('earnings-history');
+  await seller.pressRow(payouts.earnings.orderCount_other.replace(/s$/, ''));
+  await seller.seeAndClose('earnings-payout');
+};
