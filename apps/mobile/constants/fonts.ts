@@ -5,6 +5,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { Language } from '@marketplace/contract';
 import { FontDisplay } from 'expo-font';
 import { Platform, type TextStyle } from 'react-native';
+import { scalable } from './scalable';
 import { tones } from './theme';
 
 // Without it a browser hides the text until its font arrives.
@@ -43,6 +44,6 @@ export function fontFor(language: Language, weight: FontWeight): TextStyle {
 /** For typed text. Below 16 pixels, Safari on a phone zooms in on the field. */
 export const inputFont = (language: Language): TextStyle => ({
   ...fontFor(language, 'regular'),
-  fontSize: 16,
+  fontSize: scalable(16),
   color: tones.ink,
 });

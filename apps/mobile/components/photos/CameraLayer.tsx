@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Button, IconButton, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useScreenReader';
 import { haptics } from '@/lib/haptics';
 import type { LocalPhoto } from '@/lib/photos/localPhoto';
 import { DarkLayer } from './DarkLayer';
@@ -29,6 +30,7 @@ export function CameraLayer({ onPhotos, guide, onClose, onLibrary, ...initial }:
   const [facing, setFacing] = useState(initial.facing ?? 'back');
   const [state, setState] = useState<'busy' | 'ready' | 'failed'>('busy');
   const [taken, setTaken] = useState(0);
+  useAnnouncement(state === 'failed' && t('photos.cameraFailed'));
 
   async function shoot() {
     setState('busy');

@@ -32,18 +32,32 @@ export function PhotoTile({ photos, photo, number, isCover, onPress }: Props) {
 
   return (
     <View className="aspect-square overflow-hidden rounded-card border border-line bg-fill">
-      <Pressable
-        role={onPress ? 'button' : 'img'}
-        aria-label={t(onPress ? 'photos.arrange' : 'photos.numbered', { number })}
-        disabled={!onPress}
-        onPress={onPress}
-        className="flex-1 justify-center active:opacity-70"
+      <View
+        accessible={!onPress}
+        aria-hidden={Boolean(onPress)}
+        role="img"
+        aria-label={t('photos.numbered', { number })}
+        className="flex-1 justify-center"
       >
         {!(failed && !canRetry(photo)) && <Picture photos={photos} photo={photo} />}
-      </Pressable>
+      </View>
+      {onPress && (
+        <Pressable
+          role="button"
+          aria-label={t('photos.arrange', { number })}
+          onPress={onPress}
+          className="absolute inset-0 active:bg-surface/30"
+        />
+      )}
       {isCover && photo.status === 'done' && (
         <View className="absolute inset-x-0 bottom-0 bg-brand" style={{ pointerEvents: 'none' }}>
-          <Text variant="caption" weight="semibold" tone="inverse" className="text-center">
+          <Text
+            variant="caption"
+            weight="semibold"
+            tone="inverse"
+            maxFontSizeMultiplier={1.3}
+            className="text-center"
+          >
             {t('photos.cover')}
           </Text>
         </View>
@@ -53,6 +67,8 @@ export function PhotoTile({ photos, photo, number, isCover, onPress }: Props) {
           accessible
           role="progressbar"
           aria-label={t('photos.uploading', { number })}
+          aria-valuemin={0}
+          aria-valuemax={100}
           aria-valuenow={percent}
           className="absolute inset-x-2 bottom-2 h-2 overflow-hidden rounded-full bg-surface"
         >
@@ -67,7 +83,7 @@ export function PhotoTile({ photos, photo, number, isCover, onPress }: Props) {
           className="absolute inset-0 items-center justify-center bg-black/60 pt-4 active:opacity-70"
         >
           <Icon name="refresh" size={24} tone="inverse" />
-          <Text variant="caption" weight="semibold" tone="inverse">
+          <Text variant="caption" weight="semibold" tone="inverse" maxFontSizeMultiplier={1.3}>
             {t('common.retry')}
           </Text>
         </Pressable>

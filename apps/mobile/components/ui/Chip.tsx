@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 import { tints, type Tint } from '@/constants/theme';
+import { haptics } from '@/lib/haptics';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -30,7 +31,10 @@ export function Chip({
       aria-checked={selected}
       aria-label={accessibilityLabel}
       disabled={disabled}
-      onPress={onPress}
+      onPress={() => {
+        if (selected !== undefined) haptics.tap();
+        onPress();
+      }}
       className="min-h-11 max-w-full justify-center active:opacity-70"
     >
       <View

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/hooks/useCall';
 import { useUser } from '@/hooks/useSession';
 import { isRefusal } from '@/lib/api';
+import { haptics } from '@/lib/haptics';
 import { Button } from './Button';
 import { CodeField } from './CodeField';
 import { Dialog } from './Dialog';
@@ -26,7 +27,14 @@ function OpenCodeDialog({ onClose, onSubmit, confirmLabel }: CodeDialogProps) {
   const { mutate: sendCode, ...sending } = useAction(accountCalls.sendConfirmationCode, {
     invalidates: [],
   });
-  const submit = useMutation({ mutationFn: onSubmit, onSuccess: () => onClose() });
+  const submit = useMutation({
+    mutationFn: onSubmit,
+    onSuccess() {
+      haptics.success();
+      onClose();
+    },
+    onError: () => haptics.error(),
+  });
   const error = submit.error ?? sending.error;
 
   useEffect(() => sendCode({}), [sendCode]);

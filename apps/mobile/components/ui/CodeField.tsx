@@ -24,7 +24,9 @@ export function CodeField({ value, onChangeText, onSubmit, error }: CodeFieldPro
               key={index}
               className={`min-h-14 max-w-14 flex-1 items-center justify-center rounded-t-card border-b-2 bg-fill ${index <= digits.length ? 'border-brand' : 'border-line-strong'}`}
             >
-              <Text variant="title">{digits[index]}</Text>
+              <Text variant="title" maxFontSizeMultiplier={1.6}>
+                {digits[index]}
+              </Text>
             </View>
           ))}
         </View>

@@ -1,29 +1,40 @@
 import { countCharacters } from '@marketplace/contract';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useId, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { inputFont } from '@/constants/fonts';
 import { tones } from '@/constants/theme';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useAnnouncement } from '@/hooks/useScreenReader';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** Shows a `Refusal`, an error code or worded text, and nothing when there is no error. */
-export function ErrorText({ error, className = '' }: { error: unknown; className?: string }) {
+interface ErrorTextProps {
+  error: unknown;
+  id?: string;
+  className?: string;
+}
+
+function ShownError({ error, id, className = '' }: ErrorTextProps) {
   const errorText = useErrorText();
-  if (!error) return null;
+  const text = errorText(error);
+  useAnnouncement(text);
   return (
-    <View accessible role="alert" aria-live="assertive" className={`flex-row gap-1.5 ${className}`}>
+    <View accessible role="alert" id={id} className={`flex-row gap-1.5 ${className}`}>
       <View className="pt-0.5">
         <Icon name="alert-circle" size={16} tone="danger" />
       </View>
       <Text variant="small" tone="danger" className="shrink">
-        {errorText(error)}
+        {text}
       </Text>
     </View>
   );
 }
+
+/** Shows and says a `Refusal`, an error code or worded text, and nothing when there is no error. */
+export const ErrorText = (props: ErrorTextProps) =>
+  props.error ? <ShownError {...props} /> : null;
 
 export interface LabelledProps {
   label: string;
@@ -40,13 +51,14 @@ export function Labelled({
   hint,
   error,
   corner,
+  noteId,
   className = '',
   children,
-}: LabelledProps & { corner?: ReactNode; children: ReactNode }) {
+}: LabelledProps & { corner?: ReactNode; noteId?: string; children: ReactNode }) {
   const { t } = useTranslation();
   return (
     <View className={`gap-1.5 ${className}`}>
-      <View className="flex-row items-baseline gap-2">
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
         <Text variant="label" className="shrink">
           {label}
         </Text>
@@ -56,9 +68,9 @@ export function Labelled({
         {corner}
       </View>
       {children}
-      <ErrorText error={error} />
+      <ErrorText error={error} id={noteId} />
       {hint ? (
-        <Text variant="small" tone="muted">
+        <Text variant="small" tone="muted" id={error ? undefined : noteId}>
           {hint}
         </Text>
       ) : null}
@@ -91,6 +103,7 @@ export function Field({
   ...input
 }: FieldProps) {
   const language = useLanguage();
+  const noteId = useId();
   const [focused, setFocused] = useState(false);
   const length = countCharacters(input.value ?? '');
   const border = error ? 'border-brand' : focused ? 'border-ink' : 'border-line-strong';
@@ -105,12 +118,13 @@ export function Field({
   );
 
   return (
-    <Labelled {...{ label, optional, hint, error, className }} corner={counter}>
+    <Labelled {...{ label, optional, hint, error, className, noteId }} corner={counter}>
       <View className={`flex-row items-center gap-2 px-3.5 ${box}`}>
         {prefix ? <Text tone="muted">{prefix}</Text> : null}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          aria-describedby={error || hint ? noteId : undefined}
           placeholderTextColor={tones.muted}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           {...input}

@@ -1,6 +1,8 @@
-import { createContext, use, useEffect, useId, type ReactNode } from 'react';
+import { createContext, use, useEffect, useId, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useScreenInView } from '@/hooks/useScreenInView';
+import { rememberFocus } from '@/lib/screenReader';
 import { createStore, useStore } from '@/lib/store';
 
 const openLayers = createStore<string[]>([]);
@@ -33,16 +35,22 @@ export function LayerProvider({
 
 interface LayerProps {
   label: string;
-  /** Called for Android's back button and the Escape key. */
+  /** Called for Android's back button, VoiceOver's scrub and the Escape key. */
   onClose: () => void;
   children: ReactNode;
 }
 
-/** A full-window modal that keeps focus inside it and stays clear of the keyboard. */
+/**
+ * A full-window modal that keeps focus inside it and stays clear of the keyboard. It measures its
+ * own safe area, since it also covers the ribbons that keep a screen from the status bar.
+ */
 export function Layer({ label, onClose, children }: LayerProps) {
   const id = useId();
   const visible = useScreenInView();
   const hostsOverlays = use(OverlayContent) !== null && visible;
+  const [returnFocus] = useState(rememberFocus);
+
+  useEffect(() => returnFocus, [returnFocus]);
 
   useEffect(() => {
     if (!hostsOverlays) return;
@@ -59,10 +67,16 @@ export function Layer({ label, onClose, children }: LayerProps) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        {children}
-      </KeyboardAvoidingView>
-      <Overlays layer={id} />
+      <SafeAreaProvider>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={{ flex: 1 }}
+          onAccessibilityEscape={onClose}
+        >
+          {children}
+        </KeyboardAvoidingView>
+        <Overlays layer={id} />
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -6,6 +6,8 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useScreenInView } from '@/hooks/useScreenInView';
+import { useReadingStart } from '@/hooks/useScreenReader';
 import { IconButton } from './Button';
 import { GradientHeader } from './GradientHeader';
 import { Text } from './Text';
@@ -41,21 +43,30 @@ function Header({ title, header, actions, onBack }: ScreenProps) {
   const back = onBack ?? (isTab ? undefined : goBack);
   const gradient = header ? header === 'gradient' : isTab;
   const tone = gradient ? 'inverse' : 'ink';
+  const inView = useScreenInView();
+  const start = useReadingStart<View>(inView && !isTab && title);
 
   const row = (
     <View className={`min-h-14 flex-row items-center gap-1 pr-2 ${back ? 'pl-1' : 'pl-5'}`}>
       {back && (
         <IconButton icon="chevron-back" tone={tone} label={t('common.back')} onPress={back} />
       )}
-      <Text
+      <View
+        ref={start}
+        accessible
         role={title ? 'heading' : undefined}
-        variant={back ? 'heading' : 'title'}
-        tone={tone}
-        numberOfLines={2}
-        className="flex-1"
+        tabIndex={-1}
+        className="flex-1 web:outline-none"
       >
-        {title}
-      </Text>
+        <Text
+          variant={back ? 'heading' : 'title'}
+          tone={tone}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Text>
+      </View>
       {actions}
     </View>
   );
@@ -92,6 +103,7 @@ export function Screen(props: ScreenProps) {
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          className="flex-1"
           // So that a page of text alone can be scrolled from a keyboard.
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -103,12 +115,16 @@ export function Screen(props: ScreenProps) {
         <View className="flex-1">{children}</View>
       )}
       {footer ? (
-        <View
-          className="gap-2 border-t border-line bg-surface px-4 pt-3"
-          style={{ paddingBottom: Math.max(bottom, 12) }}
+        // With large text a footer could fill the window, so past half of it the footer scrolls.
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          className="max-h-[50%] shrink-0 grow-0 border-t border-line bg-surface"
         >
-          {footer}
-        </View>
+          <View className="gap-2 px-4 pt-3" style={{ paddingBottom: Math.max(bottom, 12) }}>
+            {footer}
+          </View>
+        </ScrollView>
       ) : null}
     </View>
   );

@@ -5,6 +5,7 @@ import { IconButton } from './Button';
 import { Layer } from './Layer';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
+import { TypedFields, useDismissal } from './unsaved';
 
 interface SheetProps {
   open: boolean;
@@ -18,33 +19,43 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet that scrolls. Its content is mounted only while it is open. */
-export function Sheet({ open, onClose, title, top, footer, tall = false, children }: SheetProps) {
+function OpenSheet({ onClose, title, top, footer, tall = false, children }: SheetProps) {
   const { t } = useTranslation();
-  if (!open) return null;
+  const { typed, dismiss } = useDismissal(onClose);
   const header = (
     <View className="bg-surface">
       <View className="flex-row items-center pb-1 pl-5 pr-2">
-        <Text role="heading" variant="heading" className="flex-1">
+        <Text
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={1.4}
+          numberOfLines={3}
+          className="flex-1"
+        >
           {title}
         </Text>
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
       </View>
       {top ? <View className="px-5 pb-2">{top}</View> : null}
     </View>
   );
   return (
-    <Layer label={title} onClose={onClose}>
+    <Layer label={title} onClose={dismiss}>
       <SheetPanel
         tall={tall}
-        onClose={onClose}
+        onDismiss={dismiss}
         header={header}
         footer={
           footer ? <View className="gap-2 border-t border-line px-5 py-3">{footer}</View> : null
         }
       >
-        <View className="gap-4 px-5 pb-5 pt-1">{children}</View>
+        <View className="gap-4 px-5 pb-5 pt-1">
+          <TypedFields value={typed}>{children}</TypedFields>
+        </View>
       </SheetPanel>
     </Layer>
   );
 }
+
+/** A bottom sheet that scrolls. Its content is mounted only while it is open. */
+export const Sheet = (props: SheetProps) => (props.open ? <OpenSheet {...props} /> : null);

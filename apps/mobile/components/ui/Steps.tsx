@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useReadingStart } from '@/hooks/useScreenReader';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -11,8 +12,16 @@ const Line = ({ drawn, done }: { drawn: boolean; done: boolean }) => (
 export function Steps({ labels, current }: { labels: string[]; current: number }) {
   const { t } = useTranslation();
   const position = t('common.stepOf', { step: current + 1, total: labels.length });
+  const start = useReadingStart<View>(current > 0 && position);
   return (
-    <View accessible role="img" aria-label={`${position}: ${labels[current]}`} className="flex-row">
+    <View
+      ref={start}
+      tabIndex={-1}
+      accessible
+      role="img"
+      aria-label={`${position}: ${labels[current]}`}
+      className="flex-row web:outline-none"
+    >
       {labels.map((label, index) => {
         const done = index < current;
         const tone = index === current ? 'brand' : 'muted';
@@ -34,7 +43,12 @@ export function Steps({ labels, current }: { labels: string[]; current: number }
               </View>
               <Line drawn={index < labels.length - 1} done={done} />
             </View>
-            <Text variant="caption" tone={tone} className="px-1 text-center">
+            <Text
+              variant="caption"
+              tone={tone}
+              maxFontSizeMultiplier={1.2}
+              className="px-1 text-center"
+            >
               {label}
             </Text>
           </View>

@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { haptics } from '@/lib/haptics';
 import { Text } from './Text';
 
 interface TabsProps<Value extends string> {
@@ -37,10 +38,18 @@ function TabRow<Value extends string>({
             key={option.value}
             role="tab"
             aria-selected={selected}
-            onPress={() => onChange(option.value)}
+            onPress={() => {
+              haptics.tap();
+              onChange(option.value);
+            }}
             className={`min-h-11 flex-1 justify-center px-1 active:opacity-70 ${looks[look][selected ? 'on' : 'off']}`}
           >
-            <Text variant="label" tone={selected ? 'brand' : 'muted'} className="text-center">
+            <Text
+              variant="label"
+              tone={selected ? 'brand' : 'muted'}
+              maxFontSizeMultiplier={1.4}
+              className="text-center"
+            >
               {option.label}
             </Text>
           </Pressable>

@@ -1,6 +1,7 @@
 import type { Language } from '@marketplace/contract';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { fontFor, type FontWeight } from '@/constants/fonts';
+import { scalable } from '@/constants/scalable';
 import { textStyles, tones, type TextVariant, type Tone } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 
@@ -19,12 +20,18 @@ export function Text({ variant = 'body', tone = 'ink', weight, lang, style, ...p
   const reader = useLanguage();
   const japanese = typeof props.children === 'string' && JAPANESE.test(props.children);
   const language = japanese ? 'ja' : (lang ?? reader);
-  const { weight: usualWeight, ...size } = textStyles[variant];
+  const usual = textStyles[variant];
+  const look = {
+    fontSize: scalable(usual.fontSize, props.maxFontSizeMultiplier),
+    lineHeight: scalable(usual.lineHeight, props.maxFontSizeMultiplier),
+    color: tones[tone],
+  };
   return (
     <NativeText
+      aria-level={props.role === 'heading' ? 2 : undefined}
       {...props}
       {...(language !== reader && { lang: language, accessibilityLanguage: language })}
-      style={[size, fontFor(language, weight ?? usualWeight), { color: tones[tone] }, style]}
+      style={[look, fontFor(language, weight ?? usual.weight), style]}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { use } from 'react';
 import {
   useController,
   useFormState,
@@ -7,6 +8,7 @@ import {
 } from 'react-hook-form';
 import { Button, type ButtonProps } from './Button';
 import { ErrorText, Field, type FieldProps } from './Field';
+import { TypedFields } from './unsaved';
 
 interface InForm<Values extends FieldValues, Checked> {
   control: Control<Values, unknown, Checked>;
@@ -22,12 +24,15 @@ export function FormField<Values extends FieldValues, Checked>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const typed = use(TypedFields);
   return (
     <Field
       ref={ref}
       value={String(value ?? '')}
       onChangeText={(text) => {
         onChange(text);
+        if (text) typed?.add(name);
+        else typed?.delete(name);
         onChangeText?.(text);
       }}
       onBlur={onBlur}

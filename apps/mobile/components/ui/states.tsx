@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useAnnouncement } from '@/hooks/useScreenReader';
 import { isRefusal } from '@/lib/api';
 import { Button } from './Button';
 import { RoundIcon, type IconName } from './Icon';
@@ -48,6 +49,7 @@ function OfflineState({ onRetry }: { onRetry?: () => unknown }) {
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
+  useAnnouncement(errorText(error));
   if (isRefusal(error, 'offline')) return <OfflineState onRetry={onRetry} />;
   return (
     <View role="alert">

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { tints, type Tint, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useScreenReader';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -74,6 +75,7 @@ interface NoticeProps {
 }
 
 export function Notice({ tone = 'info', icon, title, message, children }: NoticeProps) {
+  useAnnouncement(tone === 'danger' && (title ?? message));
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

@@ -1,7 +1,8 @@
 import { SECOND } from '@marketplace/contract';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { announce } from '@/lib/screenReader';
 import { createStore, useStore } from '@/lib/store';
 import { Text } from './Text';
 
@@ -10,7 +11,7 @@ export const shownToast = createStore<{ text: string } | null>(null);
 /** Says briefly that something was done. A refusal belongs beside its action instead. */
 export function toast(text: string): void {
   shownToast.set({ text });
-  AccessibilityInfo.announceForAccessibility(text);
+  announce(text);
 }
 
 export function ToastHost() {
@@ -29,7 +30,8 @@ export function ToastHost() {
       className="absolute inset-x-4 items-center"
       style={{ bottom: insets.bottom + 92, pointerEvents: 'none' }}
     >
-      <View role="status" className="max-w-md rounded-panel bg-ink px-4 py-3">
+      {/* A browser does not read out a `status` that arrives together with its text. */}
+      <View role="alert" className="max-w-md rounded-panel bg-ink px-4 py-3">
         <Text variant="label" tone="inverse">
           {current.text}
         </Text>

@@ -1,0 +1,25 @@
+import { SECOND } from '@marketplace/contract';
+import { useEffect, useRef } from 'react';
+import type { HostInstance } from 'react-native';
+import { announce, readFrom } from '@/lib/screenReader';
+
+// After the first paint, which moving the focus would hold up.
+const FOCUS_DELAY = 0.3 * SECOND;
+
+/** Has a screen reader say this as it appears or changes. */
+export function useAnnouncement(text: string | false | undefined): void {
+  useEffect(() => {
+    if (text) announce(text);
+  }, [text]);
+}
+
+/** A ref for where a screen reader starts on each new `page`. Give the view `tabIndex={-1}`. */
+export function useReadingStart<Start extends HostInstance>(page: string | false) {
+  const start = useRef<Start>(null);
+  useEffect(() => {
+    if (!page) return;
+    const timer = setTimeout(() => start.current && readFrom(start.current), FOCUS_DELAY);
+    return () => clearTimeout(timer);
+  }, [page]);
+  return start;
+}

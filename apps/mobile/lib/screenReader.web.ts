@@ -1,0 +1,24 @@
+/** A browser reads out what is drawn with `role="alert"`. */
+export const announce = (): void => undefined;
+
+export function readFrom(element: HTMLElement): void {
+  if (document.activeElement?.matches('input, textarea, [role=dialog] *')) return;
+  element.focus({ preventScroll: true });
+}
+
+/** react-native-web's modal looks too late, once a field inside it has taken the focus. */
+export function rememberFocus(): () => void {
+  const opener = document.activeElement;
+  return () => {
+    if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+  };
+}
+
+// react-native-web lets the space bar press only buttons.
+document.addEventListener('keydown', (event) => {
+  const { key, target, repeat } = event;
+  if (key !== ' ' || !(target instanceof HTMLElement)) return;
+  if (!target.matches('[role=checkbox], [role=radio], [role=switch], [role=tab]')) return;
+  event.preventDefault();
+  if (!repeat) target.click();
+});
