@@ -108,7 +108,8 @@ export const orders = pgTable(
       .where(sql`paid_at is null`),
     index().on(table.listingId).where(isOpen),
     index().on(table.paymentDeadline).where(isUnpaidTransfer),
-    index().on(table.sellerId, table.number).where(isOpen),
+    // With the last two, Earnings adds up what is held from the index alone.
+    index().on(table.sellerId, table.number, table.status, table.payoutJpy).where(isOpen),
     index()
       .on(table.sellerId, table.completedAt, table.id)
       .where(sql`status = 'completed' and payout_id is null`),

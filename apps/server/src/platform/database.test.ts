@@ -1,7 +1,15 @@
 import { eq, sql } from 'drizzle-orm';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, expect, test, vi } from 'vitest';
 import { onPostgres, openTestDatabase } from '../testing/databases';
-import { databaseError, type Db, lookUp, preparedForFields, preparedWrite } from './database';
+import {
+  databaseError,
+  type Db,
+  lookUp,
+  preparedForFields,
+  preparedWrite,
+  sideBySide,
+} from './database';
 import { dueWork, facts } from './tables';
 
 const database = await openTestDatabase();
@@ -52,6 +60,21 @@ test('a write that never reaches the database undoes its transaction too', async
   });
   await expect(work).rejects.toThrow('No value for placeholder');
   expect(await read(outside, { name: 'first' })).toEqual([]);
+});
+
+test('when one of several tasks fails, none of the others writes after the rollback', async () => {
+  const failing = async (db: Db) => void (await db.execute(sql`select 1 / 0`));
+  async function slow(db: Db) {
+    await write(on(db), { name: 'beside', value: '1' }).catch(() => {});
+    await sleep(50);
+    await write(on(db), { name: 'late', value: '1' });
+  }
+  const error = await database
+    .transaction((db) => sideBySide([failing(db), slow(db)]))
+    .catch(databaseError);
+  expect(error).toMatchObject({ code: '22012' });
+  await sleep(100);
+  expect(await read(outside, { name: 'late' })).toEqual([]);
 });
 
 test('a statement for some fields sets a null, and leaves out what is undefined', async () => {

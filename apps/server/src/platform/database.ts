@@ -83,6 +83,13 @@ export function preparedWrite(build: Build<unknown>) {
   };
 }
 
+/**
+ * For tasks of several statements each in one transaction, which then travel together. If one
+ * fails, the others are waited for, or they would go on after the rollback.
+ */
+export const sideBySide = <T>(tasks: Promise<T>[]): Promise<T[]> =>
+  Promise.all(tasks).finally(() => Promise.allSettled(tasks));
+
 /** For an insert or update whose fields vary: there is one statement for each set of fields. */
 export function preparedForFields<Table extends PgTable, T>(
   table: Table,

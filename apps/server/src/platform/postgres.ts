@@ -15,6 +15,7 @@ import {
 const POOL_SIZE = 19;
 const PATIENCE = 10_000;
 const MIGRATION_LOCK = 7_401_001;
+const ALREADY_FAILED = '25P02';
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 3;
 
@@ -78,11 +79,14 @@ export async function openPostgres(url: string): Promise<Database> {
   async function commitOrThrow<T>(client: pg.PoolClient, db: Db, work: (db: Db) => Promise<T>) {
     const statements = [heardLater(client.query(BEGIN))];
     underWay.set(db, statements);
-    // Whatever fails after a failed statement only echoes it, so the earliest error is thrown.
-    const result = await work(db).finally(async () => {
-      underWay.delete(db);
-      for (const statement of statements) await statement;
-    });
+    const result = work(db).finally(() => underWay.delete(db));
+    await result.catch(() => {});
+    const errors = (await Promise.allSettled([...statements, result])).flatMap(
+      (outcome): unknown[] => (outcome.status === 'rejected' ? [outcome.reason] : []),
+    );
+    // Whatever is sent after a failed statement only echoes it.
+    if (errors.length > 0)
+      throw errors.find((error) => databaseError(error).code !== ALREADY_FAILED) ?? errors[0];
     const { command } = await client.query('commit');
     if (command !== 'COMMIT') throw new Error('A failed statement was ignored in a transaction');
     return result;

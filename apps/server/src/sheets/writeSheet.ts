@@ -7,7 +7,7 @@ import {
   sheetLimits,
 } from '@marketplace/contract';
 import { stringify } from 'csv-stringify/sync';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import writeXlsxFile, { type Cell as WorkbookCell } from 'write-excel-file/node';
 import { listings } from '../listings/tables';
 import { wording } from '../locales';
@@ -32,7 +32,7 @@ export async function rowsToExport(
   const rows = await context.db
     .select()
     .from(listings)
-    .where(and(eq(listings.sellerId, sellerId), ne(listings.status, 'deleted')))
+    .where(and(eq(listings.sellerId, sellerId), isNull(listings.deletedAt)))
     .orderBy(listings.id)
     .limit(sheetLimits.rows)
     .offset((part - 1) * sheetLimits.rows);

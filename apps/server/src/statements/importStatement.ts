@@ -9,7 +9,7 @@ import { defineJob, schedule, unschedule, worker } from '../platform/jobs';
 import type { UploadedFile } from '../platform/uploads';
 import { applyCorrection } from './corrections';
 import { sumOf, withStatements } from './lines';
-import { matchCredit } from './matchCredit';
+import { matchCredits } from './matchCredits';
 import { plainText } from './reading/cells';
 import { readStatement } from './reading/readStatement';
 import { type Identified, identifier, recordLines } from './recordLines';
@@ -22,7 +22,7 @@ import {
 
 const LINES_PER_STEP = 500;
 /** Few, since their buyers and orders stay locked until the step ends. */
-const MATCHES_PER_STEP = 10;
+const MATCHES_PER_STEP = 40;
 
 /** Finishes an import whose process stopped halfway. */
 const finishJob = defineJob('statement.finish');
@@ -70,15 +70,11 @@ async function settleNext(tx: Transaction, id: string): Promise<ImportRow | unde
     // Corrections sort first, so a credit that the same file takes back never pays its order.
     .orderBy(lines.kind, lines.day, lines.row)
     .limit(MATCHES_PER_STEP);
-  if (pending.length === 0) return countMatches(tx, id);
-  for (const line of pending) {
-    if (line.kind === 'credit' && line.orderId) await matchCredit(tx, line, line.orderId);
-    else {
-      // It may change the lines after it, so those are read again.
-      await applyCorrection(tx, line);
-      break;
-    }
-  }
+  const [first] = pending;
+  if (!first) return countMatches(tx, id);
+  // A correction may change the lines after it, so those are read again.
+  if (first.kind === 'correction') await applyCorrection(tx, first);
+  else await matchCredits(tx, pending);
   return undefined;
 }
 

@@ -170,6 +170,41 @@ describe('a transfer imported after its order expired', () => {
     expect((await seller.call(listingCalls.get, { params })).stock).toBe(3);
   });
 
+  it('takes the last units in the order of the rows, among credits for waiting orders', async () => {
+    const { payer, listing } = await bank.transferOrder();
+    const rival = await placeOrder(await shop.user(), listing, {
+      quantity: 2,
+      paymentMethod: 'bank_transfer',
+    });
+    await shop.advance(5 * DAY);
+    const day = japanDay(shop.context.clock.now());
+    await placeOrder(await shop.user(), listing, { quantity: 2 });
+    const [whole, inParts, over] = [
+      await bank.transferOrder(),
+      await bank.transferOrder(),
+      await bank.transferOrder(),
+    ];
+
+    const result = await bank.receive(
+      [whole.payer, 3500, day],
+      [inParts.payer, 3000, day],
+      [inParts.payer, 500, day],
+      [payer, 3500, day],
+      [`${rival.payment?.referenceCode} ﾚ`, 3500, day],
+      [over.payer, 4000, day],
+      [whole.payer, 3500, day],
+    );
+    expect((await result.lines()).map(({ outcome }) => outcome)).toEqual([
+      'paid',
+      'part_paid',
+      'paid',
+      'reordered',
+      'refunded',
+      'overpaid',
+      'refunded',
+    ]);
+  });
+
   it.each(['dated too late', 'a part payment', 'for goods now sold'])(
     'is refunded if it is %s',
     async (fault) => {

@@ -1,0 +1,2 @@
+DROP INDEX "orders_seller_id_number_index";--> statement-breakpoint
+CREATE INDEX "orders_seller_id_number_status_payout_jpy_index" ON "orders" USING btree ("seller_id","number","status","payout_jpy") WHERE status not in ('completed', 'refunded', 'cancelled');
