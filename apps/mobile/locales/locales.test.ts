@@ -1,6 +1,7 @@
 import { languages, refusals } from '@marketplace/contract';
 import i18next from 'i18next';
 import { showLanguage } from '@/lib/language/i18n';
+import app from '../app.json';
 import en from './en';
 import ja from './ja';
 import vi from './vi';
@@ -26,4 +27,8 @@ test.each(Object.entries({ vi, ja }))('%s has the placeholders that English has'
     ([key, text]) => placeholders(text) !== placeholders(english.get(key)),
   );
   expect(differing).toEqual([]);
+});
+
+test('the phone is told of every language', () => {
+  expect(app.expo.plugins).toContainEqual(['expo-localization', { supportedLocales: languages }]);
 });

@@ -3,6 +3,7 @@ import { forgetPhoto, keptPhotoUri } from '@/lib/photos/photoFiles';
 import { accountStorageKey } from '@/lib/session';
 import { createStore } from '@/lib/store';
 import type { Draft } from './draft';
+import { withNewFields } from './listingForm';
 
 const storageKey = (accountId: string, id: string) => accountStorageKey(accountId, `draft:${id}`);
 
@@ -37,7 +38,12 @@ async function restore(accountId: string, stored: string): Promise<Draft> {
       uri: await keptPhotoUri(accountId, photo.key),
     })),
   );
-  return { ...draft, photos: photos.filter(({ uri, url }) => uri ?? url) };
+  return {
+    ...draft,
+    values: withNewFields(draft.values),
+    start: { ...draft.start, values: withNewFields(draft.start.values) },
+    photos: photos.filter(({ uri, url }) => uri ?? url),
+  };
 }
 
 export async function loadDraft(accountId: string, id: string): Promise<Draft | undefined> {

@@ -10,11 +10,15 @@ import {
   type FoodFacts,
   type Language,
   type Listing,
+  type ListingFields,
 } from '@marketplace/contract';
 import { z } from 'zod';
 
+/** Photos are kept beside the form, and only a sheet sets a product code. */
+type FormField = Exclude<keyof ListingFields, 'photoUrls' | 'productCode'>;
+
 /** The form as typed. It is stored in drafts as it is, and tidied only when it is checked. */
-export interface ListingValues {
+export interface ListingValues extends Record<FormField, unknown> {
   category: Category | null;
   title: string;
   description: string;
@@ -52,6 +56,17 @@ export function toValues(from: Partial<Listing> & Pick<Listing, 'language'>): Li
       originProvince: foodFacts?.originProvince ?? '',
     },
     translations: recordOf(languages, (language) => wording(translations?.[language])),
+  };
+}
+
+/** Stored values lack whatever field or language was added after they were typed. */
+export function withNewFields(stored: ListingValues): ListingValues {
+  const blank = toValues({ language: stored.language });
+  return {
+    ...blank,
+    ...stored,
+    foodFacts: { ...blank.foodFacts, ...stored.foodFacts },
+    translations: { ...blank.translations, ...stored.translations },
   };
 }
 

@@ -1,4 +1,4 @@
-import { languageTraits } from '@marketplace/contract';
+import { languageTraits, paymentBrands } from '@marketplace/contract';
 
 export const common = {
   add: 'Add',
@@ -104,10 +104,9 @@ export const common = {
   },
   paymentMethod: {
     card: 'Visa card',
-    paypay: 'PayPay',
     bank_transfer: 'Bank transfer',
     konbini: 'Convenience store',
-    apple_pay: 'Apple Pay',
+    ...paymentBrands,
   },
   accountType: {
     ordinary: 'Ordinary (普通)',

@@ -1,4 +1,4 @@
-import { languageTraits } from '@marketplace/contract';
+import { languageTraits, paymentBrands } from '@marketplace/contract';
 import type { common as en } from '../en/common';
 import type { Translation } from '../translation';
 
@@ -106,10 +106,9 @@ export const common: Translation<typeof en> = {
   },
   paymentMethod: {
     card: 'Visaカード',
-    paypay: 'PayPay',
     bank_transfer: '銀行振込',
     konbini: 'コンビニ払い',
-    apple_pay: 'Apple Pay',
+    ...paymentBrands,
   },
   accountType: { ordinary: '普通', current: '当座', savings: '貯蓄' },
   carrier: {

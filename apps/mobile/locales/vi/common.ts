@@ -1,4 +1,4 @@
-import { languageTraits } from '@marketplace/contract';
+import { languageTraits, paymentBrands } from '@marketplace/contract';
 import type { common as en } from '../en/common';
 import type { Translation } from '../translation';
 
@@ -106,10 +106,9 @@ export const common: Translation<typeof en> = {
   },
   paymentMethod: {
     card: 'Thẻ Visa',
-    paypay: 'PayPay',
     bank_transfer: 'Chuyển khoản ngân hàng',
     konbini: 'Cửa hàng tiện lợi (konbini)',
-    apple_pay: 'Apple Pay',
+    ...paymentBrands,
   },
   accountType: {
     ordinary: 'Thông thường (普通)',

@@ -1,6 +1,7 @@
 import type { ListingFields } from '@marketplace/contract';
 import { inArray, sql } from 'drizzle-orm';
 import type { UserRow } from '../accounts/tables';
+import type { ListingChanges } from '../listings/listings';
 import { changesContent, editListing } from '../listings/publishing';
 import { type ListingRow, listings } from '../listings/tables';
 import { newId } from '../platform/columns';
@@ -27,6 +28,8 @@ export type DraftChange = { slots?: Slot[] } & (
   | { listing: ListingRow; fields: Partial<ListingFields> }
 );
 
+type StoredField = Exclude<keyof ListingFields, 'photoUrls' | 'officialImport'>;
+
 /** Everything that a row may set, whether its draft is new or not. */
 function contentOf({ listing, fields }: DraftChange, seller: UserRow, now: Date) {
   const merged = listing ? { ...listing, ...fields } : fields;
@@ -52,7 +55,7 @@ function contentOf({ listing, fields }: DraftChange, seller: UserRow, now: Date)
     editedVersion: version,
     contentVersion: listing ? listing.contentVersion + Number(changesContent(listing, fields)) : 1,
     updatedAt: now,
-  } as const;
+  } as const satisfies Record<StoredField, unknown> & ListingChanges;
 }
 
 async function writeTogether(

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { language, line, paragraphs, prefectureCode, wholeNumber } from '../common';
 import { mediaUrl } from '../media';
-import { allergens, category, condition, storages } from './listing';
+import { allergens, category, condition, type FoodFacts, type Listing, storages } from './listing';
 
 export const listingLimits = {
   titleLength: 80,
@@ -22,7 +22,7 @@ export const foodFactsInput = z.object({
   netAmount: orNull(line(0, 40)),
   allergens: orNull(z.array(z.enum(allergens)).max(allergens.length)),
   originProvince: orNull(line(0, 40)),
-});
+} satisfies Record<keyof FoodFacts, z.ZodType>);
 
 /** Every field that a seller sets, with no defaults, so that an edit can leave any of them out. */
 export const listingFields = z.object({
@@ -46,7 +46,7 @@ export const listingFields = z.object({
   ),
   foodFacts: foodFactsInput.nullable(),
   productCode: line(1, 60).nullable(),
-});
+} satisfies Partial<Record<keyof Listing, z.ZodType>>);
 export type ListingFields = z.output<typeof listingFields>;
 
 export const newListing = listingFields.partial({

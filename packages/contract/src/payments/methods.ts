@@ -12,8 +12,17 @@ export type OnlineMethod = (typeof onlineMethods)[number];
 export const isOnline = (method: PaymentMethod): method is OnlineMethod =>
   onlineMethods.some((online) => online === method);
 
+/** Each of these has instructions and screens of its own. */
+type LaterMethod = 'konbini' | 'bank_transfer';
+
+/** The methods that have one name in every language. */
+export const paymentBrands = { paypay: 'PayPay', apple_pay: 'Apple Pay' };
+
 /** How long the buyer has to pay, and the largest total that the method takes. */
-export const paymentTerms: Record<PaymentMethod, { window: number; maxTotalJpy: number | null }> = {
+export const paymentTerms: Record<
+  OnlineMethod | LaterMethod,
+  { window: number; maxTotalJpy: number | null }
+> = {
   card: { window: 30 * MINUTE, maxTotalJpy: null },
   paypay: { window: 30 * MINUTE, maxTotalJpy: null },
   apple_pay: { window: 30 * MINUTE, maxTotalJpy: null },

@@ -1,5 +1,11 @@
 import { z } from 'zod';
 import { keysOf, type Language } from '../common';
+import type { FoodFacts, ListingFields } from '../listings';
+
+type Heading = Record<Language, string>;
+
+/** Each needs a column. Food facts and translations have one for each of their parts. */
+type Field = Exclude<keyof ListingFields, 'foodFacts' | 'translations'> | keyof FoodFacts;
 
 /** A listing sheet's columns, in the template's order, with their headings. */
 export const sheetHeadings = {
@@ -36,7 +42,7 @@ export const sheetHeadings = {
   descriptionEn: { vi: 'Mô tả tiếng Anh', ja: '商品説明（英語）', en: 'Description in English' },
   id: { vi: 'Mã tin đăng', ja: '出品ID', en: 'Listing ID' },
   version: { vi: 'Phiên bản', ja: 'バージョン', en: 'Version' },
-} satisfies Record<string, Record<Language, string>>;
+} satisfies Record<Field, Heading> & Record<string, Heading>;
 
 export type SheetColumn = keyof typeof sheetHeadings;
 

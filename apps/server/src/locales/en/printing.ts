@@ -1,3 +1,5 @@
+import { paymentBrands } from '@marketplace/contract';
+
 export const printing = {
   packingSlip: 'Packing slip',
   receipt: 'Receipt',
@@ -16,10 +18,9 @@ export const printing = {
   method: 'Payment method',
   methods: {
     card: 'Visa card',
-    paypay: 'PayPay',
     bank_transfer: 'Bank transfer',
     konbini: 'Convenience store',
-    apple_pay: 'Apple Pay',
+    ...paymentBrands,
   },
   slipNote:
     'Please check the goods, then confirm receipt in the Chợ Việt app. If something is wrong, open a dispute first.',

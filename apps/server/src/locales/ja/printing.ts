@@ -1,3 +1,4 @@
+import { paymentBrands } from '@marketplace/contract';
 import type { printing as en } from '../en/printing';
 
 export const printing: typeof en = {
@@ -18,10 +19,9 @@ export const printing: typeof en = {
   method: '支払い方法',
   methods: {
     card: 'Visaカード',
-    paypay: 'PayPay',
     bank_transfer: '銀行振込',
     konbini: 'コンビニ払い',
-    apple_pay: 'Apple Pay',
+    ...paymentBrands,
   },
   slipNote:
     '中身をお確かめのうえ、Chợ Việtアプリで受取確認をお願いします。商品に不備がある場合は、受取確認の前に問題の申し立てを行ってください。',

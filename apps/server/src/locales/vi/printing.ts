@@ -1,3 +1,4 @@
+import { paymentBrands } from '@marketplace/contract';
 import type { printing as en } from '../en/printing';
 
 export const printing: typeof en = {
@@ -18,10 +19,9 @@ export const printing: typeof en = {
   method: 'Cách thanh toán',
   methods: {
     card: 'Thẻ Visa',
-    paypay: 'PayPay',
     bank_transfer: 'Chuyển khoản ngân hàng',
     konbini: 'Cửa hàng tiện lợi (konbini)',
-    apple_pay: 'Apple Pay',
+    ...paymentBrands,
   },
   slipNote:
     'Hãy kiểm tra hàng rồi xác nhận đã nhận hàng trong ứng dụng Chợ Việt. Nếu có vấn đề, hãy khiếu nại trước.',
