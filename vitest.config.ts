@@ -1,10 +1,11 @@
 import { defineConfig } from 'vitest/config';
 
-const server = (engine: 'pglite' | 'postgres') => ({
+const server = (engine: 'pglite' | 'postgres', globalSetup?: string) => ({
   test: {
     name: engine,
     include: ['apps/server/src/**/*.test.ts'],
     env: { TEST_ENGINE: engine },
+    globalSetup,
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },
@@ -20,7 +21,7 @@ export default defineConfig({
           testTimeout: 60_000,
         },
       },
-      server('pglite'),
+      server('pglite', 'apps/server/src/testing/pgliteTemplate.ts'),
       server('postgres'),
       {
         test: {

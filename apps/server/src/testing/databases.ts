@@ -1,5 +1,6 @@
 import { PGlite } from '@electric-sql/pglite';
 import { randomUUID } from 'node:crypto';
+import { openAsBlob } from 'node:fs';
 import pg from 'pg';
 import type { Database } from '../platform/database';
 import { openPostgres } from '../platform/postgres';
@@ -25,7 +26,11 @@ export async function createPostgresDatabase(serverUrl = process.env.TEST_DATABA
 }
 
 export async function openTestDatabase(): Promise<Database> {
-  if (!onPostgres) return migratePglite(await PGlite.create());
+  if (!onPostgres) {
+    const template = process.env.PGLITE_TEMPLATE;
+    const loadDataDir = template ? await openAsBlob(template) : undefined;
+    return migratePglite(await PGlite.create({ loadDataDir }));
+  }
   const { url, drop } = await createPostgresDatabase();
   const database = await openPostgres(url);
   return { ...database, close: () => database.close().then(drop) };
