@@ -57,8 +57,8 @@ const finish = prepared((db) =>
     .delete(dueWork)
     .where(
       and(
-        sql`${dueWork.job} = any(${placeholder('jobs')})`,
-        sql`${dueWork.key} = any(${placeholder('keys')})`,
+        // As pairs: given two lists, the planner may read every task of the jobs.
+        sql`(job, key) in (select * from unnest(${placeholder('jobs')}::text[], ${placeholder('keys')}::text[]))`,
         eq(dueWork.lease, placeholder('lease')),
       ),
     ),
@@ -116,7 +116,7 @@ export async function createJobRunner(context: Context, workers: Worker[]) {
     // So that mail leaves in the order in which it was written.
     tasks.sort((a, b) => a.dueAt.getTime() - b.dueAt.getTime() || (a.key < b.key ? -1 : 1));
     await Promise.all(tasks.map((task) => runTask(task, lease)));
-    const jobs = [...new Set(tasks.map(({ job }) => job))];
+    const jobs = tasks.map(({ job }) => job);
     await finish(context, { jobs, keys: tasks.map(({ key }) => key), lease });
     return true;
   }
