@@ -94,6 +94,16 @@ describe('however it is typed', () => {
   });
 });
 
+test('a snack is not whatever tastes sweet, or comes from Thạch Xá', async () => {
+  const { find } = await stall(
+    { title: 'Thanh long', language: 'en', description: 'White flesh, lightly sweet.' },
+    { title: 'Mixed sweets', language: 'en' },
+    'Chuồn chuồn tre Thạch Xá',
+    'Thạch trái cây',
+  );
+  expect(await find('お菓子')).toEqual(['Mixed sweets', 'Thạch trái cây']);
+});
+
 describe('accents', () => {
   test('those typed count, and each finds a title written without', async () => {
     const { find } = await stall('Mứt dừa', 'Mứt dứa', 'Mứt dưa', 'Mut dua');

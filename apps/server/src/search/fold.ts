@@ -29,9 +29,20 @@ const normalise = (text: string) =>
     .replace(/[đð]/g, 'd')
     .replace(/['’]s\b|['’]|\p{Default_Ignorable_Code_Point}/gu, '');
 
+/** Goods whose singular is another word: sweets are not all that is sweet. */
+const ONLY_PLURAL = new Set([
+  'sweets',
+  'preserves',
+  'spirits',
+  'tights',
+  'crisps',
+  'shorts',
+  'tongs',
+]);
+
 /** No Vietnamese syllable has these endings, so only English is changed. */
 const withoutPlural = (word: string) =>
-  (/^[a-z]{3,}s$/.test(word) ? pluralize.singular(word) : word)
+  (/^[a-z]{3,}s$/.test(word) && !ONLY_PLURAL.has(word) ? pluralize.singular(word) : word)
     // The ending -ies hides whether the singular is candy, cookie or chilli.
     .replace(/(?<=[a-z]{3}[^aeiou\d])(?:ie|y)$/, 'i');
 

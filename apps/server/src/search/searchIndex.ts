@@ -10,7 +10,7 @@ import { wordingTokens } from './tokens';
 import { token } from './tsquery';
 
 /** Raise it with any change to how tokens are made. A change of the glossary counts by itself. */
-const TOKEN_RULES = 1;
+const TOKEN_RULES = 2;
 
 const recipe = createHash('sha256')
   .update(JSON.stringify([TOKEN_RULES, builtInMeanings]))
@@ -64,7 +64,10 @@ export async function indexListings({ db }: Transaction, listings: Indexable[]):
 }
 
 /** Listings that a release with other rules or another glossary indexed. */
-export async function outdatedSerials({ db }: Context, limit: number): Promise<number[]> {
+export async function outdatedSerials(
+  { db }: Pick<Context, 'db'>,
+  limit: number,
+): Promise<number[]> {
   const rows = await db
     .select({ serial: searchIndex.serial })
     .from(searchIndex)

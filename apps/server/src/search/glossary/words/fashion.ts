@@ -19,7 +19,7 @@ dress | đầm, váy, váy liền | ワンピース, ドレス | clothes
 skirt | chân váy, váy | スカート | clothes
 trousers, pants | quần, quần dài | パンツ, ズボン | clothes
 jeans, denim | quần bò, quần jean | ジーンズ, デニム | clothes
-short trousers | quần short, quần đùi, quần soóc | ショートパンツ, 短パン | trousers
+short trousers, shorts | quần short, quần đùi, quần soóc | ショートパンツ, 短パン | trousers
 pyjamas, pajamas, loungewear | đồ ngủ, đồ bộ, pijama, bộ ngủ | パジャマ, ルームウェア, 部屋着 | clothes
 robe, gown | áo choàng | ガウン, ローブ | clothes
 underwear | đồ lót, quần lót, áo lót | 下着, インナー | clothes
