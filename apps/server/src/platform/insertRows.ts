@@ -1,7 +1,7 @@
 import { type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import type { Db } from '../platform/database';
+import type { Db } from './database';
 
 export const columnNamed = (field: string) => sql.identifier(toSnakeCase(field));
 

@@ -53,15 +53,13 @@ const stillLeased = and(
 
 /** A task that was postponed or replaced has lost its lease, and stays. */
 const finish = prepared((db) =>
-  db
-    .delete(dueWork)
-    .where(
-      and(
-        // As pairs: given two lists, the planner may read every task of the jobs.
-        sql`(job, key) in (select * from unnest(${placeholder('jobs')}::text[], ${placeholder('keys')}::text[]))`,
-        eq(dueWork.lease, placeholder('lease')),
-      ),
+  db.delete(dueWork).where(
+    and(
+      // As pairs: given two lists, the planner may read every task of the jobs.
+      sql`(job, key) in (select * from unnest(${placeholder('jobs')}::text[], ${placeholder('keys')}::text[]))`,
+      eq(dueWork.lease, placeholder('lease')),
     ),
+  ),
 );
 
 const postpone = prepared((db) =>

@@ -1,12 +1,12 @@
 import { listingLimits, photoKey } from '@marketplace/contract';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { UserRow } from '../accounts/tables';
 import { editListing } from '../listings/publishing';
 import { type ListingRow, listings } from '../listings/tables';
 import { photoIdOf } from '../media/photoFiles';
 import type { Context, Transaction } from '../platform/context';
 import { inChunks } from '../platform/database';
-import { insertRows } from './insertRows';
+import { insertRows } from '../platform/insertRows';
 import { type NamedPhoto, namedPhotos } from './tables';
 
 export type Slot = Pick<NamedPhoto, 'name' | 'url'>;
@@ -23,14 +23,12 @@ export async function slotsOf(
   listingIds: string[],
 ): Promise<Map<string, NamedPhoto[]>> {
   const slots = new Map<string, NamedPhoto[]>();
-  for (const ids of inChunks(listingIds)) {
-    const rows = await db
-      .select()
-      .from(namedPhotos)
-      .where(inArray(namedPhotos.listingId, ids))
-      .orderBy(namedPhotos.position);
-    for (const row of rows) slots.set(row.listingId, [...(slots.get(row.listingId) ?? []), row]);
-  }
+  const rows = await db
+    .select()
+    .from(namedPhotos)
+    .where(sql`${namedPhotos.listingId} = any(${sql.param(listingIds)})`)
+    .orderBy(namedPhotos.position);
+  for (const row of rows) slots.set(row.listingId, [...(slots.get(row.listingId) ?? []), row]);
   return slots;
 }
 

@@ -7,7 +7,7 @@ import { type ListingRow, listings } from '../listings/tables';
 import { newId } from '../platform/columns';
 import type { Transaction } from '../platform/context';
 import { inChunks } from '../platform/database';
-import { columnNamed, insertRows } from './insertRows';
+import { columnNamed, insertRows } from '../platform/insertRows';
 import { saveSlots, type Slot, urlsIn } from './namedPhotos';
 
 export const REQUIRED_FIELDS = [

@@ -41,10 +41,9 @@ export async function rowsToExport(
     rows.map(({ id }) => id),
   );
   return rows.map((listing) => {
-    const cells = cellsOf(
-      { ...valuesOf(listing), photoUrls: photoCell(listing, slots.get(listing.id)) },
-      language,
-    );
+    const values = valuesOf(listing);
+    values.photoUrls = photoCell(listing, slots.get(listing.id));
+    const cells = cellsOf(values, language);
     return sheetColumns.map((column) => cells[column] ?? '');
   });
 }

@@ -4,6 +4,7 @@ import { createHash } from 'node:crypto';
 import { orders } from '../orders/tables';
 import { newId } from '../platform/columns';
 import type { Transaction } from '../platform/context';
+import { insertRows } from '../platform/insertRows';
 import { enterBooks, sumOf } from './lines';
 import { nameKey, payerName, referencesIn } from './payer';
 import type { StatementLine } from './reading/statement';
@@ -26,7 +27,7 @@ export function identifier(fileLayout: string): (line: StatementLine) => Identif
     seen.set(content, nth);
     const references = referencesIn(`${text} / ${note}`);
     const likeness = digest(kind, day, amountJpy, references[0] ?? nameKey(payerName(text)));
-    return { ...line, layout, references, likeness, fingerprint: `${content}${nth}` };
+    return { layout, references, likeness, fingerprint: `${content}${nth}`, ...line };
   };
 }
 
@@ -77,21 +78,6 @@ function whyUnmatched(line: Identified, orderCount: number): SuspenseReason | nu
   return line.references.length > 0 ? 'unknown_reference' : 'no_reference';
 }
 
-/** Drizzle takes far longer to build an insert of a thousand rows than PostgreSQL takes to run it. */
-function insertLines({ db }: Transaction, rows: LineRow[]) {
-  const records = rows.map(({ importId, amountJpy, suspenseReason, orderId, ...row }) => ({
-    ...row,
-    import_id: importId,
-    amount_jpy: amountJpy,
-    suspense_reason: suspenseReason,
-    order_id: orderId,
-  }));
-  const json = JSON.stringify(records);
-  return db.execute(
-    sql`insert into ${lines} select * from json_populate_recordset(null::${lines}, ${json}::text::json)`,
-  );
-}
-
 /** Stores the lines that are new, each in suspense or pending, and answers them. */
 export async function recordLines(tx: Transaction, importId: string, chunk: Identified[]) {
   const fresh = await withoutDuplicates(tx, chunk);
@@ -101,14 +87,21 @@ export async function recordLines(tx: Transaction, importId: string, chunk: Iden
   const orderIds = await ordersByReference(tx, fresh);
 
   const rows = fresh.map((line): LineRow => {
-    const { references, note, mark, ...stored } = line;
+    const { fingerprint, layout, likeness, kind, row, day, amountJpy, text, references } = line;
     const known = references.filter((reference) => orderIds.has(reference));
     const reference = known[0] ?? references[0] ?? null;
     const suspenseReason = repeats.has(line.likeness) ? 'repeat' : whyUnmatched(line, known.length);
     return {
-      ...stored,
       id: newId(),
       importId,
+      fingerprint,
+      layout,
+      likeness,
+      kind,
+      row,
+      day,
+      amountJpy,
+      text,
       reference,
       outcome: suspenseReason ? 'suspense' : 'pending',
       suspenseReason,
@@ -117,7 +110,7 @@ export async function recordLines(tx: Transaction, importId: string, chunk: Iden
       round: 0,
     };
   });
-  await insertLines(tx, rows);
+  await insertRows(tx.db, lines, rows);
   const credits = rows.filter(({ kind }) => kind === 'credit');
   await enterBooks(tx, `statement:${importId}:${first.row}`, sumOf(credits));
   return rows;
