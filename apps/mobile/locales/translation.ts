@@ -1,6 +1,8 @@
-/** The keys of an English file, less its singular forms, which Vietnamese and Japanese lack. */
+type Singular = `${string}_one`;
+
+/** The keys of an English file. Singular forms are optional: Vietnamese and Japanese have none. */
 export type Translation<English> = {
-  [Key in keyof English as Key extends `${string}_one` ? never : Key]: English[Key] extends string
+  [Key in keyof English as Key extends Singular ? never : Key]: English[Key] extends string
     ? string
     : Translation<English[Key]>;
-};
+} & { [Key in keyof English & Singular]?: string };

@@ -10,6 +10,7 @@ import {
 import { appendMessage, lockConversation, sendMessage } from '../messages/messages';
 import { defineNotice } from '../notifications/notices';
 import { moveOrder } from '../orders/moveOrder';
+import { titleForBuyer } from '../orders/notices';
 import { lockOrder, roleIn } from '../orders/orders';
 import { newId } from '../platform/columns';
 import type { Context, Transaction, Viewer } from '../platform/context';
@@ -103,7 +104,7 @@ export async function requestReturn(
     userId: order.buyerId,
     cause: id,
     link: `/disputes/${id}`,
-    params: { title: order.titleSnapshot },
+    params: titleForBuyer(order),
   });
   await logDecision(tx, {
     operatorId: operator.id,

@@ -1,4 +1,3 @@
-import { languages } from '@marketplace/contract';
 import { eq, sql } from 'drizzle-orm';
 import { type UserRow, users } from '../accounts/tables';
 import { asSellerCard } from '../accounts/users';
@@ -6,6 +5,7 @@ import type { Context, Viewer } from '../platform/context';
 import { lookUp } from '../platform/database';
 import { refuse } from '../platform/errors';
 import { type ListingRow, listings } from './tables';
+import { translatedTitles } from './translatedTitles';
 
 export const hasBadge = (listing: Pick<ListingRow, 'importStatus'>): boolean =>
   listing.importStatus === 'approved';
@@ -13,14 +13,10 @@ export const hasBadge = (listing: Pick<ListingRow, 'importStatus'>): boolean =>
 export function asCard<Row extends Pick<ListingRow, 'importStatus' | 'translations'>>(
   listing: Row,
 ) {
-  const titles = languages.flatMap((language) => {
-    const title = listing.translations[language]?.title;
-    return title ? [[language, title] as const] : [];
-  });
   // V8 copies a row ten times faster when nothing is added after it.
   return {
     officialImport: hasBadge(listing),
-    translatedTitles: Object.fromEntries(titles),
+    translatedTitles: translatedTitles(listing.translations),
     ...listing,
   };
 }

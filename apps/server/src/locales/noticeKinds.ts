@@ -1,4 +1,4 @@
-import type { BankFailure } from '@marketplace/contract';
+import type { BankFailure, Language } from '@marketplace/contract';
 
 /*
  * Each kind of notice, with the parameters that it is stored with. Inboxes keep both for good, so
@@ -6,7 +6,8 @@ import type { BankFailure } from '@marketplace/contract';
  */
 
 type None = Record<string, never>;
-type Title = { title: string };
+/** A reader is shown the seller's own translation, if there is one, as `title`. */
+type Title = { title: string; translatedTitles?: Partial<Record<Language, string>> };
 type Amount = { amountJpy: number };
 type Reason = { reason: string };
 type Bounce = Amount & { failure: BankFailure };

@@ -56,7 +56,8 @@ export function wordNotice<Kind extends NoticeKind>(
   const topic = topics.get(kind);
   if (!topic) throw new Error(`No notice is of kind ${kind}`);
   const worded: Worded<NoticeParams> = wording[language].notices;
-  const [title, text] = worded[kind](params, {
+  const translated = 'translatedTitles' in params && params.translatedTitles?.[language];
+  const [title, text] = worded[kind](translated ? { ...params, title: translated } : params, {
     yen: (amountJpy) => formatYen(amountJpy, language),
     time: (deadline) => formatDeadline(deadline, language),
   });

@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { transact } from '../platform/context';
 import { smtpMailer } from '../platform/mail';
-import { useShop } from '../testing/shop';
+import { placeOrder, publish, useShop } from '../testing/shop';
 import { defineNotice } from './notices';
 
 const shop = useShop();
@@ -34,6 +34,16 @@ describe('the inbox', () => {
     expect(items).toContainEqual(
       expect.objectContaining({ link: `/orders/${order.id}`, read: false }),
     );
+  });
+
+  test("a buyer's notice names the item as the seller translated it", async () => {
+    const buyer = await shop.user({ language: 'ja' });
+    const translations = { ja: { title: 'コーヒー豆' } };
+    await shop.pay(await placeOrder(buyer, await publish(await shop.seller(), { translations })));
+    const latest = async (language) =>
+      (await buyer.call(notificationCalls.list, { query: { language } })).items[0].text;
+    expect(await latest('ja')).toContain('「コーヒー豆」');
+    expect(await latest('en')).toContain('“Cà phê Đà Lạt”');
   });
 
   test("it pages newest first, once for each cause, in the reader's language", async () => {

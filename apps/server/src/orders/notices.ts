@@ -1,4 +1,5 @@
 import type { NoticeTopic, OrderActor, OrderStatus } from '@marketplace/contract';
+import { translatedTitles } from '../listings/translatedTitles';
 import type { OrderNotices } from '../locales/noticeKinds';
 import { defineNotice } from '../notifications/notices';
 import type { Transaction } from '../platform/context';
@@ -6,6 +7,11 @@ import type { OrderRow } from './tables';
 import { nextDeadline } from './timing';
 
 type Side = 'buyer' | 'seller';
+
+export const titleForBuyer = ({ titleSnapshot, listingSnapshot }: OrderRow) => ({
+  title: titleSnapshot,
+  translatedTitles: translatedTitles(listingSnapshot.translations),
+});
 
 function orderNotice(
   side: Side,
@@ -20,7 +26,7 @@ function orderNotice(
       cause: `${order.id}:${occasion}`,
       link: `/orders/${order.id}`,
       params: {
-        title: order.titleSnapshot,
+        ...(side === 'buyer' ? titleForBuyer(order) : { title: order.titleSnapshot }),
         amountJpy: amountOf(order),
         deadline: (nextDeadline(order, tx.now)?.at ?? tx.now).toISOString(),
       },

@@ -1,5 +1,6 @@
 import { type OrderRole, waitsForAccount } from '@marketplace/contract';
 import { loadPerson } from '../accounts/users';
+import { translatedTitles } from '../listings/translatedTitles';
 import { attemptsOf, pagePath } from '../payments/attempts';
 import { refundsOf } from '../payments/refunds';
 import type { AttemptRow } from '../payments/tables';
@@ -14,9 +15,7 @@ export const asOrderSummary = (
   needsAccount = false,
 ) => ({
   coverUrl: order.listingSnapshot.photoUrls[0] ?? null,
-  translatedTitles: Object.fromEntries(
-    Object.entries(order.listingSnapshot.translations).map(([code, { title }]) => [code, title]),
-  ),
+  translatedTitles: translatedTitles(order.listingSnapshot.translations),
   role,
   actions: actionsOf(order, role, now).concat(needsAccount ? ['give_refund_account'] : []),
   nextDeadline: nextDeadline(order, now),

@@ -5,6 +5,7 @@ import { createOrder } from '../checkout/placeOrder';
 import { isPastBestBefore } from '../listings/bestBefore';
 import { lockListing } from '../listings/listings';
 import { mailDeparted } from '../notifications/departed';
+import { titleForBuyer } from '../orders/notices';
 import { lockOrder, updateOrder } from '../orders/orders';
 import { receiveMoney } from '../orders/receiveMoney';
 import { type OrderRow, orders } from '../orders/tables';
@@ -48,7 +49,7 @@ async function reorder(tx: Transaction, expired: OrderRow): Promise<OrderRow | u
     userId: order.buyerId,
     cause: order.id,
     link: `/orders/${order.id}`,
-    params: { title: order.titleSnapshot },
+    params: titleForBuyer(order),
   });
   return order;
 }

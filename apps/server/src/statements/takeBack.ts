@@ -1,6 +1,7 @@
 import { desc, eq } from 'drizzle-orm';
 import { post } from '../ledger/ledger';
 import { moveOrder } from '../orders/moveOrder';
+import { titleForBuyer } from '../orders/notices';
 import { lockOrder, updateOrder } from '../orders/orders';
 import type { OrderRow } from '../orders/tables';
 import { type RefundRow, refunds } from '../payments/tables';
@@ -73,7 +74,7 @@ export async function takeBack(tx: Transaction, credit: LineRow, orderId: string
       userId: order.buyerId,
       cause,
       link: `/orders/${orderId}`,
-      params: { title: order.titleSnapshot, amountJpy: credit.amountJpy - goneJpy },
+      params: { ...titleForBuyer(order), amountJpy: credit.amountJpy - goneJpy },
     });
   }
   return { order, goneJpy };
