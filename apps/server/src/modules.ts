@@ -6,13 +6,14 @@ import { disputesModule } from './disputes/routes';
 import { erasureModule } from './erasure/routes';
 import { favouritesModule } from './favourites/routes';
 import { financeModule } from './finance/routes';
-import { importsModule } from './imports/routes';
+import { importBadgesModule } from './importBadges/routes';
 import { listingsModule } from './listings/routes';
 import { mediaModule } from './media/routes';
 import { messagesModule } from './messages/routes';
 import { notificationsModule } from './notifications/routes';
 import { operatorModule } from './operator/routes';
 import { ordersModule } from './orders/routes';
+import { paymentOutcomesModule } from './paymentOutcomes/routes';
 import { paymentsModule } from './payments/routes';
 import { payoutsModule } from './payouts/routes';
 import { platformModule } from './platform/routes';
@@ -21,7 +22,6 @@ import { reversalsModule } from './reversals/routes';
 import { reviewsModule } from './reviews/routes';
 import { searchModule } from './search/routes';
 import { sellersModule } from './sellers/routes';
-import { settlementModule } from './settlement/routes';
 import { sheetsModule } from './sheets/routes';
 import { statementsModule } from './statements/routes';
 
@@ -34,13 +34,14 @@ export const modules = [
   erasureModule,
   favouritesModule,
   financeModule,
-  importsModule,
+  importBadgesModule,
   listingsModule,
   mediaModule,
   messagesModule,
   notificationsModule,
   operatorModule,
   ordersModule,
+  paymentOutcomesModule,
   paymentsModule,
   payoutsModule,
   platformModule,
@@ -49,7 +50,6 @@ export const modules = [
   reviewsModule,
   searchModule,
   sellersModule,
-  settlementModule,
   sheetsModule,
   statementsModule,
 ];

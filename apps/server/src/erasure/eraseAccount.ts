@@ -3,7 +3,7 @@ import { sessions, users } from '../accounts/tables';
 import { lockUser } from '../accounts/users';
 import { addresses } from '../addresses/tables';
 import { eraseFavourites } from '../favourites/favourites';
-import { eraseImportPapers } from '../imports/departure';
+import { eraseImportPapers } from '../importBadges/departure';
 import { changeListings } from '../listings/listings';
 import { listings } from '../listings/tables';
 import { wording } from '../locales';

@@ -1,6 +1,6 @@
 import { payoutCalls } from '@marketplace/contract';
 import { checkpointWorker } from '../ledger/totals';
-import { currentPause } from '../pause/pause';
+import { currentPause } from '../outgoingPause/pause';
 import { transact } from '../platform/context';
 import { type Module, route } from '../platform/route';
 import { recordMovement } from './movements';

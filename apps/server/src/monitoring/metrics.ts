@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { createServer, type Server } from 'node:http';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { netCredits } from '../ledger/totals';
-import { isOutgoingPaused } from '../pause/pause';
+import { isOutgoingPaused } from '../outgoingPause/pause';
 import type { Context } from '../platform/context';
 import { dueWork } from '../platform/tables';
 

@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { post } from '../ledger/ledger';
 import { mailDeparted } from '../notifications/departed';
 import { defineNotice } from '../notifications/notices';
-import { isOutgoingPaused } from '../pause/pause';
+import { isOutgoingPaused } from '../outgoingPause/pause';
 import { type Context, transact, type Transaction } from '../platform/context';
 import { lookUp, only } from '../platform/database';
 import { defineJob, schedule, worker } from '../platform/jobs';

@@ -2,7 +2,7 @@ import { and, eq, lt, max, sql } from 'drizzle-orm';
 import { requireFreshCode } from '../accounts/emailCodes';
 import { logDecision } from '../decisions/decisions';
 import { sellerBalances } from '../ledger/tables';
-import { isOutgoingPaused } from '../pause/pause';
+import { isOutgoingPaused } from '../outgoingPause/pause';
 import { newId } from '../platform/columns';
 import { type Context, transact, type Transaction, type Viewer } from '../platform/context';
 import { inChunks, only } from '../platform/database';

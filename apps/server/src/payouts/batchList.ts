@@ -3,7 +3,7 @@ import { and, count, desc, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm'
 import { z } from 'zod';
 import { users } from '../accounts/tables';
 import { sumOf } from '../ledger/totals';
-import { currentPause } from '../pause/pause';
+import { currentPause } from '../outgoingPause/pause';
 import { refunds } from '../payments/tables';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';

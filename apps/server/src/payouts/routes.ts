@@ -1,6 +1,6 @@
 import { payoutCalls as calls } from '@marketplace/contract';
 import { logDecision } from '../decisions/decisions';
-import { pauseOutgoing, resumeOutgoing } from '../pause/pause';
+import { pauseOutgoing, resumeOutgoing } from '../outgoingPause/pause';
 import { transact } from '../platform/context';
 import { type Module, route } from '../platform/route';
 import { searchBanks, searchBranches } from './bankDirectory';

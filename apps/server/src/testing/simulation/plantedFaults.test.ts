@@ -4,7 +4,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 import * as ledger from '../../ledger/ledger';
 import * as listings from '../../listings/listings';
 import * as timing from '../../orders/timing';
-import * as pause from '../../pause/pause';
+import * as pause from '../../outgoingPause/pause';
 import * as attempts from '../../payments/attempts';
 import * as providers from '../../payments/providers';
 import * as zengin from '../../payouts/zenginFile';

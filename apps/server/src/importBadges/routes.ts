@@ -6,7 +6,7 @@ import { importListingsOf, papersOf } from './lists';
 import { addPapers, loadPapers, lockBusiness, requestBadges } from './papers';
 import { approveImport, rejectImport, showImportCase } from './review';
 
-export const importsModule: Module = {
+export const importBadgesModule: Module = {
   routes: [
     route(sellerCalls.submitPapers, (context, { viewer, body: { listingIds, ...input } }) =>
       transact(context, async (tx) => {

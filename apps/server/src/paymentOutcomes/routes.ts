@@ -3,7 +3,7 @@ import { eventRoute } from './events';
 import { followAttemptWorker } from './followAttempt';
 import { hostedPageRoutes } from './hostedPage';
 
-export const settlementModule: Module = {
+export const paymentOutcomesModule: Module = {
   routes: [eventRoute, hostedPageRoutes],
   workers: [followAttemptWorker],
 };
