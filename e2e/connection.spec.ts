@@ -43,6 +43,21 @@ test('a screen and a language never opened before still open offline', async ({ 
   await expect(page.getByRole('heading', { name: '設定' })).toBeVisible();
 });
 
+test('with no network at all, a reload opens the app with its saved pages', async ({
+  shop,
+  open,
+}) => {
+  await shop.publish(await shop.user('individual'), { title: 'Nón lá Huế' });
+  const page = await open('/', { serviceWorkers: 'allow' });
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Nón lá Huế'));
+  await page.evaluate(() => navigator.serviceWorker.ready);
+
+  await page.context().setOffline(true);
+  await page.goto('/');
+  await expect(banner(page)).toBeVisible();
+  await expect(page.getByText('Nón lá Huế')).toBeVisible();
+});
+
 test('with the server out of reach, a restart shows the saved pages, and the app recovers by itself', async ({
   shop,
   open,

@@ -10,6 +10,7 @@ import { useAccountId } from '@/hooks/useSession';
 import { api } from '@/lib/api';
 import { watchConnection } from '@/lib/api/connection';
 import { storeCache } from '@/lib/api/storedCache';
+import { keepApp } from '@/lib/keepApp';
 import { loadEveryLanguage } from '@/lib/language/i18n';
 import { GUEST, sessionStore, setUser } from '@/lib/session/session';
 import { loadEveryScreen } from '@/navigation/route';
@@ -51,6 +52,7 @@ export function BackgroundWork() {
     const warmUp = () =>
       loadEveryScreen()
         .then(loadEveryLanguage)
+        .then(keepApp)
         .catch(() => undefined);
     const timer = setTimeout(warmUp, WARM_UP_DELAY);
     return () => clearTimeout(timer);
