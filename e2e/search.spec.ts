@@ -111,8 +111,16 @@ test('a category loads endlessly, keeps its place, and sorts by price', async ({
       await expect(target).toBeInViewport({ ratio: 1, timeout: 300 });
     }).toPass({ intervals: [0] });
   await scroll(1500, oldest);
+  // The order of the page is the order of the Tab key and of a screen reader.
+  const titles = await page
+    .getByRole('link')
+    .getByText(/^Khăn lụa/)
+    .allTextContents();
+  expect(titles).toEqual([...titles].sort().reverse());
+  expect(titles.length).toBeLessThan(40);
   await oldest.click();
   await expect(page).toHaveURL(/listings\//);
+  await expect(oldest).toHaveCount(0);
   await page.goBack();
   await expect(oldest).toBeInViewport();
 

@@ -16,6 +16,15 @@
       #root {
         display: flex;
       }
+      /* The navigator takes a covered screen out of the layout, where a list would lose its place. */
+      [style*='display: none']:has(.keeps-layout) {
+        display: flex !important;
+        content-visibility: hidden;
+        pointer-events: none;
+        @supports not (content-visibility: hidden) {
+          visibility: hidden;
+        }
+      }
     </style>
   </head>
   <body>

@@ -1,16 +1,15 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { tones } from '@/constants/theme';
 import type { PagedQuery } from '@/hooks/useCall';
 import { Button } from './Button';
-import { KeepsLayout } from './KeepsLayout';
+import { LongList, type LongListProps } from './LongList';
 import { QueryState } from './states';
 
 export interface PagedListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  'numColumns' | 'keyExtractor' | 'extraData' | 'onScroll'
+  LongListProps<Item>,
+  'numColumns' | 'keyExtractor' | 'extraData'
 > {
   query: PagedQuery<Item, unknown>;
   renderItem: (item: Item, index: number) => ReactElement;
@@ -49,44 +48,39 @@ export function PagedList<Item>({
   }
 
   return (
-    <KeepsLayout>
-      <FlashList
-        {...list}
-        data={query.items}
-        renderItem={({ item, index }) => (
-          <View style={{ padding: gap / 2, flexGrow: 1 }}>{renderItem(item, index)}</View>
-        )}
-        contentContainerStyle={{ paddingHorizontal: inset }}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        refreshing={refreshing && !query.isPaused}
-        onRefresh={refresh}
-        onEndReached={loadMore}
-        onEndReachedThreshold={1}
-        ListHeaderComponent={
-          <View style={{ marginHorizontal: -inset, paddingBottom: header ? 0 : inset }}>
-            {header}
-          </View>
-        }
-        ListEmptyComponent={
-          <View style={{ padding: gap / 2 }}>
-            <QueryState query={query} skeleton={skeleton}>
-              {() => empty}
-            </QueryState>
-          </View>
-        }
-        ListFooterComponent={
-          <View className="min-h-16 items-center justify-center">
-            {query.isFetchingNextPage && (
-              <ActivityIndicator aria-label={t('common.loading')} color={tones.brand} />
-            )}
-            {query.isFetchNextPageError && (
-              <Button variant="ghost" size="small" label={t('common.retry')} onPress={loadMore} />
-            )}
-          </View>
-        }
-      />
-    </KeepsLayout>
+    <LongList
+      {...list}
+      data={query.items}
+      renderItem={({ item, index }) => (
+        <View style={{ padding: gap / 2, flexGrow: 1 }}>{renderItem(item, index)}</View>
+      )}
+      contentContainerStyle={{ paddingHorizontal: inset }}
+      refreshing={refreshing && !query.isPaused}
+      onRefresh={refresh}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={
+        <View style={{ marginHorizontal: -inset, paddingBottom: header ? 0 : inset }}>
+          {header}
+        </View>
+      }
+      ListEmptyComponent={
+        <View style={{ padding: gap / 2 }}>
+          <QueryState query={query} skeleton={skeleton}>
+            {() => empty}
+          </QueryState>
+        </View>
+      }
+      ListFooterComponent={
+        <View className="min-h-16 items-center justify-center">
+          {query.isFetchingNextPage && (
+            <ActivityIndicator aria-label={t('common.loading')} color={tones.brand} />
+          )}
+          {query.isFetchNextPageError && (
+            <Button variant="ghost" size="small" label={t('common.retry')} onPress={loadMore} />
+          )}
+        </View>
+      }
+    />
   );
 }

@@ -1,0 +1,25 @@
+import { FlatList, View } from 'react-native';
+import type { LongListProps } from './LongList';
+
+/**
+ * Not FlashList, whose recycled rows stay in their old order for the Tab key and screen readers,
+ * and whose measuring lays the page out again after every render.
+ */
+export function LongList<Item>({ numColumns = 1, renderItem, ...props }: LongListProps<Item>) {
+  return (
+    <FlatList
+      {...props}
+      key={numColumns}
+      numColumns={numColumns}
+      renderItem={(cell) => (
+        <View style={{ width: `${100 / numColumns}%` }}>{renderItem(cell)}</View>
+      )}
+      initialNumToRender={numColumns > 1 ? 2 : 8}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      className="keeps-layout block"
+    />
+  );
+}
