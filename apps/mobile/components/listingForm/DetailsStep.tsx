@@ -9,12 +9,13 @@ import { FoodFactsFields } from './FoodFactsFields';
 import { PriceFields } from './PriceFields';
 import { TranslationFields } from './TranslationFields';
 
-export function DetailsStep({ editor: { draft, form } }: { editor: DraftEditor }) {
+export function DetailsStep({ editor: { opened, form } }: { editor: DraftEditor }) {
   const { t } = useTranslation();
   const user = useSignedInUser();
   const { control } = form;
-  const { values, conflict } = draft;
+  const { conflict } = opened;
   const condition = useController({ control, name: 'condition' });
+  const language = useController({ control, name: 'language' });
   const officialImport = useController({ control, name: 'officialImport' });
 
   return (
@@ -22,11 +23,11 @@ export function DetailsStep({ editor: { draft, form } }: { editor: DraftEditor }
       {conflict && (
         <Notice
           tone="danger"
-          title={t(`listingForm.conflict.${conflict}.title`, { stock: draft.start.values.stock })}
+          title={t(`listingForm.conflict.${conflict}.title`, { stock: opened.start.values.stock })}
           message={t(`listingForm.conflict.${conflict}.message`)}
         />
       )}
-      {draft.editing?.importStatus === 'approved' && (
+      {opened.editing?.importStatus === 'approved' && (
         <Notice tone="warning" icon="ribbon-outline" message={t('listingForm.badgeLoss.hint')} />
       )}
       <FormField
@@ -52,30 +53,30 @@ export function DetailsStep({ editor: { draft, form } }: { editor: DraftEditor }
           label: t(`common.condition.${value}`),
           description: t(`sell.conditionMeaning.${value}`),
         }))}
-        value={values.condition}
+        value={condition.field.value}
         error={condition.fieldState.error?.message}
         onChange={condition.field.onChange}
       />
-      <PriceFields control={control} values={values} />
+      <PriceFields control={control} />
       <Select
         label={t('listingForm.fields.language')}
         options={languages.map((value) => ({ value, label: t(`common.language.${value}`) }))}
-        value={values.language}
-        onChange={(language) => form.setValue('language', language)}
+        value={language.field.value}
+        onChange={language.field.onChange}
       />
       {user.sellerType === 'business' && (
         <View className="rounded-card border border-gold px-3.5 py-1">
           <SwitchRow
             label={t('common.officialImport')}
             description={t('listingForm.officialImportHint')}
-            value={values.officialImport}
+            value={officialImport.field.value}
             onChange={officialImport.field.onChange}
           />
           <ErrorText error={officialImport.fieldState.error?.message} />
         </View>
       )}
-      <FoodFactsFields control={control} values={values} />
-      <TranslationFields control={control} values={values} />
+      <FoodFactsFields control={control} />
+      <TranslationFields control={control} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { allergens, readDay, storages, type Category } from '@marketplace/contract';
-import { useController, useFormState } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, FormField, Labelled } from '@/components/ui';
@@ -10,13 +10,13 @@ import { Folded } from './Folded';
 
 const neverFood: (Category | null)[] = ['handicraft', 'fashion'];
 
-export function FoodFactsFields({ control, values }: FieldGroupProps) {
+export function FoodFactsFields({ control }: FieldGroupProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { errors } = useFormState({ control });
   const setStorage = useController({ control, name: 'foodFacts.storage' }).field.onChange;
   const setAllergens = useController({ control, name: 'foodFacts.allergens' }).field.onChange;
-  const facts = values.foodFacts;
+  const [category, facts] = useWatch({ control, name: ['category', 'foodFacts'] });
   const stated = hasAnyValue(facts);
   const bestBefore = readDay(facts.bestBefore);
   const none = facts.allergens?.length === 0;
@@ -28,7 +28,7 @@ export function FoodFactsFields({ control, values }: FieldGroupProps) {
     setAllergens(chosen.length > 0 ? chosen : null);
   }
 
-  if (neverFood.includes(values.category) && !stated) return null;
+  if (neverFood.includes(category) && !stated) return null;
   return (
     <Folded
       icon="restaurant-outline"

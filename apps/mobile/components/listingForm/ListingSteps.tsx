@@ -5,7 +5,7 @@ import { View, type ScrollView } from 'react-native';
 import { FadeIn, IconButton, Screen, Steps, useIsTab } from '@/components/ui';
 import { useConfirmDiscard } from '@/hooks/listingForm/useConfirmDiscard';
 import { useDraftEditor } from '@/hooks/listingForm/useDraftEditor';
-import { hasWork, steps, type Draft } from '@/lib/listings/draft';
+import { steps, type Draft } from '@/lib/listings/draft';
 import { DetailsStep } from './DetailsStep';
 import { PhotosStep } from './PhotosStep';
 import { PreviewStep } from './PreviewStep';
@@ -30,18 +30,18 @@ export function ListingSteps({
   const editor = useDraftEditor(opened);
   const scroller = useRef<ScrollView>(null);
   const [photosChecked, setPhotosChecked] = useState(false);
-  const { draft } = editor;
-  const index = steps.indexOf(draft.step);
+  const { step } = editor;
+  const index = steps.indexOf(step);
   const previous = steps[index - 1];
   const back = previous && (() => editor.setStep(previous));
-  const kind = draft.editing ? 'edit' : 'new';
+  const kind = opened.editing ? 'edit' : 'new';
 
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [index]);
 
   async function discard() {
-    if ((await confirmDiscard(draft)) && (await editor.discard())) onLeft?.();
+    if ((await confirmDiscard(editor.read())) && (await editor.discard())) onLeft?.();
   }
 
   return (
@@ -53,9 +53,9 @@ export function ListingSteps({
       onBack={back}
       actions={
         <>
-          {hasWork(draft) && (
+          {editor.started && (
             <IconButton
-              icon={draft.editing ? 'arrow-undo-outline' : 'trash-outline'}
+              icon={opened.editing ? 'arrow-undo-outline' : 'trash-outline'}
               tone={isTab ? 'inverse' : 'ink'}
               label={t('listingForm.discard.confirm')}
               onPress={discard}
@@ -68,18 +68,18 @@ export function ListingSteps({
         <StepFooter
           editor={editor}
           onPhotosChecked={() => setPhotosChecked(true)}
-          onPublished={(listing) => onPublished(listing, draft)}
+          onPublished={(listing) => onPublished(listing, editor.read())}
           onLeft={onLeft}
         />
       }
     >
       <View className="px-4 pb-3 pt-4">
-        <Steps labels={steps.map((step) => t(`listingForm.steps.${step}`))} current={index} />
+        <Steps labels={steps.map((name) => t(`listingForm.steps.${name}`))} current={index} />
       </View>
-      <FadeIn key={draft.step}>
-        {draft.step === 'photos' && <PhotosStep editor={editor} checked={photosChecked} />}
-        {draft.step === 'details' && <DetailsStep editor={editor} />}
-        {draft.step === 'preview' && <PreviewStep draft={draft} />}
+      <FadeIn key={step}>
+        {step === 'photos' && <PhotosStep editor={editor} checked={photosChecked} />}
+        {step === 'details' && <DetailsStep editor={editor} />}
+        {step === 'preview' && <PreviewStep editor={editor} />}
       </FadeIn>
     </Screen>
   );

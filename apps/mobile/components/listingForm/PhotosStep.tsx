@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PhotosField } from '@/components/photos/PhotosField';
-import { Button, Notice } from '@/components/ui';
+import { Button, Notice, useIsTab } from '@/components/ui';
 import type { DraftEditor } from '@/hooks/listingForm/useDraftEditor';
+import { useSignedInUser } from '@/hooks/useSession';
 import { CategoryChoice } from './CategoryChoice';
 
 export function PhotosStep({ editor, checked }: { editor: DraftEditor; checked: boolean }) {
@@ -12,7 +13,9 @@ export function PhotosStep({ editor, checked }: { editor: DraftEditor; checked: 
   const navigation = useNavigation();
   const { photos, form } = editor;
   const { isSubmitted } = useFormState({ control: form.control });
-  const { category } = editor.draft.values;
+  const category = useWatch({ control: form.control, name: 'category' });
+  const hasCatalogue = useSignedInUser().sellerType === 'business' && !editor.started;
+  const isTab = useIsTab();
   const showErrors = checked || isSubmitted;
 
   return (
@@ -44,6 +47,14 @@ export function PhotosStep({ editor, checked }: { editor: DraftEditor; checked: 
             className="-mb-2 -ml-4 self-start"
           />
         </Notice>
+      )}
+      {isTab && hasCatalogue && (
+        <Button
+          variant="neutral"
+          icon="grid-outline"
+          label={t('sheets.title')}
+          onPress={() => navigation.navigate('ListingSheet')}
+        />
       )}
     </View>
   );

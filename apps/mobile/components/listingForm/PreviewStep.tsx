@@ -1,14 +1,18 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ListingBody } from '@/components/listingPage/ListingBody';
 import { Notice } from '@/components/ui';
+import type { DraftEditor } from '@/hooks/listingForm/useDraftEditor';
 import { useSignedInUser } from '@/hooks/useSession';
-import { editedFields, losesBadge, type Draft } from '@/lib/listings/draft';
-import { listingForm } from '@/lib/listings/listingForm';
+import { editedFields, losesBadge } from '@/lib/listings/draft';
+import { listingForm, type ListingValues } from '@/lib/listings/listingForm';
 
-export function PreviewStep({ draft }: { draft: Draft }) {
+export function PreviewStep({ editor: { form, read } }: { editor: DraftEditor }) {
   const { t } = useTranslation();
   const user = useSignedInUser();
-  const values = listingForm.safeParse(draft.values).data;
+  const typed = useWatch({ control: form.control, compute: (all: ListingValues) => all });
+  const draft = read();
+  const values = listingForm.safeParse(typed).data;
   if (!values) return null;
 
   const photoUrls = draft.photos.map(({ url = '' }) => url);

@@ -1,22 +1,22 @@
 import { FEE_PERCENT, listingFields, orderAmounts, prefectures } from '@marketplace/contract';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, DetailRow, FormField, Select } from '@/components/ui';
 import type { FieldGroupProps } from '@/hooks/listingForm/useDraftEditor';
 import { useFormat } from '@/hooks/useFormat';
-import type { ListingValues } from '@/lib/listings/listingForm';
 
 const shippingPresets = { free: 0, letter: 200, packet: 450, box: 900, chilled: 1400 };
 const presetNames = ['free', 'letter', 'packet', 'box', 'chilled'] as const;
 
 const readFee = (typed: string) => listingFields.shape.shippingFeeJpy.safeParse(typed).data;
 
-function Proceeds({ values }: { values: ListingValues }) {
+function Proceeds({ control }: FieldGroupProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const price = listingFields.shape.priceJpy.safeParse(values.priceJpy).data;
-  const shipping = readFee(values.shippingFeeJpy) ?? 0;
+  const [typedPrice, typedFee] = useWatch({ control, name: ['priceJpy', 'shippingFeeJpy'] });
+  const price = listingFields.shape.priceJpy.safeParse(typedPrice).data;
+  const shipping = readFee(typedFee) ?? 0;
   const amounts = price === undefined ? undefined : orderAmounts(price, 1, shipping);
   return (
     <View aria-live="polite" className="gap-1 rounded-card bg-page px-3.5 py-3">
@@ -40,7 +40,7 @@ function Proceeds({ values }: { values: ListingValues }) {
   );
 }
 
-export function PriceFields({ control, values }: FieldGroupProps) {
+export function PriceFields({ control }: FieldGroupProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const fee = useController({ control, name: 'shippingFeeJpy' });
@@ -67,7 +67,7 @@ export function PriceFields({ control, values }: FieldGroupProps) {
             className="flex-1"
           />
         </View>
-        <Proceeds values={values} />
+        <Proceeds control={control} />
       </View>
       <View className="gap-1">
         <FormField
@@ -83,7 +83,7 @@ export function PriceFields({ control, values }: FieldGroupProps) {
             <Chip
               key={name}
               label={t(`listingForm.shipping.${name}`, { fee: format.yen(shippingPresets[name]) })}
-              selected={readFee(values.shippingFeeJpy) === shippingPresets[name]}
+              selected={readFee(fee.field.value) === shippingPresets[name]}
               onPress={() => fee.field.onChange(String(shippingPresets[name]))}
             />
           ))}
@@ -96,7 +96,7 @@ export function PriceFields({ control, values }: FieldGroupProps) {
           label: format.prefecture(code),
           keywords: `${japanese} ${latin}`,
         }))}
-        value={values.shipFromPrefecture}
+        value={prefecture.field.value}
         error={prefecture.fieldState.error?.message}
         onChange={prefecture.field.onChange}
       />

@@ -6,7 +6,6 @@ import { Button, ErrorText, FormError, SubmitButton, Text, toast } from '@/compo
 import type { DraftEditor } from '@/hooks/listingForm/useDraftEditor';
 import { usePublish } from '@/hooks/listingForm/usePublish';
 import { haptics } from '@/lib/haptics';
-import { hasWork } from '@/lib/listings/draft';
 
 const detailFields = [
   'title',
@@ -30,12 +29,12 @@ interface Props {
 export function StepFooter({ editor, onPhotosChecked, onPublished, onLeft }: Props) {
   const { t } = useTranslation();
   const publish = usePublish(editor, onPublished);
-  const { draft, form, photos, setStep } = editor;
+  const { opened, step, form, photos, setStep } = editor;
   const { errors } = useFormState({ control: form.control });
   const saveError = <ErrorText error={editor.saveFailed && t('listingForm.saveFailed')} />;
 
-  if (draft.step === 'preview') {
-    const published = draft.editing && draft.editing.status !== 'draft';
+  if (step === 'preview') {
+    const published = opened.editing && opened.editing.status !== 'draft';
     return (
       <>
         {saveError}
@@ -52,7 +51,7 @@ export function StepFooter({ editor, onPhotosChecked, onPublished, onLeft }: Pro
   }
 
   function leavePhotos() {
-    if (photos.items.length > 0 && draft.values.category) return setStep('details');
+    if (photos.items.length > 0 && form.getValues('category')) return setStep('details');
     haptics.error();
     onPhotosChecked();
   }
@@ -69,7 +68,7 @@ export function StepFooter({ editor, onPhotosChecked, onPublished, onLeft }: Pro
   }
 
   // A wrong field may be scrolled out of sight, so the button names it too.
-  const wrong = draft.step === 'details' ? detailFields.filter((name) => errors[name]) : [];
+  const wrong = step === 'details' ? detailFields.filter((name) => errors[name]) : [];
   const fields = wrong
     .map((name) => t(`listingForm.fields.${name}`))
     .join(t('common.listSeparator'));
@@ -80,7 +79,7 @@ export function StepFooter({ editor, onPhotosChecked, onPublished, onLeft }: Pro
       <FormError control={form.control} />
       <ErrorText error={fields && t('listingForm.check', { fields })} />
       <View className="flex-row gap-3">
-        {!draft.editing && hasWork(draft) && (
+        {!opened.editing && editor.started && (
           <Button
             variant="neutral"
             label={t('listingForm.saveDraft')}
@@ -90,7 +89,7 @@ export function StepFooter({ editor, onPhotosChecked, onPublished, onLeft }: Pro
         )}
         <Button
           label={t('common.next')}
-          onPress={draft.step === 'photos' ? leavePhotos : leaveDetails}
+          onPress={step === 'photos' ? leavePhotos : leaveDetails}
           className="flex-1"
         />
       </View>

@@ -1,22 +1,23 @@
 import { listingLimits } from '@marketplace/contract';
 import { Fragment } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/ui';
 import type { FieldGroupProps } from '@/hooks/listingForm/useDraftEditor';
 import { hasAnyValue, otherLanguages } from '@/lib/listings/listingForm';
 import { Folded } from './Folded';
 
-export function TranslationFields({ control, values }: FieldGroupProps) {
+export function TranslationFields({ control }: FieldGroupProps) {
   const { t } = useTranslation();
   const { errors } = useFormState({ control });
-  const others = otherLanguages(values.language);
+  const [original, translations] = useWatch({ control, name: ['language', 'translations'] });
+  const others = otherLanguages(original);
   return (
     <Folded
       icon="language-outline"
       title={t('listingForm.fields.translations')}
       hint={t('listingForm.translationsHint')}
-      startsOpen={others.some((language) => hasAnyValue(values.translations[language]))}
+      startsOpen={others.some((language) => hasAnyValue(translations[language]))}
       hasError={Boolean(errors.translations)}
     >
       {others.map((code) => {

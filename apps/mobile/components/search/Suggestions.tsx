@@ -17,9 +17,10 @@ export function Suggestions({ typed, onChoose }: SuggestionsProps & { typed: str
   return (
     <Panel padded={false} className="py-2">
       <View role="list" aria-label={t('browse.search.suggestions')}>
-        {[...asTyped, ...suggestions].map(({ text, translations }) => (
+        {[...asTyped, ...suggestions].map(({ text, translations }, place) => (
           <SearchRow
-            key={text}
+            // A row whose text changes is cheaper than a new row.
+            key={place}
             icon="search-outline"
             text={text}
             details={translations}

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { use, useEffect, type ReactNode, type Ref } from 'react';
+import { startTransition, use, useEffect, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -94,7 +94,8 @@ export function Screen(props: ScreenProps) {
   const bottom = useIsTab() ? 0 : insets.bottom;
 
   useAndroidBack(props.onBack);
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  // A title draws the navigator again, which can wait until the screen is painted.
+  useEffect(() => startTransition(() => navigation.setOptions({ title })), [navigation, title]);
 
   return (
     <View className={`flex-1 ${background === 'surface' ? 'bg-surface' : 'bg-page'}`}>
@@ -103,7 +104,8 @@ export function Screen(props: ScreenProps) {
       {scroll ? (
         <ScrollView
           ref={scrollRef}
-          className="flex-1"
+          // As a flex box, a browser would lay out all that is in it again for each key typed.
+          className="flex-1 web:block"
           // So that a page of text alone can be scrolled from a keyboard.
           tabIndex={0}
           keyboardShouldPersistTaps="handled"

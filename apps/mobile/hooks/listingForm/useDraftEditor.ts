@@ -1,16 +1,18 @@
 import { listingCalls, listingLimits } from '@marketplace/contract';
-import { useEffect, useRef, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { usePhotoUploads } from '@/hooks/photos/usePhotoUploads';
 import { useCall } from '@/hooks/useCall';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSignedInUser } from '@/hooks/useSession';
 import { hasWork, type Draft } from '@/lib/listings/draft';
 import { deleteDraft, reopenDraft, saveDraft, unsaveDraft } from '@/lib/listings/draftStorage';
-import { listingForm, type ListingValues } from '@/lib/listings/listingForm';
+import { listingForm } from '@/lib/listings/listingForm';
 import { recoverPickedPhotos } from '@/lib/photos/pickPhotos';
 
-/** A draft's fields, photos and step, saved on the device at every change. */
+/**
+ * A draft's fields, photos and step, saved on the device at every change. It does not watch the
+ * fields, or each key would draw the whole form again: `read` gives the draft as it is now.
+ */
 export function useDraftEditor(opened: Draft) {
   const accountId = useSignedInUser().id;
   const form = useSchemaForm(listingForm, opened.values);
@@ -23,9 +25,14 @@ export function useDraftEditor(opened: Draft) {
   const [step, setStep] = useState(opened.picking ? 'photos' : opened.step);
   const [picking, setPicking] = useState(false);
   const [saveFailed, setSaveFailed] = useState(false);
-  const values = useWatch({ control: form.control, compute: (all: ListingValues) => all });
+  const [started, setStarted] = useState(hasWork(opened));
   const ended = useRef(false);
-  const draft: Draft = { ...opened, step, values, picking, photos: photos.items };
+  const { getValues, setValue, subscribe } = form;
+  const { items } = photos;
+  const read = useCallback(
+    (): Draft => ({ ...opened, step, picking, photos: items, values: getValues() }),
+    [opened, step, picking, items, getValues],
+  );
 
   const { add } = photos;
   useEffect(() => {
@@ -33,7 +40,6 @@ export function useDraftEditor(opened: Draft) {
   }, [opened.picking, add]);
 
   const last = useCall(listingCalls.summary, {}, { keepOffline: true }).data?.last;
-  const { getValues, setValue } = form;
   useEffect(() => {
     if (!last) return;
     for (const name of ['shippingFeeJpy', 'shipFromPrefecture'] as const) {
@@ -41,18 +47,23 @@ export function useDraftEditor(opened: Draft) {
     }
   }, [last, getValues, setValue]);
 
-  const { items } = photos;
   useEffect(() => {
-    if (ended.current) return;
-    const current = { ...opened, step, values, picking, photos: items };
-    const saved = hasWork(current)
-      ? saveDraft(accountId, current)
-      : unsaveDraft(accountId, current.id);
-    saved.then(
-      () => setSaveFailed(false),
-      () => setSaveFailed(true),
-    );
-  }, [accountId, opened, step, values, picking, items]);
+    async function save() {
+      if (ended.current) return;
+      const draft = read();
+      const worked = hasWork(draft);
+      const saving = worked ? saveDraft(accountId, draft) : unsaveDraft(accountId, draft.id);
+      setSaveFailed(
+        await saving.then(
+          () => false,
+          () => true,
+        ),
+      );
+      setStarted(worked);
+    }
+    void save();
+    return subscribe({ formState: { values: true }, callback: save });
+  }, [accountId, read, subscribe]);
 
   /** Answers whether it worked. If the device refuses the write, the form stays as it is. */
   async function end(write: () => Promise<void>): Promise<boolean> {
@@ -69,17 +80,22 @@ export function useDraftEditor(opened: Draft) {
   }
 
   return {
-    draft,
+    opened,
+    step,
+    /** Whether the seller has put anything in. */
+    started,
+    read,
     form,
     photos,
     saveFailed,
     setStep,
     setPicking,
-    discard: () => end(() => deleteDraft(accountId, draft)),
+    discard: () => end(() => deleteDraft(accountId, read())),
     replaceWith: (next: Draft) => end(() => saveDraft(accountId, next)),
     /** Files the draft under an id of its own, which frees its place for the next listing. */
     setAside: () =>
       end(async () => {
+        const draft = read();
         await saveDraft(accountId, { ...draft, id: draft.key });
         if (draft.id !== draft.key) await unsaveDraft(accountId, draft.id);
       }),
@@ -90,5 +106,4 @@ export type DraftEditor = ReturnType<typeof useDraftEditor>;
 
 export interface FieldGroupProps {
   control: DraftEditor['form']['control'];
-  values: ListingValues;
 }

@@ -19,8 +19,8 @@ function remember(listing: Listing) {
 export function usePublish(editor: DraftEditor, onDone: (listing: Listing) => void) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { draft, photos, setStep } = editor;
-  const { editing } = draft;
+  const { opened, read, photos, setStep } = editor;
+  const { editing } = opened;
 
   const acceptsLosingBadge = () =>
     confirm({
@@ -36,10 +36,10 @@ export function usePublish(editor: DraftEditor, onDone: (listing: Listing) => vo
       setStep('photos');
       return;
     }
-    if (!editing) return api(listingCalls.publish, { body: fields, idempotencyKey: draft.key });
+    if (!editing) return api(listingCalls.publish, { body: fields, idempotencyKey: opened.key });
 
-    const edit = editedFields(draft, fields);
-    if (losesBadge(draft, edit) && !(await acceptsLosingBadge())) return;
+    const edit = editedFields(opened, fields);
+    if (losesBadge(opened, edit) && !(await acceptsLosingBadge())) return;
     return api(listingCalls.edit, {
       params: { id: editing.id },
       body: {
@@ -68,7 +68,7 @@ export function usePublish(editor: DraftEditor, onDone: (listing: Listing) => vo
       if (editing && isRefusal(error, 'stock_changed', 'listing_changed')) {
         const current = await api(listingCalls.get, { params: { id: editing.id } });
         const conflict = error.code === 'stock_changed' ? 'stock' : 'edit';
-        return editor.replaceWith({ ...rebased(draft, current), conflict });
+        return editor.replaceWith({ ...rebased(read(), current), conflict });
       }
       if (isRefusal(error, 'photo_not_usable')) setStep('photos');
       else if (isRefusal(error) && Object.keys(error.fields).length > 0) setStep('details');

@@ -1,5 +1,5 @@
 import { MINUTE, searchCalls, searchText, type Suggestion } from '@marketplace/contract';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useCall } from '../useCall';
 import { useLanguage } from '../useLanguage';
 
@@ -24,5 +24,6 @@ export function useSuggestions(text: string): Suggestion[] {
       placeholderData: (previous) => previous,
     },
   );
-  return data?.items ?? [];
+  // An answer that arrives between two keys must not hold up the second.
+  return useDeferredValue(data)?.items ?? [];
 }
