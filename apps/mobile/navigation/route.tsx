@@ -9,29 +9,28 @@ interface RouteOptions {
   access?: ScreenAccess;
   /** Uses a wide window instead of the centred column. Operators' screens do by default. */
   wide?: boolean;
-  /** Fetched while the app starts, for Home and what a tap there opens. */
-  first?: boolean;
 }
 
-const loaders: { load: () => Promise<unknown>; first: boolean }[] = [];
+interface ScreenModule<Props> {
+  default: ComponentType<Props>;
+}
 
-export const loadFirstScreens = () =>
-  Promise.all(loaders.filter(({ first }) => first).map(({ load }) => load()));
+const loaders: (() => Promise<unknown>)[] = [];
 
 /** Fetches the screens not yet opened, so that they open at once, and offline too. */
 export async function loadEveryScreen(): Promise<void> {
-  for (const { load } of loaders) await load();
+  for (const load of loaders) await load();
 }
 
-/** A screen with its link and its guard. Its code is fetched when first needed. */
+/** A screen with its link and its guard. Given a function, its code is fetched when first needed. */
 export function route<Props extends object>(
   path: string,
-  importScreen: () => Promise<{ default: ComponentType<Props> }>,
-  { access = 'anyone', wide = access === 'operator', first = false }: RouteOptions = {},
+  screen: ScreenModule<Props> | (() => Promise<ScreenModule<Props>>),
+  { access = 'anyone', wide = access === 'operator' }: RouteOptions = {},
 ) {
-  let loaded: { default: ComponentType<Props> } | undefined;
-  const load = async () => (loaded ??= await importScreen());
-  loaders.push({ load, first });
+  let loaded = typeof screen === 'function' ? undefined : screen;
+  const load = async () => (loaded ??= typeof screen === 'function' ? await screen() : screen);
+  loaders.push(load);
 
   // Not `React.lazy`, which holds its fallback for 300 ms and cannot try again after a failure.
   function Route(props: Props) {

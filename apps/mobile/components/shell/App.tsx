@@ -12,14 +12,13 @@ import { Providers } from './Providers';
 import { startUp } from './startUp';
 
 void SplashScreen.preventAutoHideAsync();
-const started = startUp();
 
 export function App() {
   const [ready, setReady] = useState(false);
   const { chosen } = useStore(languageStore);
 
   useEffect(() => {
-    void started.then(() => setReady(true));
+    void startUp().then(() => setReady(true));
   }, []);
 
   useEffect(() => {

@@ -3,17 +3,20 @@ import { loadAsync } from 'expo-font';
 import { Platform } from 'react-native';
 import { fontFiles } from '@/constants/fonts';
 import { prefetchPages } from '@/hooks/useCall';
+import { restoreCache } from '@/lib/api/storedCache';
 import { restoreLanguage } from '@/lib/language/i18n';
-import { restoreSession } from '@/lib/session/session';
-import { loadFirstScreens } from '@/navigation/route';
+import { currentAccountId, restoreSession } from '@/lib/session/session';
 
-/** Fetches side by side what Home needs. A screen that was not fetched tries again when it opens. */
+/** The listings of the last visit are in the first frame, and fresh ones are on their way. */
+async function restoreAccount() {
+  await restoreSession();
+  await restoreCache(currentAccountId());
+  prefetchPages(searchCalls.listings, { keepOffline: true });
+}
+
+/** Fetches side by side what Home needs. */
 export async function startUp(): Promise<void> {
-  await Promise.all([
-    restoreLanguage(),
-    restoreSession().then(() => prefetchPages(searchCalls.listings, { keepOffline: true })),
-    loadFirstScreens().catch(() => undefined),
-  ]);
+  await Promise.all([restoreLanguage(), restoreAccount()]);
   // Last, because the fonts are many times the size of the rest and would hold it up.
   const fonts = loadAsync(fontFiles).catch(() => undefined);
   // A browser swaps a font in when it arrives. A phone cannot, but has it on disk.

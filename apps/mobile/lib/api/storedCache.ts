@@ -48,16 +48,22 @@ function keptAnswers(accountId: string): DehydratedState {
   };
 }
 
+/** The cache is a convenience: a full or unreadable store only means fetching again. */
+export async function restoreCache(accountId: string): Promise<void> {
+  await AsyncStorage.getItem(accountStorageKey(accountId, 'cache'))
+    .then((stored) => {
+      if (stored && currentAccountId() === accountId) hydrate(queryClient, JSON.parse(stored));
+    })
+    .catch(() => undefined);
+}
+
 /** Restores an account's answers and stores them as they change, until stopped. */
 export function storeCache(accountId: string): () => void {
   const key = accountStorageKey(accountId, 'cache');
   const isCurrent = () => currentAccountId() === accountId;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  // The cache is a convenience: a full or unreadable store only means fetching again.
-  const restored = AsyncStorage.getItem(key)
-    .then((stored) => stored && isCurrent() && hydrate(queryClient, JSON.parse(stored)))
-    .catch(() => undefined);
+  const restored = restoreCache(accountId);
 
   async function write() {
     await restored;

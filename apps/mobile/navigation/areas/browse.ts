@@ -1,6 +1,7 @@
+import * as HomeScreen from '@/screens/buyer/HomeScreen';
 import { route } from '../route';
 
-export const homeTab = route('', () => import('@/screens/buyer/HomeScreen'), { first: true });
+export const homeTab = route('', HomeScreen);
 
 export const searchTab = route('search', () => import('@/screens/buyer/SearchScreen'));
 

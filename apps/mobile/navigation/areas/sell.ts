@@ -1,5 +1,6 @@
 import { forgetAllPhotos } from '@/lib/photos/photoFiles';
 import { onAccountWipe } from '@/lib/session';
+import * as ListingScreen from '@/screens/buyer/ListingScreen';
 import { route } from '../route';
 
 // Here, so that signing out wipes drafts' photos even if no seller's screen has loaded.
@@ -16,5 +17,5 @@ export const sellScreens = {
   MyListings: route('my-listings', () => import('@/screens/seller/MyListingsScreen'), {
     access: 'user',
   }),
-  Listing: route('listings/:id', () => import('@/screens/buyer/ListingScreen'), { first: true }),
+  Listing: route('listings/:id', ListingScreen),
 };
