@@ -68,11 +68,10 @@ test('the core job, by two new users and through the screens alone: list, buy, p
     await card.click();
     await button(buyer, 'Buy now').click();
     await signIn(buyer, shop, freshEmail('buyer'));
-    await expect(buyer).toHaveURL(seller.url());
+    await expect(buyer).toHaveURL(/checkout/);
   });
 
   await test.step('the buyer adds an address and phone, and pays on the hosted page', async () => {
-    await button(buyer, 'Buy now').click();
     await button(buyer, 'Add an address').click();
     await field(buyer, 'Recipient’s name').fill('佐藤 花子');
     await field(buyer, 'Postal code').fill('169-0073');

@@ -2,7 +2,7 @@ import { BeVietnamPro_400Regular } from '@expo-google-fonts/be-vietnam-pro/400Re
 import { BeVietnamPro_600SemiBold } from '@expo-google-fonts/be-vietnam-pro/600SemiBold';
 import { BeVietnamPro_700Bold } from '@expo-google-fonts/be-vietnam-pro/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { Language } from '@marketplace/contract';
+import { languageTraits, type Language } from '@marketplace/contract';
 import { FontDisplay } from 'expo-font';
 import { Platform, type TextStyle } from 'react-native';
 import { scalable } from './scalable';
@@ -32,7 +32,7 @@ const JAPANESE_FONTS =
 
 export function fontFor(language: Language, weight: FontWeight): TextStyle {
   const { family, fontWeight } = weights[weight];
-  if (language === 'ja') {
+  if (languageTraits[language].script === 'japanese') {
     return {
       fontWeight,
       fontFamily: Platform.select({ web: JAPANESE_FONTS, ios: 'Hiragino Sans' }),

@@ -78,7 +78,7 @@ export function Gallery({ urls }: { urls: string[] }) {
               key={`${at}:${url}`}
               role="button"
               aria-label={position(at)}
-              onPress={() => pager.current?.scrollTo({ x: at * width })}
+              onPress={() => pager.current?.scrollTo({ x: at * width, animated: false })}
               className={`overflow-hidden rounded-lg border-2 active:opacity-70 ${at === index ? 'border-brand' : 'border-transparent'}`}
             >
               <Image alt="" source={thumbnailUrl(url)} className="h-11 w-11 bg-fill" />

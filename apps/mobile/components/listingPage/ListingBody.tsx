@@ -1,6 +1,6 @@
 import type { Listing } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DetailRow, ListRow, Panel, Text } from '@/components/ui';
@@ -100,9 +100,7 @@ function Facts({ listing }: { listing: ShownListing }) {
       <DetailRow
         label={t('listingForm.fields.stock')}
         value={
-          listing.stock === 0
-            ? t('common.listingStatus.sold_out')
-            : t('sell.inStock', { number: format.count(listing.stock) })
+          listing.stock === 0 ? t('common.listingStatus.sold_out') : format.count(listing.stock)
         }
       />
       <DetailRow
@@ -121,6 +119,8 @@ interface Props {
   listing: ShownListing;
   /** Shown to the seller before publishing, when nothing leads away from the form. */
   preview?: boolean;
+  /** Only the photos, title and price. */
+  brief?: boolean;
   /** Stand under the price. */
   notices?: ReactNode;
 }
@@ -130,9 +130,9 @@ function Details({ listing, preview }: Props) {
   const navigation = useNavigation();
   return (
     <>
+      {listing.foodFacts && <FoodFactsPanel facts={listing.foodFacts} />}
       <Facts listing={listing} />
       <Description listing={listing} />
-      {listing.foodFacts && <FoodFactsPanel facts={listing.foodFacts} />}
       {listing.seller && <SellerCardPanel seller={listing.seller} linked={!preview} />}
       <Panel padded={false} className="py-1">
         <ListRow
@@ -148,16 +148,14 @@ function Details({ listing, preview }: Props) {
 }
 
 /** A listing as buyers see it, on its own page and as the last step of the form. */
-export function ListingBody({ listing, preview, notices }: Props) {
-  // The photo, title and price are painted first, and the rest a moment later.
-  const painted = useDeferredValue(true, false);
+export function ListingBody({ listing, preview, brief, notices }: Props) {
   return (
     <>
       <Gallery urls={listing.photoUrls} />
       <View className="gap-3 p-4">
         <Headline listing={listing} />
         {notices}
-        {painted && <Details listing={listing} preview={preview} />}
+        {!brief && <Details listing={listing} preview={preview} />}
       </View>
     </>
   );

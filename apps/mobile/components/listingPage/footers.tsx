@@ -6,12 +6,10 @@ import { FavouriteButton } from '@/components/listings/FavouriteButton';
 import { Button } from '@/components/ui';
 import { useDeleteListing } from '@/hooks/listings/useDeleteListing';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useRequireSignIn } from '@/hooks/useSession';
 
 export function BuyerFooter({ listing: { id, status } }: { listing: ListingCard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requireSignIn = useRequireSignIn();
   const onSale = status === 'active';
   return (
     <View className="flex-row items-end gap-3">
@@ -19,7 +17,7 @@ export function BuyerFooter({ listing: { id, status } }: { listing: ListingCard 
       <Button
         label={onSale ? t('sell.page.buyNow') : t(`common.listingStatus.${status}`)}
         disabled={!onSale}
-        onPress={() => requireSignIn() && navigation.navigate('Checkout', { listingId: id })}
+        onPress={() => navigation.navigate('Checkout', { listingId: id })}
         className="flex-1"
       />
     </View>

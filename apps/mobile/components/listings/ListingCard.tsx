@@ -1,5 +1,6 @@
 import type { ListingCard as Card } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Image, StatusChip, Text } from '@/components/ui';
@@ -7,6 +8,7 @@ import { useShippingText } from '@/hooks/listings/useShippingText';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage } from '@/hooks/useLanguage';
 import { thumbnailUrl } from '@/lib/api';
+import { coverPlaceholder } from '@/lib/listings/coverPlaceholder';
 import { FavouriteButton } from './FavouriteButton';
 
 function Cover({ listing }: { listing: Card }) {
@@ -18,8 +20,7 @@ function Cover({ listing }: { listing: Card }) {
         alt=""
         recyclingKey={listing.id}
         source={cover && thumbnailUrl(cover)}
-        placeholder={listing.coverThumbhash ? { thumbhash: listing.coverThumbhash } : undefined}
-        placeholderContentFit="cover"
+        {...(listing.coverThumbhash && coverPlaceholder(listing.coverThumbhash))}
         className="aspect-square w-full bg-fill"
       />
       {listing.status !== 'active' && (
@@ -38,7 +39,8 @@ function Cover({ listing }: { listing: Card }) {
   );
 }
 
-export function ListingCard({ listing }: { listing: Card }) {
+/** Memoised, since a list draws its rows again for every page and refresh. */
+export const ListingCard = memo(function ListingCard({ listing }: { listing: Card }) {
   const { t } = useTranslation();
   const format = useFormat();
   const shipping = useShippingText(listing.shippingFeeJpy);
@@ -57,12 +59,12 @@ export function ListingCard({ listing }: { listing: Card }) {
         <Cover listing={listing} />
         <View className="grow justify-between gap-1 p-2.5">
           <View>
-            <Text variant="small" lang={listing.language} numberOfLines={2}>
-              {listing.title}
+            <Text variant="small" lang={translation ? reader : listing.language} numberOfLines={2}>
+              {translation || listing.title}
             </Text>
             {translation ? (
-              <Text variant="caption" tone="muted" numberOfLines={1}>
-                {translation}
+              <Text variant="caption" tone="muted" lang={listing.language} numberOfLines={1}>
+                {listing.title}
               </Text>
             ) : null}
           </View>
@@ -81,4 +83,4 @@ export function ListingCard({ listing }: { listing: Card }) {
       </View>
     </View>
   );
-}
+});

@@ -6,6 +6,7 @@ import { Icon, Text, type IconName } from '@/components/ui';
 import { tints, type Tint } from '@/constants/theme';
 import { useOnline } from '@/hooks/useOnline';
 import { useSandbox } from '@/hooks/useSandbox';
+import { useAnnouncement } from '@/hooks/useScreenReader';
 
 function Ribbon({ tone, icon, text }: { tone: Tint; icon: IconName; text: string }) {
   return (
@@ -28,6 +29,7 @@ export function Frame({ children }: { children: ReactNode }) {
   const sandbox = useSandbox();
   const online = useOnline();
   const ribbons = sandbox || !online;
+  useAnnouncement(!online && t('common.offlineBanner'));
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { FavouriteIds } from '@/components/listings/FavouriteIds';
 import { ExpiredSession } from '@/components/signIn/ExpiredSession';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { LayerProvider } from '@/components/ui/Layer';
@@ -17,7 +18,9 @@ const overlays = (
 export function Providers({ children }: { children: ReactNode }) {
   return (
     <QueryClientProvider client={queryClient}>
-      <LayerProvider overlays={overlays}>{children}</LayerProvider>
+      <FavouriteIds>
+        <LayerProvider overlays={overlays}>{children}</LayerProvider>
+      </FavouriteIds>
     </QueryClientProvider>
   );
 }

@@ -1,10 +1,12 @@
-import { favouriteCalls, MINUTE } from '@marketplace/contract';
+import { favouriteCalls } from '@marketplace/contract';
+import { createContext, use } from 'react';
 import { toast } from '@/components/ui';
-import { useCall } from '@/hooks/useCall';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useRequireSignIn } from '@/hooks/useSession';
 import { api, invalidate, setCallData } from '@/lib/api';
 import { haptics } from '@/lib/haptics';
+
+export const FavouriteIdsContext = createContext<string[] | undefined>(undefined);
 
 // Quick taps must reach the server in the order in which they were made.
 let lastChange: Promise<unknown> = Promise.resolve();
@@ -20,8 +22,7 @@ function show(listingId: string, favourite: boolean) {
 export function useFavourite(listingId: string) {
   const requireSignIn = useRequireSignIn();
   const errorText = useErrorText();
-  const { data } = useCall(favouriteCalls.ids, {}, { keepOffline: true, staleTime: 5 * MINUTE });
-  const isFavourite = data?.listingIds.includes(listingId) ?? false;
+  const isFavourite = use(FavouriteIdsContext)?.includes(listingId) ?? false;
 
   function toggle() {
     if (!requireSignIn()) return;

@@ -1,5 +1,6 @@
 import { listingCalls } from '@marketplace/contract';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BuyerLinks } from '@/components/listingPage/BuyerLinks';
@@ -58,6 +59,8 @@ export default function ListingScreen({ route }: StaticScreenProps<{ id: string 
   const { id } = route.params;
   const query = useCall(listingCalls.get, { params: { id } }, { keepOffline: true });
   const listing = query.data ?? cachedCard(accountId, id);
+  // The photo, title and price are painted first, and the rest a moment later.
+  const painted = useDeferredValue(true, false);
 
   if (isRefusal(query.error, 'listing_removed', 'not_found', 'invalid_input')) return <Removed />;
   if (!listing) {
@@ -85,11 +88,16 @@ export default function ListingScreen({ route }: StaticScreenProps<{ id: string 
       title={t('sell.page.title')}
       padded={false}
       background="surface"
-      actions={<IconButton icon="share-outline" label={t('sell.page.share')} onPress={share} />}
-      footer={own ? <OwnerFooter listing={listing} /> : <BuyerFooter listing={listing} />}
+      actions={
+        painted && <IconButton icon="share-outline" label={t('sell.page.share')} onPress={share} />
+      }
+      footer={
+        painted && (own ? <OwnerFooter listing={listing} /> : <BuyerFooter listing={listing} />)
+      }
     >
       <ListingBody
         listing={listing}
+        brief={!painted}
         notices={
           <>
             {(status === 'sold_out' || status === 'paused' || status === 'draft') && (
@@ -99,14 +107,16 @@ export default function ListingScreen({ route }: StaticScreenProps<{ id: string 
           </>
         }
       />
-      <QueryState query={query} skeleton={<Skeleton className="mx-4 mb-4 h-24" />}>
-        {() => (
-          <>
-            {!own && <BuyerLinks listingId={id} />}
-            <MoreFromSeller listing={listing} />
-          </>
-        )}
-      </QueryState>
+      {painted && (
+        <QueryState query={query} skeleton={<Skeleton className="mx-4 mb-4 h-24" />}>
+          {() => (
+            <>
+              {!own && <BuyerLinks listingId={id} />}
+              <MoreFromSeller listing={listing} />
+            </>
+          )}
+        </QueryState>
+      )}
     </Screen>
   );
 }
