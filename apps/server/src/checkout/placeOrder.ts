@@ -27,7 +27,7 @@ import { offeredMethods } from '../payments/providers';
 import { newReferenceCode } from '../payments/referenceCode';
 import { newId } from '../platform/columns';
 import type { Context, Transaction, Viewer } from '../platform/context';
-import { prepared, preparedForFields } from '../platform/database';
+import { prepared, preparedForFields, sideBySide } from '../platform/database';
 import { refuse, refuseField } from '../platform/errors';
 import { unpaidLimitsOf } from './unpaidLimits';
 
@@ -54,8 +54,7 @@ const insertOrder = preparedForFields(orders, (db, fields) =>
     .returning(),
 );
 
-/** Writes an order on these terms and takes its stock. Its listing must be locked and on sale. */
-export async function createOrder(tx: Transaction, terms: Terms): Promise<OrderRow> {
+async function writeOrder(tx: Transaction, terms: Terms): Promise<OrderRow> {
   const [order] = await insertOrder(tx, {
     id: newId(),
     ...terms,
@@ -68,9 +67,17 @@ export async function createOrder(tx: Transaction, terms: Terms): Promise<OrderR
     createdAt: tx.now,
   });
   // The random reference code had been used before.
-  if (!order) return createOrder(tx, terms);
-  await moveStock(tx, order.listingId, -order.quantity);
+  if (!order) return writeOrder(tx, terms);
   await setOrderClock(tx, order);
+  return order;
+}
+
+/** Writes an order on these terms and takes its stock. Its listing must be locked and on sale. */
+export async function createOrder(tx: Transaction, terms: Terms): Promise<OrderRow> {
+  const [order] = await sideBySide([
+    writeOrder(tx, terms),
+    moveStock(tx, terms.listingId, -terms.quantity),
+  ]);
   return order;
 }
 

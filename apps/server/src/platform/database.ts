@@ -87,7 +87,7 @@ export function preparedWrite(build: Build<unknown>) {
  * For tasks of several statements each in one transaction, which then travel together. If one
  * fails, the others are waited for, or they would go on after the rollback.
  */
-export const sideBySide = <T>(tasks: Promise<T>[]): Promise<T[]> =>
+export const sideBySide = <Tasks extends Promise<unknown>[] | []>(tasks: Tasks) =>
   Promise.all(tasks).finally(() => Promise.allSettled(tasks));
 
 /** For an insert or update whose fields vary: there is one statement for each set of fields. */
