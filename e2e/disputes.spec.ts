@@ -36,12 +36,13 @@ test('Acceptance 8, Dispute: a "not received" dispute reaches the queue, and Ref
   await screenshot(desk, 'dispute-case-wide-en');
   await desk.getByRole('button', { name: 'Refund the buyer' }).click();
   const dialog = desk.getByRole('dialog');
-  await dialog.getByLabel('Reason').fill('The carrier lost the parcel.');
+  await dialog.getByRole('radio', { name: 'The seller agreed to a refund' }).click();
   await dialog.getByRole('button', { name: 'Refund the buyer' }).click();
   await expect(desk.getByText('Refunded to the buyer')).toBeVisible();
+  await expect(sellersPage.getByText('Người bán đã đồng ý hoàn tiền')).toBeVisible();
 
   await page.reload();
-  await expect(page.getByText('Refunded').first()).toBeVisible();
+  await expect(page.getByText('This order was refunded')).toBeVisible();
 });
 
 test('a Japanese buyer and a Vietnamese seller talk in phrases, until one blocks the other', async ({

@@ -1,4 +1,9 @@
-import { type Dispute, disputeCalls, type Explanation } from '@marketplace/contract';
+import {
+  type Dispute,
+  disputeCalls,
+  disputeGrounds,
+  type Explanation,
+} from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { DecisionButton } from '@/components/operator/DecisionButton';
 import { Notice, Panel } from '@/components/ui';
@@ -20,8 +25,8 @@ export function DisputeDecision({
     label: t(`messages.dispute.${outcome}`),
     title: t(`messages.dispute.${outcome}`),
     message: t(`messages.dispute.${outcome}Message`, { amount: format.yen(amountJpy) }),
-    onSubmit: ({ reason }: Explanation) =>
-      resolve.mutateAsync({ params, body: { outcome, reason } }),
+    presets: disputeGrounds[outcome],
+    onSubmit: (why: Explanation) => resolve.mutateAsync({ params, body: { outcome, ...why } }),
   });
 
   return (

@@ -6,9 +6,12 @@ import { Pressable } from 'react-native';
 import { ItemSummary } from '@/components/orders/ItemSummary';
 import { ShipmentSheet } from '@/components/orders/ShipmentSheet';
 import { Tracking } from '@/components/orders/Tracking';
+import { RefundAccountButton } from '@/components/payments/RefundAccountButton';
 import { Button, Notice, Panel, StatusChip } from '@/components/ui';
+import { useReasonText } from '@/hooks/reasons/useReasonText';
 import { useAction } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
+import { useLanguage } from '@/hooks/useLanguage';
 
 function Return({ dispute: { id, status, order, returnShipment } }: { dispute: Dispute }) {
   const { t } = useTranslation();
@@ -49,6 +52,8 @@ export function DisputeStanding({ dispute }: { dispute: Dispute }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const reasonText = useReasonText();
+  const translation = dispute.order.listingSnapshot.translations[useLanguage()];
   const { order, reason, status, resolution, returnRequestedAt } = dispute;
   return (
     <Panel>
@@ -57,7 +62,12 @@ export function DisputeStanding({ dispute }: { dispute: Dispute }) {
         onPress={() => navigation.navigate('Order', { id: order.id })}
         className="active:opacity-70"
       >
-        <ItemSummary title={order.titleSnapshot} coverUrl={order.coverUrl} titleLines={2}>
+        <ItemSummary
+          title={order.titleSnapshot}
+          translatedTitle={translation?.title}
+          coverUrl={order.coverUrl}
+          titleLines={2}
+        >
           <StatusChip tone="danger" label={t(`messages.dispute.reason.${reason}`)} />
         </ItemSummary>
       </Pressable>
@@ -65,9 +75,13 @@ export function DisputeStanding({ dispute }: { dispute: Dispute }) {
         tone={resolution ? 'success' : 'info'}
         title={t(`messages.dispute.status.${status}`)}
         message={
-          resolution?.reason ?? t('messages.dispute.held', { amount: format.yen(order.totalJpy) })
+          resolution
+            ? reasonText(resolution.reason)
+            : t('messages.dispute.held', { amount: format.yen(order.totalJpy) })
         }
       />
+      {order.role === 'buyer' &&
+        order.refunds.map((refund) => <RefundAccountButton key={refund.id} refund={refund} />)}
       {returnRequestedAt && <Return dispute={dispute} />}
     </Panel>
   );

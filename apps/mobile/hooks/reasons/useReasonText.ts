@@ -1,5 +1,6 @@
 import {
   approvalReasons,
+  disputeGrounds,
   importRejections,
   isPreset,
   reportReasons,
@@ -13,6 +14,8 @@ const presets = [
   ...importRejections,
   ...approvalReasons,
   ...reportReasons,
+  ...disputeGrounds.refund,
+  ...disputeGrounds.release,
 ];
 
 /** Words a reason whose first line is a preset. The rest is its writer's own words. */

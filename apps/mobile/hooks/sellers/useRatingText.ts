@@ -10,8 +10,10 @@ export function useRatingText({
   const { t } = useTranslation();
   const format = useFormat();
   if (ratingCount === 0) return undefined;
+  const [whole, tenths] = ratingAvg.toFixed(1).split('.');
   return t('sellers.page.rating', {
-    average: ratingAvg.toFixed(1),
+    whole,
+    tenths,
     number: format.count(ratingCount),
   });
 }

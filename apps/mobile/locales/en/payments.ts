@@ -31,7 +31,7 @@ export const payments = {
       online_payment_number: 'Online payment number',
       phone: 'Phone number',
     },
-    atTill: 'Go to the till and show the card below, or give the clerk the number.',
+    atTill: 'At the till, tap the button below and show the clerk your screen.',
     atKiosk: 'At the {{kiosk}} machine, enter the numbers above and take the slip that it prints.',
     slipToTill: 'Take the slip to the till within 30 minutes.',
     payCash: 'Pay {{amount}} in cash, and keep the receipt.',
@@ -53,6 +53,9 @@ export const payments = {
     yourName: 'Your name',
     partPaid:
       '{{received}} has arrived, and {{missing}} is still missing. Send it with the same reference.',
+    forgot:
+      'Forgot the reference? Do not pay again: tell us your order number and the name that you paid under.',
+    contact: 'How to reach us',
     delay:
       'Your bank’s fee is extra. A transfer shows here once we have checked our bank statement.',
   },
@@ -80,8 +83,11 @@ export const payments = {
       provider: 'It goes back the way it was paid.',
       transfer: 'It goes by bank transfer.',
     },
+    waiting: 'Refund waiting',
+    underWay: 'Being refunded',
     sentOn: 'Sent on {{day}}.',
     giveAccount: 'Give a bank account',
+    checkAccount: 'Check the bank account',
     fixAccount: 'Correct the bank account',
   },
 };

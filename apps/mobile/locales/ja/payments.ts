@@ -34,8 +34,8 @@ export const payments: Translation<typeof en> = {
       online_payment_number: 'オンライン決済番号',
       phone: '電話番号',
     },
-    atTill: 'レジで下のボタンの画面を見せるか、番号をお伝えください。',
-    atKiosk: '店内の{{kiosk}}で上の番号を入力し、申込券を受け取ります。',
+    atTill: 'レジで「店員に見せる画面」を見せるか、番号をお伝えください。',
+    atKiosk: '店内の{{kiosk}}で上の番号を入力し、申込券をお受け取りください。',
     slipToTill: '30分以内に申込券をレジへお持ちください。',
     payCash: '現金で{{amount}}を支払い、領収書を保管してください。',
     kiosks: { loppi: 'Loppi', copier: 'マルチコピー機' },
@@ -56,6 +56,9 @@ export const payments: Translation<typeof en> = {
     yourName: 'お名前',
     partPaid:
       '{{received}}の入金を確認しました。不足分の{{missing}}を同じ照合番号でお振り込みください。',
+    forgot:
+      '照合番号を付け忘れた場合は、再度振り込まず、注文番号と振込名義を運営へご連絡ください。',
+    contact: '運営の連絡先',
     delay: '振込手数料は別途ご負担ください。運営が入金明細を確認した時点で、ここに反映されます。',
   },
   sandbox: {
@@ -82,8 +85,11 @@ export const payments: Translation<typeof en> = {
       provider: 'お支払いと同じ方法で返金します。',
       transfer: '銀行振込で返金します。',
     },
+    waiting: '返金待ち',
+    underWay: '返金中',
     sentOn: '{{day}}に返金しました。',
     giveAccount: '返金先の口座を登録',
+    checkAccount: '返金先の口座を確認',
     fixAccount: '返金先の口座を修正',
   },
 };

@@ -34,7 +34,7 @@ export const payments: Translation<typeof en> = {
       online_payment_number: 'Mã thanh toán trực tuyến',
       phone: 'Số điện thoại',
     },
-    atTill: 'Đến quầy thu ngân, đưa thẻ tiếng Nhật bên dưới hoặc đọc dãy số cho nhân viên.',
+    atTill: 'Đến quầy thu ngân, nhấn nút bên dưới rồi đưa màn hình cho nhân viên xem.',
     atKiosk: 'Tại máy {{kiosk}}, nhập các dãy số ở trên rồi lấy phiếu máy in ra.',
     slipToTill: 'Mang phiếu đến quầy thu ngân trong vòng 30 phút.',
     payCash: 'Trả {{amount}} bằng tiền mặt và giữ lại biên lai.',
@@ -55,6 +55,9 @@ export const payments: Translation<typeof en> = {
     picture: 'Ô tên người chuyển, gồm {{reference}} rồi đến tên của bạn',
     yourName: 'Tên của bạn',
     partPaid: 'Đã nhận {{received}}, còn thiếu {{missing}}. Hãy chuyển nốt với cùng mã tham chiếu.',
+    forgot:
+      'Nếu quên nhập mã, bạn đừng chuyển lại: hãy báo cho Chợ Việt số đơn hàng và tên người chuyển.',
+    contact: 'Thông tin liên hệ',
     delay: 'Bạn chịu phí chuyển khoản. Khoản tiền sẽ hiện ở đây sau khi Chợ Việt đối chiếu sao kê.',
   },
   sandbox: {
@@ -81,8 +84,11 @@ export const payments: Translation<typeof en> = {
       provider: 'Tiền được hoàn theo cách đã thanh toán.',
       transfer: 'Tiền được hoàn qua chuyển khoản.',
     },
+    waiting: 'Chờ hoàn tiền',
+    underWay: 'Đang hoàn tiền',
     sentOn: 'Đã hoàn ngày {{day}}.',
     giveAccount: 'Nhập tài khoản nhận tiền',
+    checkAccount: 'Xem tài khoản nhận tiền',
     fixAccount: 'Sửa tài khoản nhận tiền',
   },
 };

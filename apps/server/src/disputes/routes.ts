@@ -1,4 +1,4 @@
-import { disputeCalls } from '@marketplace/contract';
+import { disputeCalls, explanationText } from '@marketplace/contract';
 import { type Context, transact, type Transaction, type Viewer } from '../platform/context';
 import { type Module, route } from '../platform/route';
 import { loadDispute, openDispute, requestReturn, resolveDispute, shipReturn } from './disputes';
@@ -28,7 +28,7 @@ export const disputesModule: Module = {
     ),
     route(disputeCalls.resolve, (context, { viewer, params, body }) =>
       showAfter(context, viewer, (tx) =>
-        resolveDispute(tx, viewer, params.id, body.outcome, body.reason),
+        resolveDispute(tx, viewer, params.id, body.outcome, explanationText(body) ?? body.reason),
       ),
     ),
   ],

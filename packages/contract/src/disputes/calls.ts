@@ -11,9 +11,16 @@ import {
 } from '../common';
 import { message, MESSAGE_LENGTH, messagePhotos } from '../messages';
 import { carriers, order, shipment } from '../orders';
+import { explanation } from '../sellers';
 
 export const disputeReasons = ['not_received', 'not_as_described', 'damaged', 'other'] as const;
 export const disputeStatuses = ['open', 'resolved_refund', 'resolved_release'] as const;
+
+/** Preset reasons for a decision, since the two sides may share no language. */
+export const disputeGrounds = {
+  refund: ['seller_agreed', 'never_delivered', 'fault_shown', 'item_returned', 'seller_silent'],
+  release: ['buyer_withdrew', 'delivery_shown', 'matches_listing', 'buyer_silent'],
+} as const;
 
 export const newDispute = z.object({
   orderId: id,
@@ -105,7 +112,7 @@ export const disputeCalls = {
     summary: 'Refund the buyer in full, or release the money to the seller',
     access: 'operator',
     params: idParams,
-    body: z.object({ outcome: z.enum(['refund', 'release'], 'required'), reason: decisionReason }),
+    body: explanation.extend({ outcome: z.enum(['refund', 'release'], 'required') }),
     answer: dispute,
   }),
 };

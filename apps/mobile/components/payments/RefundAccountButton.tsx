@@ -1,0 +1,18 @@
+import { waitsForAccount, type Order } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui';
+
+/** Leads the buyer to a refund's account: to give it, or to check it until the money has left. */
+export function RefundAccountButton({ refund }: { refund: Order['refunds'][number] }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'payments.refunds' });
+  const navigation = useNavigation();
+  const open = () => navigation.navigate('RefundAccount', { refundId: refund.id });
+  if (refund.route !== 'transfer' || refund.status === 'sent') return null;
+  if (!waitsForAccount(refund)) {
+    return <Button variant="neutral" size="small" label={t('checkAccount')} onPress={open} />;
+  }
+  return (
+    <Button label={t(refund.status === 'failed' ? 'fixAccount' : 'giveAccount')} onPress={open} />
+  );
+}
