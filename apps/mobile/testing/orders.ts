@@ -1,4 +1,4 @@
-import type { Address, Listing, Order } from '@marketplace/contract';
+import type { Address, Listing, Order, RefundStatus } from '@marketplace/contract';
 import { aUser } from './renderApp';
 
 const NOW = '2027-01-31T15:30:00.000Z';
@@ -100,4 +100,15 @@ export const anOrder = (changes: Partial<Order> = {}): Order => ({
   nextDeadline: null,
   now: NOW,
   ...changes,
+});
+
+export const aRefund = (status: RefundStatus): Order['refunds'][number] => ({
+  id: 'refund',
+  orderId: 'order',
+  amountJpy: 3500,
+  reason: 'order_refunded',
+  route: 'transfer',
+  status,
+  createdAt: NOW,
+  sentAt: status === 'sent' ? NOW : null,
 });

@@ -35,6 +35,7 @@ export function YuchoFields({ onReview }: { onReview: (account: BankAccount) => 
         <FormField
           control={control}
           name="symbol"
+          placeholder="12340"
           label={t('payouts.form.yuchoSymbol')}
           inputMode="numeric"
           className="flex-1"
@@ -42,6 +43,7 @@ export function YuchoFields({ onReview }: { onReview: (account: BankAccount) => 
         <FormField
           control={control}
           name="number"
+          placeholder="12345671"
           label={t('payouts.form.yuchoNumber')}
           inputMode="numeric"
           className="flex-1"

@@ -70,7 +70,7 @@ export function FinalTerms({
           variant="neutral"
           size="small"
           label={t('sellerDetails')}
-          onPress={() => navigation.navigate('Seller', { id: listing.sellerId })}
+          onPress={() => navigation.navigate('Seller', { id: listing.sellerId, tab: 'about' })}
         />
       )}
     </Panel>

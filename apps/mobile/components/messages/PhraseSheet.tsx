@@ -1,7 +1,7 @@
 import type { Phrase } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ListRow, Sheet, Text } from '@/components/ui';
+import { Pressable, View } from 'react-native';
+import { Icon, Sheet, Text } from '@/components/ui';
 
 interface PhraseSheetProps {
   open: boolean;
@@ -17,13 +17,17 @@ export function PhraseSheet({ phrases, onChoose, ...sheet }: PhraseSheetProps) {
       <Text variant="small" tone="muted">
         {t('messages.phrasesHint')}
       </Text>
-      <View className="-mx-4">
+      <View className="gap-2">
         {phrases.map((phrase) => (
-          <ListRow
+          <Pressable
             key={phrase}
-            title={t(`messages.phrase.${phrase}`)}
+            role="button"
             onPress={() => onChoose(phrase)}
-          />
+            className="min-h-11 flex-row items-center gap-2 rounded-panel rounded-br bg-fill py-2 pl-3.5 pr-2.5 active:bg-brand-soft"
+          >
+            <Text className="flex-1">{t(`messages.phrase.${phrase}`)}</Text>
+            <Icon name="arrow-up-circle" size={24} tone="brand" />
+          </Pressable>
         ))}
       </View>
     </Sheet>

@@ -18,6 +18,8 @@ export function DeliverySection({ order }: { order: Order }) {
 
   return (
     <Section title={t('orders.sections.delivery')}>
+      {carrier && trackingNo && <Tracking shipment={{ carrier, trackingNo }} />}
+      {order.actions.includes('correct_tracking') && <ShipButton order={order} />}
       {addressSnapshot ? (
         <View className="flex-row items-start gap-2">
           <AddressText address={addressSnapshot} />
@@ -37,8 +39,6 @@ export function DeliverySection({ order }: { order: Order }) {
           )}
         </Text>
       )}
-      {carrier && trackingNo && <Tracking shipment={{ carrier, trackingNo }} />}
-      {order.actions.includes('correct_tracking') && <ShipButton order={order} />}
     </Section>
   );
 }

@@ -26,7 +26,7 @@ export function OrderCard({ order }: { order: OrderSummary }) {
       className="gap-3 p-3.5"
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <OrderStatusChip status={order.status} />
+        <OrderStatusChip {...order} />
         <Text variant="caption" tone="muted">
           {t('orders.number', { number: order.number })} · {format.day(order.createdAt)}
         </Text>

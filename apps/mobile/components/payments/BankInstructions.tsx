@@ -1,7 +1,10 @@
 import type { BankAccount, Payment } from '@marketplace/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { CopyRow, Divider, Notice, Panel, Text } from '@/components/ui';
+import { Button, CopyRow, Divider, Notice, Panel, Text } from '@/components/ui';
+import { useJapaneseLabel } from '@/hooks/orders/useJapaneseLabel';
 import { useFormat } from '@/hooks/useFormat';
+import { payments as japanese } from '@/locales/ja/payments';
 import { PayerNamePicture } from './PayerNamePicture';
 
 interface BankInstructionsProps {
@@ -13,6 +16,10 @@ interface BankInstructionsProps {
 export function BankInstructions({ account, referenceCode, payment }: BankInstructionsProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
+  const withJapanese = useJapaneseLabel();
+  const label = (field: 'bank' | 'branch' | 'number' | 'holder') =>
+    withJapanese(t(`payments.bank.${field}`), japanese.bank[field]);
   const { receivedJpy, missingJpy } = payment;
   return (
     <Panel title={t('payments.bank.title')}>
@@ -31,21 +38,21 @@ export function BankInstructions({ account, referenceCode, payment }: BankInstru
         copyText={String(missingJpy)}
       />
       <CopyRow
-        label={t('payments.bank.bank')}
+        label={label('bank')}
         value={`${account.bankName} (${account.bankCode})`}
         copyText={account.bankName}
       />
       <CopyRow
-        label={t('payments.bank.branch')}
+        label={label('branch')}
         value={`${account.branch} (${account.branchCode})`}
         copyText={account.branch}
       />
       <CopyRow
-        label={`${t('payments.bank.number')} · ${t(`common.accountType.${account.type}`)}`}
+        label={`${label('number')} · ${t(`common.accountType.${account.type}`)}`}
         value={account.number}
       />
       <CopyRow
-        label={t('payments.bank.holder')}
+        label={label('holder')}
         value={account.holderKana.normalize('NFKC')}
         copyText={account.holderKana}
       />
@@ -57,6 +64,15 @@ export function BankInstructions({ account, referenceCode, payment }: BankInstru
       <Text variant="small" tone="muted">
         {t('payments.bank.delay')}
       </Text>
+      <Text variant="small" tone="muted">
+        {t('payments.bank.forgot')}
+      </Text>
+      <Button
+        variant="ghost"
+        size="small"
+        label={t('payments.bank.contact')}
+        onPress={() => navigation.navigate('Help', { topic: 'disclosure' })}
+      />
     </Panel>
   );
 }

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, CopyRow, Divider, Panel, Text } from '@/components/ui';
+import { useJapaneseLabel } from '@/hooks/orders/useJapaneseLabel';
 import { useFormat } from '@/hooks/useFormat';
-import { useLanguage } from '@/hooks/useLanguage';
 import { ClerkCard, japaneseLabels } from './ClerkCard';
 
 /** The other chains take the numbers at the till. */
@@ -17,7 +17,7 @@ const kiosks: Partial<Record<KonbiniChain, 'loppi' | 'copier'>> = {
 export function KonbiniInstructions({ slip, amountJpy }: { slip: KonbiniSlip; amountJpy: number }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'payments' });
   const format = useFormat();
-  const readsJapanese = useLanguage() === 'ja';
+  const withJapanese = useJapaneseLabel();
   const [showingClerk, setShowingClerk] = useState(false);
   const kiosk = kiosks[slip.chain];
   const steps = [
@@ -32,10 +32,7 @@ export function KonbiniInstructions({ slip, amountJpy }: { slip: KonbiniSlip; am
       {slip.numbers.map(({ label, value }) => (
         <CopyRow
           key={label}
-          // The kiosk names its fields in Japanese.
-          label={
-            t(`konbini.numbers.${label}`) + (readsJapanese ? '' : ` (${japaneseLabels[label]})`)
-          }
+          label={withJapanese(t(`konbini.numbers.${label}`), japaneseLabels[label])}
           value={value}
         />
       ))}

@@ -1,10 +1,10 @@
-import { waitsForAccount, type Order, type RefundStatus } from '@marketplace/contract';
-import { useNavigation } from '@react-navigation/native';
+import type { Order, RefundStatus } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, DetailRow, Section, StatusChip, Text } from '@/components/ui';
+import { DetailRow, Section, StatusChip, Text } from '@/components/ui';
 import type { Tint } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
+import { RefundAccountButton } from './RefundAccountButton';
 
 const tints: Record<RefundStatus, Tint> = {
   needs_details: 'warning',
@@ -14,10 +14,9 @@ const tints: Record<RefundStatus, Tint> = {
   failed: 'danger',
 };
 
-export function Refunds({ order: { refunds, actions } }: { order: Order }) {
+export function Refunds({ order: { refunds, role } }: { order: Order }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'payments.refunds' });
   const format = useFormat();
-  const navigation = useNavigation();
   if (refunds.length === 0) return null;
   return (
     <Section title={t('title')}>
@@ -34,12 +33,7 @@ export function Refunds({ order: { refunds, actions } }: { order: Order }) {
               ? t('sentOn', { day: format.day(refund.sentAt) })
               : t(`routes.${refund.route}`)}
           </Text>
-          {actions.includes('give_refund_account') && waitsForAccount(refund) && (
-            <Button
-              label={t(refund.status === 'failed' ? 'fixAccount' : 'giveAccount')}
-              onPress={() => navigation.navigate('RefundAccount', { refundId: refund.id })}
-            />
-          )}
+          {role === 'buyer' && <RefundAccountButton refund={refund} />}
         </View>
       ))}
     </Section>

@@ -2,6 +2,7 @@ import { MAX_STARS } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui';
+import { haptics } from '@/lib/haptics';
 
 const scale = Array.from({ length: MAX_STARS }, (_, index) => index + 1);
 
@@ -43,7 +44,10 @@ export function StarsInput({
           role="radio"
           aria-checked={number === value}
           aria-label={t('messages.review.stars', { number })}
-          onPress={() => onChange(number)}
+          onPress={() => {
+            haptics.tap();
+            onChange(number);
+          }}
           className="p-2 active:opacity-60"
         >
           <Star lit={number <= value} size={36} />

@@ -64,13 +64,13 @@ function About({ seller, header }: TabProps) {
 }
 
 const contents = { listings: Listings, reviews: Reviews, about: About };
-type Tab = keyof typeof contents;
+export type SellerTab = keyof typeof contents;
 
-export function SellerTabs({ seller }: { seller: SellerPage }) {
+export function SellerTabs({ seller, first }: { seller: SellerPage; first?: SellerTab }) {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<Tab>('listings');
-  const tabs: Tab[] =
+  const tabs: SellerTab[] =
     seller.sellerType === 'business' ? ['listings', 'reviews', 'about'] : ['listings', 'reviews'];
+  const [tab, setTab] = useState(tabs.find((offered) => offered === first) ?? 'listings');
   const Content = contents[tab];
   const header = (
     <View className="pb-2.5">

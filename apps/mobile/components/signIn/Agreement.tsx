@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Text } from '@/components/ui';
+import { Pressable, View } from 'react-native';
+import { Text } from '@/components/ui';
 
 const topics = ['terms', 'privacy'] as const;
 
@@ -14,15 +14,18 @@ export function Agreement() {
       <Text variant="caption" tone="muted" className="text-center">
         {t('account.signIn.agreement')}
       </Text>
-      <View className="flex-row flex-wrap justify-center">
+      <View className="flex-row flex-wrap justify-center gap-x-4">
         {topics.map((topic) => (
-          <Button
+          <Pressable
             key={topic}
-            variant="ghost"
-            size="small"
-            label={t(`account.help.titles.${topic}`)}
+            role="button"
             onPress={() => navigation.navigate('Help', { topic })}
-          />
+            className="min-h-11 justify-center active:opacity-70"
+          >
+            <Text variant="caption" className="underline">
+              {t(`account.help.titles.${topic}`)}
+            </Text>
+          </Pressable>
         ))}
       </View>
     </View>

@@ -38,13 +38,12 @@ interface ApplicationFormProps {
 
 export function ApplicationForm({ last, upgrading, onLeave }: ApplicationFormProps) {
   const { t } = useTranslation();
-  const { query, save, discard } = useApplicationDraft(last);
+  const { query, save } = useApplicationDraft(last);
 
   function onSent(verification: Verification) {
     haptics.success();
     setCallData(sellerCalls.myVerification, {}, { verification });
     onLeave?.();
-    return discard();
   }
 
   if (query.data) {

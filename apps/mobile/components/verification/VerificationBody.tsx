@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryState, Screen } from '@/components/ui';
 import { useCall } from '@/hooks/useCall';
 import { useUser } from '@/hooks/useSession';
+import { discardSentDrafts } from '@/hooks/verification/useApplicationDraft';
 import { invalidate } from '@/lib/api';
 import { ApplicationForm } from './ApplicationForm';
 import { ApplicationStatus } from './ApplicationStatus';
@@ -25,6 +26,11 @@ function Verification({ user }: { user: User }) {
   useEffect(() => {
     if (status) void invalidate([accountCalls.me]);
   }, [status]);
+
+  const lastId = last?.id;
+  useEffect(() => {
+    if (lastId) void discardSentDrafts(user.id, lastId);
+  }, [user.id, lastId]);
 
   if (!last && user.verificationStatus === 'none') {
     return <ApplicationForm last={null} upgrading={false} />;

@@ -1,7 +1,7 @@
 import { addressCalls, addressInput, readPostalCode, type Address } from '@marketplace/contract';
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useAction } from '@/hooks/useCall';
+import { useCall } from '@/hooks/useCall';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSignedInUser } from '@/hooks/useSession';
@@ -18,30 +18,27 @@ export function useAddressForm(address: Address | undefined, onSaved: (saved: Ad
     line2: address?.line2 ?? '',
   });
   const { isDirty, isSubmitting } = useFormState({ control });
-  const lookUp = useAction(addressCalls.lookUp, { invalidates: [] });
+  const [postalCode, setPostalCode] = useState('');
+  // A read, so that a code typed without a connection is looked up when it returns.
+  const place = useCall(
+    addressCalls.lookUp,
+    { params: { postalCode } },
+    { enabled: postalCode !== '', staleTime: Infinity },
+  ).data?.place;
   const suggestedArea = useRef('');
 
   useLeaveGuard(isDirty && !isSubmitting);
 
-  function fillFromPostalCode(text: string) {
-    const postalCode = readPostalCode(text);
-    if (!postalCode) return lookUp.reset();
-    lookUp.mutate(
-      { params: { postalCode } },
-      {
-        onSuccess({ place }) {
-          if (!place) return;
-          setValue('prefecture', place.prefecture, { shouldValidate: true });
-          setValue('city', place.city, { shouldValidate: true });
-          // A street that was typed is never overwritten.
-          if (['', suggestedArea.current].includes(getValues('line1'))) {
-            setValue('line1', place.area);
-            suggestedArea.current = place.area;
-          }
-        },
-      },
-    );
-  }
+  useEffect(() => {
+    if (!place) return;
+    setValue('prefecture', place.prefecture, { shouldValidate: true });
+    setValue('city', place.city, { shouldValidate: true });
+    // A street that was typed is never overwritten.
+    if (['', suggestedArea.current].includes(getValues('line1'))) {
+      setValue('line1', place.area);
+      suggestedArea.current = place.area;
+    }
+  }, [place, getValues, setValue]);
 
   const save = submit(async (body) => {
     const saved = await (address
@@ -56,5 +53,10 @@ export function useAddressForm(address: Address | undefined, onSaved: (saved: Ad
     onSaved(saved);
   });
 
-  return { control, save, fillFromPostalCode, unknownPostalCode: lookUp.data?.place === null };
+  return {
+    control,
+    save,
+    fillFromPostalCode: (text: string) => setPostalCode(readPostalCode(text) ?? ''),
+    unknownPostalCode: place === null,
+  };
 }

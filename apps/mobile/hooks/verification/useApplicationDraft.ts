@@ -45,9 +45,20 @@ function draftFrom(last: Verification | null): ApplicationDraft {
   };
 }
 
+const draftKey = (accountId: string, lastId: string) =>
+  accountStorageKey(accountId, `application:${lastId}`);
+
+/** Whatever was typed before `lastId` has been sent, even if the answer to that was lost. */
+export async function discardSentDrafts(accountId: string, lastId: string): Promise<void> {
+  const sent = (await AsyncStorage.getAllKeys()).filter(
+    (key) => key.startsWith(draftKey(accountId, '')) && key !== draftKey(accountId, lastId),
+  );
+  for (const key of sent) await AsyncStorage.removeItem(key);
+}
+
 /** The draft that follows `last`, kept on the phone until it is sent or the user signs out. */
 export function useApplicationDraft(last: Verification | null) {
-  const key = accountStorageKey(useAccountId(), `application:${last?.id ?? 'first'}`);
+  const key = draftKey(useAccountId(), last?.id ?? 'first');
   const query = useQuery({
     queryKey: [key],
     queryFn: async (): Promise<ApplicationDraft> => ({
@@ -64,5 +75,5 @@ export function useApplicationDraft(last: Verification | null) {
     void AsyncStorage.setItem(key, JSON.stringify({ ...draft, registrationNo: checked }));
   }
 
-  return { query, save, discard: () => AsyncStorage.removeItem(key) };
+  return { query, save };
 }

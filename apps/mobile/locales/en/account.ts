@@ -15,6 +15,7 @@ export const account = {
     agreement: 'By continuing, you agree to the following.',
     codeTitle: 'Enter the code',
   },
+  notFoundHint: 'The link may be mistyped or cut short.',
   inbox: {
     title: 'Notifications',
     bell_one: 'Notifications, {{count}} unread',
@@ -84,7 +85,7 @@ export const account = {
     },
     kept: {
       title: 'What stays',
-      text: 'Past orders and the stars you gave stay for the other party, without your name or address. The shop keeps its bank records.',
+      text: 'Past orders and the stars you gave stay for the other party, without your name or address. The shop keeps its bank records. After a recent cancellation or refund by transfer, your email address is kept sealed for about 30 days, in case money comes back for you.',
     },
     earnings: {
       title: 'Your earnings',

@@ -12,6 +12,7 @@ export const orders = {
     sellerAction: 'Sell an item',
   },
   next: {
+    giveAccount: 'Tell us where to send your refund',
     buyer: {
       pending_payment: 'Pay to complete your order',
       paid: 'The seller is getting your parcel ready',
@@ -48,6 +49,11 @@ export const orders = {
     ship_by: 'Shipping is due by {{at}}. After that, the buyer may cancel for a refund.',
     refund_at:
       'Shipping is late, so the buyer may cancel now. Otherwise the order is refunded on {{at}} if it has still not shipped.',
+    forBuyer: {
+      ship_by: 'Shipping is due by {{at}}. After that, you may cancel for a refund.',
+      refund_at:
+        'Shipping is late, so you may cancel now. Otherwise you are refunded on {{at}} if it has still not shipped.',
+    },
     release_at: 'Unless a dispute is opened, the order completes by itself on {{at}}.',
   },
   shortDeadlines: {
@@ -66,6 +72,7 @@ export const orders = {
     releasedToYou: '{{payout}} was added to your earnings. Payouts are made weekly.',
     refunded: '{{total}} goes back to the buyer.',
     refundedToYou: '{{total}} goes back to you. You can follow it under Refunds.',
+    sentToYou: '{{total}} has been sent back to you.',
     nothingDue: 'Nothing is left to pay.',
   },
   actions: {
@@ -141,6 +148,7 @@ export const orders = {
     addressGone: 'The address is not available.',
   },
   links: {
+    messages: 'Messages',
     messageSeller: 'Message the seller',
     messageBuyer: 'Message the buyer',
     dispute: 'View the dispute',
@@ -148,6 +156,10 @@ export const orders = {
     earnings: 'View earnings',
     packingSlip: 'Print packing slip',
     receipt: 'Print receipt',
+  },
+  sandbox: {
+    lead: 'In the sandbox you need not wait for the seller.',
+    ship: 'Pretend that it was shipped',
   },
   errors: {
     address_book_full: 'The address book holds 20 addresses. Delete one first.',

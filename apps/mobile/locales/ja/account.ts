@@ -18,6 +18,7 @@ export const account: Translation<typeof en> = {
     agreement: '続けると、以下に同意したことになります。',
     codeTitle: '確認コードを入力',
   },
+  notFoundHint: 'リンクが間違っているか、途中で切れている可能性があります。',
   inbox: {
     title: 'お知らせ',
     bell_other: 'お知らせ、未読{{count}}件',
@@ -85,7 +86,7 @@ export const account: Translation<typeof en> = {
     },
     kept: {
       title: '残るもの',
-      text: '過去の注文とつけた星の数は、名前と住所を除いて取引相手に残ります。運営の入出金の記録も残ります。',
+      text: '過去の注文と付けた星の数は、名前と住所を除いて取引相手に残ります。運営の入出金の記録も残ります。直近にキャンセルや振込での返金があった場合は、返金のご連絡に備えて、メールアドレスを暗号化して約30日間保管します。',
     },
     earnings: {
       title: '売上金',
@@ -125,8 +126,8 @@ export const account: Translation<typeof en> = {
       privacy: 'プライバシーポリシー',
       disclosure: '特定商取引法に基づく表記',
     },
-    notProvided: '運営者はこの文書をまだ登録していません',
-    otherLanguage: 'この文書の日本語版は登録されていません。',
+    notProvided: 'この文書はまだ掲載されていません',
+    otherLanguage: 'この文書の日本語版はまだありません。',
     protection: {
       held: {
         title: '代金は運営がお預かりします',
@@ -142,11 +143,11 @@ export const account: Translation<typeof en> = {
       },
       dispute: {
         title: '問題があったとき',
-        text: '届かない、壊れている、説明と違うときは、取引完了の前に注文ページから問題を申し立ててください。運営が判断するまで、代金は保留されます。',
+        text: '届かない、壊れている、説明と違うときは、取引完了の前に注文画面から問題を申し立ててください。運営が判断するまで、代金は保留されます。',
       },
       refund: {
         title: '返金の方法',
-        text: 'カード、PayPay、Apple Payは同じ方法で返金します。コンビニ払いと銀行振込は、日本の銀行口座をおうかがいします。',
+        text: 'カード、PayPay、Apple Payは同じ方法で返金します。コンビニ払いと銀行振込は、日本の銀行口座へ振り込みます。',
       },
       outside: 'Chợ Việtの外でのお支払いは保護されません。出品者に直接支払わないでください。',
     },

@@ -11,7 +11,7 @@ export const browse: Translation<typeof en> = {
       daily: '日用品',
       handicraft: '工芸品',
       fashion: '衣料品',
-      regional: '特産品',
+      regional: '名産品',
     },
     newListings: '新着商品',
     empty: 'まだ出品がありません',

@@ -40,7 +40,7 @@ export const checkout: Translation<typeof en> = {
     ownHint: '自分で出品した商品は購入できません。',
     soldOut: 'この商品は売り切れました',
     offSale: 'この商品は現在販売されていません',
-    hint: 'すでに注文済みの場合は、購入履歴に表示されます。',
+    hint: 'すでに注文済みの場合は、「注文」タブに表示されます。',
   },
   terms: {
     title: 'ご注文の前に',

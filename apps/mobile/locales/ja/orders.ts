@@ -15,6 +15,7 @@ export const orders: Translation<typeof en> = {
     sellerAction: '出品する',
   },
   next: {
+    giveAccount: '返金先の口座をご登録ください',
     buyer: {
       pending_payment: 'お支払いをお願いします',
       paid: '出品者が発送の準備をしています',
@@ -47,10 +48,15 @@ export const orders: Translation<typeof en> = {
     },
   },
   deadlines: {
-    pay_by: '支払い期限は{{at}}です。過ぎるとキャンセルされます。',
+    pay_by: '支払い期限は{{at}}です。期限を過ぎるとキャンセルされます。',
     ship_by: '発送期限は{{at}}です。過ぎると、購入者はキャンセルして返金を受けられます。',
     refund_at:
       '発送期限を過ぎたため、購入者はキャンセルできます。{{at}}までに発送されない場合は自動で返金されます。',
+    forBuyer: {
+      ship_by: '発送期限は{{at}}です。期限を過ぎた場合は、キャンセルして返金を受けられます。',
+      refund_at:
+        '発送期限を過ぎたため、キャンセルできます。{{at}}までに発送されない場合は自動で返金します。',
+    },
     release_at: '問題の申し立てがなければ、{{at}}に自動で取引が完了します。',
   },
   shortDeadlines: {
@@ -68,6 +74,7 @@ export const orders: Translation<typeof en> = {
     releasedToYou: '{{payout}}が売上金に加わりました。振込は週1回です。',
     refunded: '{{total}}は購入者に返金されます。',
     refundedToYou: '{{total}}を返金します。状況は「返金」の欄で確認できます。',
+    sentToYou: '{{total}}を返金しました。',
     nothingDue: 'お支払いは不要です。',
   },
   actions: {
@@ -93,7 +100,7 @@ export const orders: Translation<typeof en> = {
     deliver: '{{days}}日以内に中身を確かめ、受取確認または問題の申し立てをしてください。',
     deliverYes: 'はい、届きました',
     cancelTitle: 'この注文をキャンセルしますか？',
-    cancelUnpaid: '商品は再び販売されます。すでに入金済みの分は返金します。',
+    cancelUnpaid: '商品の取り置きは解除されます。入金済みの分は返金します。',
     cancelPaid: '購入者に{{total}}を全額返金し、商品は再び販売されます。',
     cancelLate: '{{total}}を全額返金します。',
     cancelYes: 'はい、キャンセルする',
@@ -137,6 +144,7 @@ export const orders: Translation<typeof en> = {
     addressGone: 'お届け先は表示できません。',
   },
   links: {
+    messages: 'メッセージ',
     messageSeller: '出品者にメッセージ',
     messageBuyer: '購入者にメッセージ',
     dispute: '申し立てを見る',
@@ -144,6 +152,10 @@ export const orders: Translation<typeof en> = {
     earnings: '売上金を見る',
     packingSlip: '納品書を印刷',
     receipt: '領収書を印刷',
+  },
+  sandbox: {
+    lead: 'テスト環境では、出品者を待たずに先へ進めます。',
+    ship: '発送されたことにする',
   },
   errors: {
     address_book_full: 'お届け先は20件まで登録できます。不要なものを削除してください。',

@@ -18,20 +18,21 @@ export const account: Translation<typeof en> = {
     agreement: 'Khi tiếp tục, bạn đồng ý với các nội dung sau.',
     codeTitle: 'Nhập mã xác nhận',
   },
+  notFoundHint: 'Đường dẫn có thể bị gõ sai hoặc bị thiếu một phần.',
   inbox: {
     title: 'Thông báo',
     bell_other: 'Thông báo, {{count}} tin chưa đọc',
     unread: 'Chưa đọc',
-    markAllRead: 'Đã đọc tất cả',
+    markAllRead: 'Đánh dấu đã đọc',
     emptyTitle: 'Chưa có thông báo',
-    emptyLead: 'Tin về đơn hàng, tin nhắn và tiền của bạn sẽ hiện ở đây.',
+    emptyLead: 'Thông báo về đơn hàng, tin nhắn và tiền của bạn sẽ hiện ở đây.',
   },
   guest: {
     title: 'Chào mừng đến Chợ Việt',
     lead: 'Đăng nhập để mua, bán và theo dõi đơn hàng.',
   },
   suspended:
-    'Bạn đang bị tạm ngưng bán hàng. Đơn hàng đang có vẫn tiếp tục, nhưng tin đăng bị ẩn và tiền bán hàng tạm giữ lại.',
+    'Bạn đang bị tạm ngưng bán hàng. Tin đăng bị ẩn và tiền bán hàng bị tạm giữ, nhưng các đơn đang xử lý vẫn tiếp tục.',
   rows: {
     buying: 'Mua hàng',
     selling: 'Bán hàng',
@@ -68,7 +69,7 @@ export const account: Translation<typeof en> = {
     topics: {
       orders: 'Cập nhật đơn hàng',
       messages: 'Tin nhắn mới',
-      listings: 'Tin về tin đăng của tôi',
+      listings: 'Cập nhật tin đăng của tôi',
     },
     always:
       'Email về đăng nhập, bảo mật và tiền luôn được gửi. Mọi thông báo vẫn hiện trong ứng dụng.',
@@ -86,7 +87,7 @@ export const account: Translation<typeof en> = {
     },
     kept: {
       title: 'Những gì được giữ lại',
-      text: 'Đơn hàng cũ và số sao bạn đã chấm vẫn còn với bên kia, nhưng không có tên hay địa chỉ của bạn. Sàn vẫn lưu chứng từ ngân hàng.',
+      text: 'Đơn hàng cũ và số sao bạn đã chấm vẫn còn với bên kia, nhưng không có tên hay địa chỉ của bạn. Chợ Việt vẫn lưu chứng từ ngân hàng. Nếu bạn vừa hủy đơn hoặc được hoàn tiền qua chuyển khoản, email của bạn được niêm phong khoảng 30 ngày, phòng khi còn tiền cần trả lại.',
     },
     earnings: {
       title: 'Tiền bán hàng của bạn',
@@ -126,8 +127,8 @@ export const account: Translation<typeof en> = {
       privacy: 'Chính sách quyền riêng tư',
       disclosure: 'Thông tin pháp lý',
     },
-    notProvided: 'Chủ sàn chưa cung cấp nội dung này',
-    otherLanguage: 'Chủ sàn chưa cung cấp bản tiếng Việt của nội dung này.',
+    notProvided: 'Chợ Việt chưa đăng nội dung này',
+    otherLanguage: 'Nội dung này chưa có bản tiếng Việt.',
     protection: {
       held: {
         title: 'Chúng tôi giữ tiền cho bạn',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const checkout: Translation<typeof en> = {
   title: 'Xác nhận đơn hàng',
   soldBy: 'Người bán: {{name}}',
-  each: '{{price}}/sản phẩm, đã gồm thuế',
+  each: '{{price}}/món, gồm thuế',
   quantity: 'Số lượng',
   fewer: 'Bớt một',
   more: 'Thêm một',

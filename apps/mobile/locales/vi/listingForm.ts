@@ -57,7 +57,7 @@ export const listingForm: Translation<typeof en> = {
   officialImportHint:
     'Gửi giấy tờ hải quan sau khi đăng. Huy hiệu sẽ hiện khi quản trị viên duyệt.',
   papersNext:
-    'Bước tiếp theo là gửi giấy tờ nhập khẩu. Trong lúc chờ duyệt, tin vẫn bán nhưng chưa có huy hiệu.',
+    'Bước tiếp theo là gửi giấy tờ nhập khẩu. Trong lúc chờ duyệt, hàng vẫn được bán nhưng chưa có huy hiệu.',
   foodHint: 'Không bắt buộc. Người mua sẽ xem bằng ngôn ngữ của họ.',
   dayPattern: 'ngày/tháng/năm',
   pausesAfter: 'Tin sẽ tự tạm dừng sau ngày {{day}}.',
@@ -86,7 +86,7 @@ export const listingForm: Translation<typeof en> = {
     hint: 'Bạn có thể đổi giá, phí vận chuyển và số lượng. Đổi ảnh, nội dung, danh mục, tình trạng hoặc thông tin thực phẩm sẽ làm mất huy hiệu nhập khẩu chính ngạch.',
     title: 'Thay đổi này sẽ gỡ huy hiệu',
     message:
-      'Tin sẽ bán mà không có huy hiệu nhập khẩu chính ngạch cho đến khi quản trị viên duyệt lại.',
+      'Hàng vẫn được bán nhưng không có huy hiệu nhập khẩu chính ngạch cho đến khi quản trị viên duyệt lại.',
     confirm: 'Lưu và gỡ huy hiệu',
   },
   conflict: {

@@ -30,7 +30,7 @@ export const messages: Translation<typeof en> = {
   blocked: 'Bạn đã chặn người này.',
   unblock: 'Bỏ chặn',
   phrase: {
-    yes: 'Vâng.',
+    yes: 'Vâng ạ.',
     no: 'Không ạ.',
     thanks: 'Cảm ơn bạn.',
     please_wait: 'Để mình kiểm tra, bạn chờ chút nhé.',
@@ -101,11 +101,11 @@ export const messages: Translation<typeof en> = {
     },
     status: {
       open: 'Đang xem xét',
-      resolved_refund: 'Đã hoàn tiền cho người mua',
-      resolved_release: 'Đã chuyển tiền cho người bán',
+      resolved_refund: 'Người mua được hoàn tiền',
+      resolved_release: 'Người bán được nhận tiền',
     },
     held: '{{amount}} được giữ lại đến khi quản trị viên quyết định.',
-    returnWanted: 'Quản trị viên yêu cầu gửi trả hàng có theo dõi',
+    returnWanted: 'Cần gửi trả hàng, kèm mã vận đơn',
     returnHint: 'Người bán sẽ cho địa chỉ nhận lại hàng trong tin nhắn bên dưới.',
     returnTracking: 'Mã vận đơn gửi trả',
     enterReturn: 'Nhập mã vận đơn gửi trả',

@@ -15,6 +15,7 @@ export const orders: Translation<typeof en> = {
     sellerAction: 'Đăng bán',
   },
   next: {
+    giveAccount: 'Hãy nhập tài khoản để nhận tiền hoàn',
     buyer: {
       pending_payment: 'Hãy thanh toán đơn hàng của bạn',
       paid: 'Người bán đang chuẩn bị hàng',
@@ -51,6 +52,11 @@ export const orders: Translation<typeof en> = {
     ship_by: 'Hạn gửi hàng: {{at}}. Quá hạn, người mua có thể hủy và được hoàn tiền.',
     refund_at:
       'Đã quá hạn gửi hàng nên người mua có thể hủy. Đến {{at}} mà hàng chưa gửi, đơn sẽ tự động được hoàn tiền.',
+    forBuyer: {
+      ship_by: 'Hạn gửi hàng: {{at}}. Quá hạn, bạn có thể hủy và được hoàn tiền.',
+      refund_at:
+        'Người bán đã trễ hạn nên bạn có thể hủy. Đến {{at}} mà hàng chưa gửi, bạn sẽ tự động được hoàn tiền.',
+    },
     release_at: 'Nếu không có khiếu nại, đơn hàng tự hoàn tất vào {{at}}.',
   },
   shortDeadlines: {
@@ -64,10 +70,11 @@ export const orders: Translation<typeof en> = {
     held: 'Chợ Việt đang giữ {{total}}. Người bán chỉ nhận tiền khi đơn hàng hoàn tất.',
     heldForYou: 'Chợ Việt đang giữ tiền. Bạn nhận {{payout}} khi đơn hàng hoàn tất.',
     frozen: 'Chợ Việt giữ {{total}} cho đến khi quản trị viên quyết định. Mọi thời hạn tạm dừng.',
-    released: 'Tiền đã được tính cho người bán.',
+    released: 'Tiền đã được cộng cho người bán.',
     releasedToYou: '{{payout}} đã được cộng vào tiền bán hàng của bạn. Tiền được chuyển hằng tuần.',
     refunded: '{{total}} được hoàn cho người mua.',
     refundedToYou: 'Bạn được hoàn {{total}}. Hãy theo dõi ở mục Hoàn tiền.',
+    sentToYou: 'Chợ Việt đã hoàn {{total}} cho bạn.',
     nothingDue: 'Không còn khoản nào phải trả.',
   },
   actions: {
@@ -87,14 +94,16 @@ export const orders: Translation<typeof en> = {
   ask: {
     back: 'Để sau',
     confirmTitle: 'Bạn đã nhận và kiểm tra hàng chưa?',
-    confirm: 'Tiền sẽ được chuyển cho người bán và Bảo vệ người mua kết thúc. Không thể hoàn tác.',
+    confirm:
+      'Tiền sẽ được chuyển cho người bán và đơn hàng không còn được bảo vệ. Không thể hoàn tác.',
     confirmYes: 'Rồi, trả tiền cho người bán',
     deliverTitle: 'Hàng đã đến chưa?',
     deliver: 'Bạn sẽ có {{days}} ngày để kiểm tra, rồi xác nhận đã nhận hàng hoặc khiếu nại.',
     deliverYes: 'Rồi, hàng đã đến',
     cancelTitle: 'Hủy đơn hàng này?',
-    cancelUnpaid: 'Sản phẩm sẽ được bán lại. Số tiền đã chuyển (nếu có) sẽ được hoàn.',
-    cancelPaid: 'Người mua được hoàn đủ {{total}} và sản phẩm được bán lại.',
+    cancelUnpaid:
+      'Sản phẩm sẽ không còn được giữ cho bạn. Số tiền đã chuyển (nếu có) sẽ được hoàn.',
+    cancelPaid: 'Người mua được hoàn đủ {{total}} và sản phẩm được mở bán trở lại.',
     cancelLate: 'Bạn được hoàn đủ {{total}}.',
     cancelYes: 'Đồng ý hủy',
   },
@@ -142,6 +151,7 @@ export const orders: Translation<typeof en> = {
     addressGone: 'Không có địa chỉ để hiển thị.',
   },
   links: {
+    messages: 'Tin nhắn',
     messageSeller: 'Nhắn cho người bán',
     messageBuyer: 'Nhắn cho người mua',
     dispute: 'Xem khiếu nại',
@@ -149,6 +159,10 @@ export const orders: Translation<typeof en> = {
     earnings: 'Xem tiền bán hàng',
     packingSlip: 'In phiếu giao hàng',
     receipt: 'In biên nhận',
+  },
+  sandbox: {
+    lead: 'Trong bản thử nghiệm, bạn không cần chờ người bán.',
+    ship: 'Coi như hàng đã được gửi',
   },
   errors: {
     address_book_full: 'Sổ địa chỉ chỉ lưu được 20 địa chỉ. Hãy xóa bớt một địa chỉ.',

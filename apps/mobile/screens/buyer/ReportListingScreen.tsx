@@ -1,9 +1,10 @@
 import { reportCalls, reportReasons } from '@marketplace/contract';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ReasonFields } from '@/components/operator/ReasonFields';
 import { EmptyState, Screen, StepHeading, SubmitButton } from '@/components/ui';
+import { useFollowEnd } from '@/hooks/messages/useFollowEnd';
 import { useExplanationForm } from '@/hooks/reasons/useExplanationForm';
 import { useAction } from '@/hooks/useCall';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -15,6 +16,8 @@ export default function ReportListingScreen({ route }: StaticScreenProps<{ listi
   const { control, submit } = useExplanationForm(reportReasons);
   const report = useAction(reportCalls.report, { onSuccess: haptics.success });
   useLeaveGuard(useWatch({ control, name: 'words' }).trim() !== '' && !report.isSuccess);
+  // On a small phone, the error under the reasons is out of view.
+  const scrollRef = useFollowEnd(useFormState({ control }).errors.preset?.message);
   const send = submit((body) =>
     report.mutateAsync({ params: { id: route.params.listingId }, body }),
   );
@@ -39,6 +42,7 @@ export default function ReportListingScreen({ route }: StaticScreenProps<{ listi
     <Screen
       title={title}
       background="surface"
+      scrollRef={scrollRef}
       footer={<SubmitButton control={control} label={t('sellers.reports.submit')} onPress={send} />}
     >
       <StepHeading title={t('sellers.reports.question')}>

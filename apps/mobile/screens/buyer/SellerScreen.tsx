@@ -2,7 +2,7 @@ import { sellerCalls } from '@marketplace/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SellerTabs } from '@/components/sellers/SellerTabs';
+import { SellerTabs, type SellerTab } from '@/components/sellers/SellerTabs';
 import { QueryState, Screen, Skeleton } from '@/components/ui';
 import { useSellerListings } from '@/hooks/sellers/useSellerListings';
 import { useCall } from '@/hooks/useCall';
@@ -15,15 +15,18 @@ const skeleton = (
   </View>
 );
 
-export default function SellerScreen({ route }: StaticScreenProps<{ id: string }>) {
+export default function SellerScreen({
+  route,
+}: StaticScreenProps<{ id: string; tab?: SellerTab }>) {
   const { t } = useTranslation();
-  const query = useCall(sellerCalls.page, { params: route.params }, { keepOffline: true });
+  const { id, tab } = route.params;
+  const query = useCall(sellerCalls.page, { params: { id } }, { keepOffline: true });
   // Asked for beside the seller, not after.
-  useSellerListings(route.params.id);
+  useSellerListings(id);
   return (
     <Screen title={t('sellers.page.title')} header="gradient" scroll={false}>
       <QueryState query={query} skeleton={skeleton}>
-        {(seller) => <SellerTabs key={seller.id} seller={seller} />}
+        {(seller) => <SellerTabs key={seller.id} seller={seller} first={tab} />}
       </QueryState>
     </Screen>
   );

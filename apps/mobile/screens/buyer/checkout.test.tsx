@@ -4,6 +4,7 @@ import {
   orderCalls,
   paymentCalls,
   paymentMethods,
+  sellerCalls,
 } from '@marketplace/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync, WebBrowserResultType } from 'expo-web-browser';
@@ -68,6 +69,23 @@ test('konbini is barred as the total passes its limit, with no further request',
   expect(fakeApi.requests(paymentCalls.methods)).toHaveLength(1);
 });
 
+test("a business's returns terms come with the listing, and lead to its disclosure", async () => {
+  const returnsTerms = 'Unopened, within 8 days';
+  await openCheckout({ listing: { ...listingOnSale, sellerType: 'business', returnsTerms } });
+  expect(screen.getByText(`The seller’s terms: ${returnsTerms}`)).toBeOnTheScreen();
+  expect(fakeApi.requests(sellerCalls.page)).toEqual([]);
+
+  fakeApi.answer(sellerCalls.page, {
+    ...listingOnSale.seller,
+    sellerType: 'business',
+    createdAt: listingOnSale.createdAt,
+    disclosure: null,
+    suspended: false,
+  });
+  fireEvent.press(screen.getByRole('button', { name: 'Seller’s legal disclosure' }));
+  expect(await screen.findByRole('tab', { selected: true })).toHaveTextContent('Disclosure');
+});
+
 test('a link to a removed listing offers other goods, not a retry', async () => {
   fakeApi.refuse(listingCalls.get, 'listing_removed');
   await renderApp(`/checkout/${listingOnSale.id}`);
@@ -96,14 +114,18 @@ test('after a time-out the same key is sent again, and the payment page opens', 
   await waitFor(() => expect(openBrowserAsync).toHaveBeenCalledTimes(1));
 });
 
-test('a postal code fills in the place, but never over a street that was typed', async () => {
+test('a postal code fills in the place once there is a connection, but never over a street that was typed', async () => {
   fakeApi.answer(addressCalls.list, { items: [anAddress], nextPage: null });
   fakeApi.answer(addressCalls.lookUp, {
     place: { prefecture: '13', city: '新宿区', area: '西新宿' },
   });
   await renderApp('/addresses');
   fireEvent.press(await screen.findByRole('button', { name: `Edit: ${anAddress.name}` }));
-  fireEvent.changeText(await screen.findByLabelText('Postal code'), '〒160ー0023');
+  const postalCode = await screen.findByLabelText('Postal code');
+  setOnline(false);
+  fireEvent.changeText(postalCode, '〒160ー0023');
+  expect(fakeApi.requests(addressCalls.lookUp)).toEqual([]);
+  setOnline(true);
   await screen.findByDisplayValue('新宿区');
   expect(screen.getByLabelText('Area and street number')).toHaveDisplayValue(anAddress.line1);
 });

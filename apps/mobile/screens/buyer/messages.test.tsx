@@ -9,7 +9,7 @@ import {
 } from '@marketplace/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { aUser, fakeApi, renderApp, setOnline } from '@/testing';
-import { anOrder } from '@/testing/orders';
+import { anOrder, aRefund } from '@/testing/orders';
 
 const order = anOrder({ id: '00000000-0000-4000-8000-000000000001', status: 'disputed' });
 const at = order.createdAt;
@@ -169,4 +169,16 @@ test('a report that has typed words is not left without a question', async () =>
   fireEvent.changeText(await screen.findByDisplayValue(''), 'The label is copied');
   await press('Back');
   expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});
+
+test("a decided dispute gives its reason in the reader's language, and leads to the refund", async () => {
+  fakeApi.answer(disputeCalls.get, {
+    ...dispute,
+    status: 'resolved_refund',
+    resolution: { reason: 'seller_agreed\nXin lỗi bạn', at },
+    order: { ...order, status: 'refunded', refunds: [aRefund('needs_details')] },
+  });
+  await renderApp('/disputes/d', { language: 'ja' });
+  expect(await screen.findByText('出品者が返金に同意しました\nXin lỗi bạn')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '返金先の口座を登録' })).toBeOnTheScreen();
 });

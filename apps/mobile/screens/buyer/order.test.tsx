@@ -10,7 +10,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { openBrowserAsync, WebBrowserResultType } from 'expo-web-browser';
 import { fakeApi, renderApp } from '@/testing';
-import { anOrder } from '@/testing/orders';
+import { anOrder, aRefund } from '@/testing/orders';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-web-browser', () => ({
@@ -126,10 +126,20 @@ const partPaid: Partial<Order> = {
   },
 };
 
+test.each([
+  ['buyer', /you may cancel/],
+  ['seller', /the buyer may cancel/],
+] as const)('the shipping deadline is worded for its %s', async (role, words) => {
+  const nextDeadline = { kind: 'ship_by', at: '2027-02-03T15:30:00.000Z' } as const;
+  await showOrder({ status: 'paid', role, actions: [], nextDeadline });
+  expect(screen.getByText(words)).toBeOnTheScreen();
+});
+
 test('a part payment shows what is missing, as the amount to send', async () => {
   await showOrder(partPaid);
   expect(screen.queryByText('Pretend to transfer')).toBeNull();
   expect(screen.getByText(/¥3,000 has arrived, and ¥500 is still missing/)).toBeOnTheScreen();
+  expect(screen.getByText('Branch (支店名)')).toBeOnTheScreen();
   expect(screen.getByText('0012345')).toBeOnTheScreen();
 });
 
@@ -156,6 +166,34 @@ test('a print that fails says so, and one that was merely closed does not', asyn
   await waitFor(() => expect(printAsync).toHaveBeenCalledTimes(2));
   await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
 });
+
+test.each([
+  ['needs_details', 'Refund waiting', /^Tell us where/, 'Give a bank account'],
+  ['due', 'Being refunded', /goes back to you/, 'Check the bank account'],
+  ['sent', 'Refunded', /has been sent back/, undefined],
+] as const)('a refund that is %s makes its order read "%s"', async (status, chip, words, link) => {
+  await showOrder({
+    status: 'refunded',
+    actions: status === 'needs_details' ? ['give_refund_account'] : [],
+    refunds: [aRefund(status)],
+  });
+  expect(screen.getByText(chip)).toBeOnTheScreen();
+  expect(screen.getByText(words)).toBeOnTheScreen();
+  const links = screen.queryAllByText(/^(Give a|Check the) bank account$/);
+  expect(links.map(({ children }) => children[0])).toEqual(link ? [link] : []);
+});
+
+test.each([
+  ['seller', 'paid', ['ship'], 'Item'],
+  ['buyer', 'shipped', [], 'Delivery'],
+  ['buyer', 'completed', [], 'Progress'],
+] as const)(
+  'the %s of a %s order is shown first what they need',
+  async (role, status, actions, first) => {
+    await showOrder({ role, status, actions: [...actions] });
+    expect(screen.getAllByText(/^(Item|Delivery|Progress)$/)[0]).toHaveTextContent(first);
+  },
+);
 
 test('Confirm receipt sends nothing until it is confirmed once more', async () => {
   await showOrder({ status: 'shipped', actions: ['confirm'] });

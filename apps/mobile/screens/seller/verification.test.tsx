@@ -1,6 +1,7 @@
 import { sellerCalls, type Verification } from '@marketplace/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { invalidate } from '@/lib/api';
 import { aUser, fakeApi, renderApp, setOnline } from '@/testing';
 import { anApplication, somePapers } from '@/testing/sellers';
 
@@ -24,6 +25,22 @@ test('a business is warned off twelve digits, which the phone never stores', asy
   const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
   expect(stored).toContain('Lê Thu Hà');
   expect(stored).not.toContain('123456789012');
+});
+
+test('a draft leaves the phone once its application is known, though its answer was lost', async () => {
+  const stored = async () =>
+    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  answerWith(null);
+  await renderApp('/verification');
+  await press('Next');
+  fireEvent.changeText(screen.getByLabelText('Legal name'), 'Lê Thu Hà');
+  fireEvent.changeText(screen.getByLabelText('Date of birth'), '1995-03-08');
+  await press('Next');
+  await waitFor(async () => expect(await stored()).toContain('Lê Thu Hà'));
+
+  answerWith(anApplication());
+  await act(() => invalidate());
+  await waitFor(async () => expect(await stored()).not.toContain('Lê Thu Hà'));
 });
 
 test('a resubmission keeps the photos, and waits for the network', async () => {

@@ -1,16 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '@/components/ui';
-import { useGoBack } from '@/hooks/useGoBack';
 
 export default function NotFoundScreen() {
   const { t } = useTranslation();
-  const goBack = useGoBack();
+  const navigation = useNavigation();
   return (
     <Screen title="">
       <EmptyState
         icon="compass-outline"
         title={t('common.errors.not_found')}
-        action={{ label: t('common.tabs.Home'), onPress: goBack }}
+        message={t('account.notFoundHint')}
+        action={{
+          label: t('common.tabs.Home'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
+        }}
       />
     </Screen>
   );

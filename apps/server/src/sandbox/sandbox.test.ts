@@ -50,3 +50,13 @@ test('a pretended transfer may be too little, and a second makes it up', async (
   expect((await buyer.call(orderCalls.get, { params })).payment.missingJpy).toBe(220);
   expect((await transfer(undefined)).status).toBe('paid');
 });
+
+test('a pretended seller ships a paid order, and no other', async () => {
+  const ship = async (status) => {
+    const { buyer, order, params } = await saleIn(shop, status);
+    await buyer.call(sandboxCalls.shipment, { params: { orderId: order.id } });
+    return buyer.call(orderCalls.get, { params });
+  };
+  expect(await ship('paid')).toMatchObject({ status: 'shipped', carrier: 'other' });
+  await expect(ship('pending_payment')).rejects.toMatchObject({ code: 'action_not_allowed' });
+});

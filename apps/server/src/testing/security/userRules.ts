@@ -222,6 +222,9 @@ const sandbox = [
   rule(sandboxCalls.user, everyone, () => ({ body: { email: newEmail() } })),
   rule(sandboxCalls.advanceClock, everyone, () => ({ body: { advanceSeconds: 0 } })),
   rule(sandboxCalls.mail, everyone, () => ({ query: { to: newEmail() } })),
+  rule(sandboxCalls.shipment, everyone, async ({ shop }) => ({
+    params: { orderId: (await shop.sale('paid')).order.id },
+  })),
   rule(sandboxCalls.payment, everyone, async ({ shop }) => ({
     params: { orderId: (await shop.sale('pending_payment')).order.id },
     body: { outcome: 'paid' as const },
