@@ -1,4 +1,4 @@
-import { listingCalls } from '@marketplace/contract';
+import { listingCalls, orderCalls } from '@marketplace/contract';
 import { expect, jpeg, screenshot, test } from './support';
 import {
   button,
@@ -181,12 +181,21 @@ test('a business that asks for the badge goes on to its papers', async ({ shop, 
   await expect(page).toHaveURL(/import-papers.*listingId=/);
 });
 
-test('a completed purchase starts a resale with its title and category', async ({ shop, open }) => {
+test('a completed purchase starts a resale with its category, and its title in the reseller’s language', async ({
+  shop,
+  open,
+}) => {
   const buyer = await shop.user('individual');
-  const { order, listing } = await shop.sale('completed', { buyer });
+  const seller = await shop.user('individual');
+  const translations = { en: { title: 'Crackle-glaze vase' } };
+  const listing = await shop.publish(seller, { translations });
+  const order = await shop.order(buyer, listing);
+  await shop.pay(order);
+  await shop.ship(seller, order);
+  await buyer.api(orderCalls.confirm, { params: { id: order.id } });
   const page = await open(`/sell/listing?resaleOrderId=${order.id}`, { as: buyer });
   await expect(page.getByRole('radio', { name: 'Handicrafts' })).toBeChecked();
   await expect(page.getByText('0/10')).toBeVisible();
   await fillPhotosStep(page);
-  await expect(field(page, 'Title')).toHaveValue(listing.title);
+  await expect(field(page, 'Title')).toHaveValue(translations.en.title);
 });

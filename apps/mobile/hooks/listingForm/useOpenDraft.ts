@@ -27,7 +27,8 @@ async function startFrom(
   if (editId) return editDraft(id, await fetchListing(editId));
   if (similarToId) return similarDraft(id, await fetchListing(similarToId));
   if (!resaleOrderId) return blankDraft(id, user.language);
-  return resaleDraft(id, await api(orderCalls.get, { params: { id: resaleOrderId } }));
+  const order = await api(orderCalls.get, { params: { id: resaleOrderId } });
+  return resaleDraft(id, order, user.language);
 }
 
 /** The stored draft for a source, or a new one started from it. */

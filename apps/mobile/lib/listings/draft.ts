@@ -73,9 +73,15 @@ export function similarDraft(id: string, listing: Listing): Draft {
 }
 
 /** The first seller's photos and description are theirs, and show the item as it then was. */
-export function resaleDraft(id: string, { titleSnapshot, listingSnapshot }: Order): Draft {
-  const { category, language } = listingSnapshot;
-  return startDraft(id, toValues({ title: titleSnapshot, category, language }));
+export function resaleDraft(
+  id: string,
+  { titleSnapshot, listingSnapshot }: Order,
+  own: Language,
+): Draft {
+  const { category, language, translations } = listingSnapshot;
+  const title = translations[own]?.title;
+  const text = title ? { title, language: own } : { title: titleSnapshot, language };
+  return startDraft(id, toValues({ ...text, category }));
 }
 
 const photosChanged = ({ photos, start }: Draft) =>
