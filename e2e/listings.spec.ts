@@ -39,6 +39,29 @@ test('Acceptance 11, Owner view: Buy is hidden, and Edit and Delete show', async
   await expect(guest.getByText('This listing has been removed')).toBeVisible();
 });
 
+test('a shared link previews its listing as text, until the listing is deleted', async ({
+  shop,
+  open,
+}) => {
+  const seller = await shop.user('individual');
+  const title = `Bình "gốm" $& <b>xanh</b>`;
+  const { id } = await shop.publish(seller, { title });
+  const page = await open(`/listings/${id}`);
+  const tag = (name: string) => page.locator(`meta[property="og:${name}"]`);
+  await expect(tag('title')).toHaveAttribute('content', title);
+  expect((await page.request.get(String(await tag('image').getAttribute('content')))).ok()).toBe(
+    true,
+  );
+
+  await seller.api(listingCalls.remove, { params: { id } });
+  await page.reload();
+  await expect(page.getByText('This listing has been removed')).toBeVisible();
+  await expect(tag('title')).toHaveCount(0);
+
+  await page.goto(`/listings/${id.slice(0, 20)}`);
+  await expect(page.getByText('The link may be mistyped')).toBeVisible();
+});
+
 test('the page paints from the card at once, and a guest who signs in to buy goes on to Checkout', async ({
   shop,
   open,

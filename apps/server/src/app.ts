@@ -1,4 +1,5 @@
 import { authenticate } from './accounts/sessions';
+import { linkPreview } from './listings/linkPreview';
 import { modules } from './modules';
 import type { Context } from './platform/context';
 import { createHttpServer, type HttpOptions } from './platform/httpServer';
@@ -24,7 +25,7 @@ export async function createApp(context: Context, options: AppOptions = {}) {
     ...(options.moreRoutes?.(runner) ?? []),
   ];
   for (const addRoute of routes) addRoute(http, context, authenticate);
-  await serveWebApp(http);
+  await serveWebApp(http, (url) => linkPreview(context, url));
 
   return {
     context,

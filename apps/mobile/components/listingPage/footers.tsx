@@ -7,19 +7,26 @@ import { Button } from '@/components/ui';
 import { useDeleteListing } from '@/hooks/listings/useDeleteListing';
 import { useGoBack } from '@/hooks/useGoBack';
 
-export function BuyerFooter({ listing: { id, status } }: { listing: ListingCard }) {
+export function BuyerFooter({ listing: { id, status, category } }: { listing: ListingCard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const onSale = status === 'active';
   return (
     <View className="flex-row items-end gap-3">
       <FavouriteButton listingId={id} />
-      <Button
-        label={onSale ? t('sell.page.buyNow') : t(`common.listingStatus.${status}`)}
-        disabled={!onSale}
-        onPress={() => navigation.navigate('Checkout', { listingId: id })}
-        className="flex-1"
-      />
+      {status === 'active' ? (
+        <Button
+          label={t('sell.page.buyNow')}
+          onPress={() => navigation.navigate('Checkout', { listingId: id })}
+          className="flex-1"
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          label={t('sell.page.removed.browse')}
+          onPress={() => navigation.navigate('Category', { category })}
+          className="flex-1"
+        />
+      )}
     </View>
   );
 }

@@ -35,15 +35,15 @@ const skeleton = (
   </>
 );
 
-function Removed() {
+function Gone({ removed }: { removed: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Screen title={t('sell.page.title')}>
       <EmptyState
         icon="bag-remove-outline"
-        title={t('sell.page.removed.title')}
-        message={t('sell.page.removed.message')}
+        title={t(removed ? 'sell.page.removed.title' : 'common.errors.not_found')}
+        message={t(removed ? 'sell.page.removed.message' : 'account.notFoundHint')}
         action={{
           label: t('sell.page.removed.browse'),
           onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
@@ -62,7 +62,9 @@ export default function ListingScreen({ route }: StaticScreenProps<{ id: string 
   // The photo, title and price are painted first, and the rest a moment later.
   const painted = useDeferredValue(true, false);
 
-  if (isRefusal(query.error, 'listing_removed', 'not_found', 'invalid_input')) return <Removed />;
+  if (isRefusal(query.error, 'listing_removed', 'not_found', 'invalid_input')) {
+    return <Gone removed={query.error.code === 'listing_removed'} />;
+  }
   if (!listing) {
     return (
       <PendingScreen
