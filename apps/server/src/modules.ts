@@ -23,6 +23,7 @@ import { reviewsModule } from './reviews/routes';
 import { searchModule } from './search/routes';
 import { sellersModule } from './sellers/routes';
 import { sheetsModule } from './sheets/routes';
+import { shippingModule } from './shipping/routes';
 import { statementsModule } from './statements/routes';
 
 export const modules = [
@@ -51,5 +52,6 @@ export const modules = [
   searchModule,
   sellersModule,
   sheetsModule,
+  shippingModule,
   statementsModule,
 ];

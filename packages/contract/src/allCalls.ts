@@ -17,6 +17,7 @@ import { sandboxCalls } from './sandbox';
 import { searchCalls } from './search';
 import { sellerCalls } from './sellers';
 import { sheetCalls } from './sheets';
+import { shippingCalls } from './shipping';
 import { statementCalls } from './statements';
 
 const areas: Record<string, Call>[] = [
@@ -39,6 +40,7 @@ const areas: Record<string, Call>[] = [
   searchCalls,
   sellerCalls,
   sheetCalls,
+  shippingCalls,
   statementCalls,
 ];
 

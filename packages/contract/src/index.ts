@@ -19,4 +19,5 @@ export * from './sandbox';
 export * from './search';
 export * from './sellers';
 export * from './sheets';
+export * from './shipping';
 export * from './statements';

@@ -7,6 +7,7 @@ import {
   type OrderAction,
   type orderCalls,
 } from '@marketplace/contract';
+import type { UserRow } from '../accounts/tables';
 import { asPerson, loadUser } from '../accounts/users';
 import { wording } from '../locales';
 import type { Context } from '../platform/context';
@@ -19,6 +20,7 @@ import { actionsOf } from './timing';
 
 const STYLE = `
 body{max-width:170mm;margin:12mm auto;color:#000;font:11pt/1.6 system-ui,sans-serif;overflow-wrap:anywhere}
+article+article{break-before:page}
 h1{border-bottom:2px solid;font-size:18pt}
 dl{display:grid;grid-template-columns:max-content 1fr;gap:2mm 8mm}dd{margin:0}
 table{width:100%;margin:8mm 0;border-collapse:collapse}
@@ -61,67 +63,25 @@ function goodsTable(order: OrderRow, language: Language) {
 }
 
 /** A business is named as in its legal disclosure; an individual only by their display name. */
-async function sellerLines(context: Context, { sellerId, listingSnapshot }: OrderRow) {
+function sellerLines({ listingSnapshot }: OrderRow, seller: UserRow) {
   const business = listingSnapshot.sellerDisclosure;
   if (business) return [business.name, business.address, business.phone];
-  return [asPerson(await loadUser(context, sellerId)).displayName];
+  return [asPerson(seller).displayName];
 }
 
 type Paper = { title: string; facts: Fact[]; note: string };
+type PaperOf = (order: OrderRow, language: Language) => Paper;
 
-const printable =
-  (action: OrderAction, paperOf: (order: OrderRow, language: Language) => Paper) =>
-  async (
-    context: Context,
-    { viewer, params, query }: Request<(typeof orderCalls)['packingSlip' | 'receipt']>,
-  ): Promise<Download> => {
-    const order = await loadOrder(context, params.id);
-    if (!actionsOf(order, roleIn(order, viewer), context.clock.now()).includes(action))
-      refuse('action_not_allowed', { details: { status: order.status } });
-    const language = query.language ?? viewer.language;
-    const words = wording[language].printing;
-    const { title, facts, note } = paperOf(order, language);
-    const allFacts: Fact[] = [
-      [words.number, String(order.number)],
-      [words.orderedOn, formatDay(order.createdAt, language)],
-      ...facts,
-      [words.seller, ...(await sellerLines(context, order))],
-    ];
-    const page = html`<!doctype html>
-      <html lang="${language}">
-        <head>
-          <meta charset="utf-8" />
-          <title>${title} ${order.number}</title>
-          <style>
-            ${new Html(STYLE)}
-          </style>
-        </head>
-        <body>
-          <h1>${title}</h1>
-          <dl>
-            ${allFacts.map(
-              ([name, ...lines]) =>
-                html`<dt>${name}</dt>
-                  <dd>${lines.map((line) => html`<div>${line}</div>`)}</dd>`,
-            )}
-          </dl>
-          ${goodsTable(order, language)}
-          <p>${note}</p>
-        </body>
-      </html>`;
-    return { data: page.markup, contentType: 'text/html; charset=utf-8' };
-  };
-
-export const packingSlip = printable('print_slip', ({ addressSnapshot: to }, language) => {
+const slipOf: PaperOf = ({ addressSnapshot: to }, language) => {
   const words = wording[language].printing;
   return {
     title: words.packingSlip,
     facts: to ? [[words.shipTo, to.name, ...addressLines(to), to.phone]] : [],
     note: words.slipNote,
   };
-});
+};
 
-export const receipt = printable('print_receipt', (order, language) => {
+const receiptOf: PaperOf = (order, language) => {
   const words = wording[language].printing;
   return {
     title: words.receipt,
@@ -132,4 +92,75 @@ export const receipt = printable('print_receipt', (order, language) => {
     ],
     note: words.receiptNote,
   };
-});
+};
+
+function sheet(paperOf: PaperOf, order: OrderRow, seller: UserRow, language: Language) {
+  const words = wording[language].printing;
+  const { title, facts, note } = paperOf(order, language);
+  const allFacts: Fact[] = [
+    [words.number, String(order.number)],
+    [words.orderedOn, formatDay(order.createdAt, language)],
+    ...facts,
+    [words.seller, ...sellerLines(order, seller)],
+  ];
+  return html`<article lang="${language}">
+    <h1>${title}</h1>
+    <dl>
+      ${allFacts.map(
+        ([name, ...lines]) =>
+          html`<dt>${name}</dt>
+            <dd>${lines.map((line) => html`<div>${line}</div>`)}</dd>`,
+      )}
+    </dl>
+    ${goodsTable(order, language)}
+    <p>${note}</p>
+  </article>`;
+}
+
+function pageToPrint(title: string, language: Language, sheets: Html[]): Download {
+  const page = html`<!doctype html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        <title>${title}</title>
+        <style>
+          ${new Html(STYLE)}
+        </style>
+      </head>
+      <body>
+        ${sheets}
+      </body>
+    </html>`;
+  return { data: page.markup, contentType: 'text/html; charset=utf-8' };
+}
+
+const printable =
+  (action: OrderAction, paperOf: PaperOf) =>
+  async (
+    context: Context,
+    { viewer, params, query }: Request<(typeof orderCalls)['packingSlip' | 'receipt']>,
+  ): Promise<Download> => {
+    const order = await loadOrder(context, params.id);
+    if (!actionsOf(order, roleIn(order, viewer), context.clock.now()).includes(action))
+      refuse('action_not_allowed', { details: { status: order.status } });
+    // A slip goes into the parcel, so it is the buyer who reads either paper.
+    const language = query.language ?? (await loadUser(context, order.buyerId)).language;
+    const seller = await loadUser(context, order.sellerId);
+    return pageToPrint(`${paperOf(order, language).title} ${order.number}`, language, [
+      sheet(paperOf, order, seller, language),
+    ]);
+  };
+
+export const packingSlip = printable('print_slip', slipOf);
+export const receipt = printable('print_receipt', receiptOf);
+
+/** One page of paper for each of a seller's orders. */
+export const packingSlips = (
+  seller: UserRow,
+  sales: { order: OrderRow; buyersLanguage: Language }[],
+): Download =>
+  pageToPrint(
+    wording[seller.language].printing.packingSlip,
+    seller.language,
+    sales.map(({ order, buyersLanguage }) => sheet(slipOf, order, seller, buyersLanguage)),
+  );

@@ -151,19 +151,9 @@ export async function listPayouts(context: Context, sellerId: string, { page, li
   return toPage(await findPayouts(context, where, limit + 1), limit, (payout) => payout.id);
 }
 
-async function loadOwnPayout(context: Context, viewer: Viewer, payoutId: string) {
+export async function loadOwnPayout(context: Context, viewer: Viewer, payoutId: string) {
   const own = and(eq(transfers.id, payoutId), eq(transfers.payeeId, viewer.id));
   return (await findPayouts(context, own, 1))[0] ?? refuse('not_found');
-}
-
-export async function readPayout(context: Context, viewer: Viewer, payoutId: string) {
-  const payout = await loadOwnPayout(context, viewer, payoutId);
-  const rows = await context.db
-    .select()
-    .from(payoutOrders)
-    .where(eq(payoutOrders.payoutId, payoutId))
-    .orderBy(payoutOrders.orderId);
-  return { ...payout, orderIds: rows.map(({ orderId }) => orderId) };
 }
 
 export async function listPayoutOrders(

@@ -13,10 +13,10 @@ import {
   listNextOrders,
   listPayoutOrders,
   listPayouts,
-  readPayout,
 } from './earnings';
 import { markBatchSent, markFailed, markSent } from './marking';
 import { payoutAccountOf, setDepartedAccount, setPayoutAccount } from './payoutAccounts';
+import { payoutStatement, readPayout } from './payoutStatement';
 import {
   decideRefundAccount,
   listApprovals,
@@ -42,6 +42,12 @@ const userRoutes = [
   ),
   route(calls.list, (context, { viewer, query }) => listPayouts(context, viewer.id, query)),
   route(calls.get, (context, { viewer, params }) => readPayout(context, viewer, params.id)),
+  route(calls.statement, async (context, { viewer, params, query }) =>
+    payoutStatement(
+      await readPayout(context, viewer, params.id),
+      query.language ?? viewer.language,
+    ),
+  ),
   route(calls.orders, (context, { viewer, params, query }) =>
     listPayoutOrders(context, viewer, params.id, query),
   ),

@@ -6,14 +6,14 @@ import {
   sheetHeadings,
   sheetLimits,
 } from '@marketplace/contract';
-import { stringify } from 'csv-stringify/sync';
 import { and, eq, isNull } from 'drizzle-orm';
 import writeXlsxFile, { type Cell as WorkbookCell } from 'write-excel-file/node';
 import { listings } from '../listings/tables';
 import { wording } from '../locales';
 import type { Context } from '../platform/context';
+import { csvFile } from '../platform/csvFile';
+import { guardApostrophe } from '../platform/formulas';
 import type { Download } from '../platform/route';
-import { guardApostrophe, guardFormula } from './formulas';
 import { guideRows, isRequired } from './guide';
 import { photoCell, slotsOf } from './namedPhotos';
 import type { Cell } from './reading/cells';
@@ -45,18 +45,6 @@ export async function rowsToExport(
     values.photoUrls = photoCell(listing, slots.get(listing.id));
     const cells = cellsOf(values, language);
     return sheetColumns.map((column) => cells[column] ?? '');
-  });
-}
-
-function asCsv(rows: Cell[][], language: Language) {
-  const headings = sheetColumns.map((column) => sheetHeadings[column][language]);
-  // Without the mark, Excel reads UTF-8 as the computer's own code page. Text is quoted because
-  // an Excel that splits at semicolons would otherwise find a formula after one.
-  return stringify([headings, ...rows], {
-    bom: true,
-    record_delimiter: 'windows',
-    quoted_match: /[;\t\n]/,
-    cast: { string: guardFormula },
   });
 }
 
@@ -106,11 +94,10 @@ export async function writeSheet(
   format: SheetFormat,
   language: Language,
 ): Promise<Download> {
-  const fileName = `${name}.${format}`;
   if (format === 'csv')
-    return { fileName, contentType: 'text/csv; charset=utf-8', data: asCsv(rows, language) };
+    return csvFile(name, [sheetColumns.map((column) => sheetHeadings[column][language]), ...rows]);
   return {
-    fileName,
+    fileName: `${name}.xlsx`,
     contentType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     data: await asWorkbook(rows, language),
   };

@@ -34,7 +34,7 @@ const printable = {
   method: 'GET',
   access: 'party',
   params: idParams,
-  query: z.object({ language: language.optional().describe("The reader's own unless given") }),
+  query: z.object({ language: language.optional().describe("The buyer's unless given") }),
   download: true,
 } as const;
 

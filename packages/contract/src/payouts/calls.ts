@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { emailCode } from '../accounts';
-import { defineCall, idParams, pageOf, pageQuery } from '../common';
+import { defineCall, idParams, language, pageOf, pageQuery } from '../common';
 import { bankAccountInput } from './bankAccountInput';
 import { operatorPayoutCalls } from './operatorCalls';
 import {
@@ -75,7 +75,7 @@ export const payoutCalls = {
   get: defineCall({
     method: 'GET',
     path: '/payouts/:id',
-    summary: 'One payout, with the ids of all its orders',
+    summary: 'One payout, with the ids and sums of all its orders',
     access: 'owner',
     params: idParams,
     answer: payout,
@@ -88,6 +88,15 @@ export const payoutCalls = {
     params: idParams,
     query: pageQuery,
     answer: pageOf(earningOrder),
+  }),
+  statement: defineCall({
+    method: 'GET',
+    path: '/payouts/:id/statement',
+    summary: "A payout's orders as CSV, with a last row that adds up to the transfer",
+    access: 'owner',
+    params: idParams,
+    query: z.object({ language: language.optional() }),
+    download: true,
   }),
   refundAccount: defineCall({
     method: 'GET',

@@ -59,7 +59,12 @@ export const payoutSummary = z.object({
 });
 export type PayoutSummary = z.output<typeof payoutSummary>;
 
-export const payout = payoutSummary.extend({ orderIds: z.array(id) });
+export const payout = payoutSummary.extend({
+  orderIds: z.array(id),
+  salesJpy: z.number().describe('What the buyers paid, shipping included'),
+  feeJpy: z.number(),
+});
+export type Payout = z.output<typeof payout>;
 
 export const earnings = z.object({
   heldJpy: z.number().describe('From paid orders that are not yet completed'),

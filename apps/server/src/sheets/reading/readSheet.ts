@@ -7,7 +7,7 @@ import {
 } from '@marketplace/contract';
 import { setImmediate } from 'node:timers/promises';
 import { inChunks } from '../../platform/database';
-import { unguard } from '../formulas';
+import { unguard } from '../../platform/formulas';
 import { type Cell, type SheetValues, sheetValues } from './cells';
 import { damageIn } from './damage';
 import { yearFirstFor } from './days';

@@ -35,7 +35,8 @@ const emailName = ({ email }) => email.split('@')[0];
 function hiddenFrom(caller, path) {
   if (caller === 'operator' && path.startsWith('/operator/')) return [];
   const onPaidOrder =
-    /^\/(orders|disputes)\/:id/.test(path) && ['seller', 'operator'].includes(caller);
+    (/^\/(orders|disputes)\/:id/.test(path) && ['seller', 'operator'].includes(caller)) ||
+    (path.startsWith('/me/parcels') && caller === 'seller');
   const ofBuyer = [
     ...[emailName(buyer), buyer.phone, OTHER_HOME.line1, REFUND_ACCOUNT.holderKana],
     ...(onPaidOrder ? [] : [HOME.name, HOME.line1, HOME.phone]),

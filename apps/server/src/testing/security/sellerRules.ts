@@ -85,5 +85,6 @@ export const sellerRules = [
   })),
   rule(payoutCalls.earningOrders, signedIn, () => ({ query: { part: 'held' as const } })),
   rule(payoutCalls.get, ['seller'], on(payout)),
+  rule(payoutCalls.statement, ['seller'], on(payout)),
   rule(payoutCalls.orders, ['seller'], on(payout)),
 ];

@@ -17,6 +17,7 @@ import {
   sellerCalls,
   serviceCalls,
   sheetCalls,
+  shippingCalls,
 } from '@marketplace/contract';
 import { randomUUID } from 'node:crypto';
 import { photoIdOf } from '../../media/photoFiles';
@@ -262,6 +263,7 @@ const own = [
   searchCalls.history,
   searchCalls.clearHistory,
   sellerCalls.myVerification,
+  ...Object.values(shippingCalls),
   sellerCalls.myPapers,
   sellerCalls.importListings,
   sheetCalls.progress,
