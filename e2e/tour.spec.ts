@@ -6,7 +6,7 @@ import { createTour, type Chapter } from './tour/chapter';
 import { everyRoute } from './tour/everyRoute';
 import { deciding, payingOut } from './tour/operating';
 import { picturing } from './tour/pictures';
-import { listing, managingListings } from './tour/selling';
+import { listing, managingListings, shipping } from './tour/selling';
 import { nothingYet, waitingAndFailing } from './tour/states';
 import { verifying } from './tour/verifying';
 import { ownAccount, welcome } from './tour/welcome';
@@ -29,6 +29,7 @@ const chapters: Record<string, Chapter> = {
   'each way to pay': paying,
   'each status of an order': followingOrders,
   'managing listings': managingListings,
+  'shipping many orders': shipping,
   'the operator’s decisions': deciding,
   'a payout': payingOut,
 };

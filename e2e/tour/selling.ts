@@ -55,6 +55,19 @@ const csv = (rows: string[]) => ({
   buffer: Buffer.from(rows.join('\n')),
 });
 
+export const shipping: Chapter = async ({ shop, visit, newcomer, words }) => {
+  const as = await newcomer('business');
+  for (let sold = 0; sold < 3; sold++) await shop.sale('paid', { seller: as });
+  const seller = await visit('/to-ship', { as, onLaptop: true });
+  await seller.press(words.common.carrier.yamato, 'checkbox');
+  await seller.page.getByRole('textbox').first().click();
+  // Each Enter moves on to the next order, for which this number is no good.
+  for (const number of ['1234-5678-9013', '1234']) await seller.page.keyboard.type(`${number}\n`);
+  await seller.waitFor(words.common.orderStatus.shipped);
+  await seller.page.getByRole('group').nth(1).getByRole('alert').waitFor();
+  await seller.see('to-ship-under-way');
+};
+
 export const managingListings: Chapter = async ({ shop, visit, newcomer, words }) => {
   const { common, sell, sheets } = words;
   const as = await newcomer('business');

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { ToShipLink } from '@/components/shipping/ToShipLink';
 import { Chip, FigureCard, Notice, Sheet, StatusChip, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useSignedInUser } from '@/hooks/useSession';
@@ -59,6 +60,7 @@ export function Overview({ summary }: { summary: ListingSummary | undefined }) {
           value={summary ? format.yen(summary.onSale.valueJpy) : '–'}
         />
       </View>
+      <ToShipLink />
       {summary && summary.lowStock.count > 0 && <LowStock {...summary.lowStock} />}
       <View className="flex-row flex-wrap gap-x-2">
         <Chip

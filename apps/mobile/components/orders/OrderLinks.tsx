@@ -5,13 +5,11 @@ import { ActivityIndicator } from 'react-native';
 import { Avatar, ErrorText, ListRow, SectionBand } from '@/components/ui';
 import { tones } from '@/constants/theme';
 import { useAction } from '@/hooks/useCall';
-import { useLanguage } from '@/hooks/useLanguage';
 import { usePersonName } from '@/hooks/usePersonName';
 import { printPage } from '@/lib/orders/printPage';
 
 function PrintRow({ id, paper }: { id: string; paper: 'packingSlip' | 'receipt' }) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const print = useAction(orderCalls[paper], {
     invalidates: [],
     onSuccess: ({ bytes }) => printPage(new TextDecoder().decode(bytes)),
@@ -22,7 +20,7 @@ function PrintRow({ id, paper }: { id: string; paper: 'packingSlip' | 'receipt' 
         icon="print-outline"
         title={t(`orders.links.${paper}`)}
         trailing={print.isPending && <ActivityIndicator aria-hidden color={tones.brand} />}
-        onPress={() => print.isPending || print.mutate({ params: { id }, query: { language } })}
+        onPress={() => print.isPending || print.mutate({ params: { id }, query: {} })}
       />
       <ErrorText error={print.error} className="px-4" />
     </>

@@ -14,6 +14,7 @@ import { photos } from './photos';
 import { sell } from './sell';
 import { sellers } from './sellers';
 import { sheets } from './sheets';
+import { shipping } from './shipping';
 
 export default {
   account,
@@ -32,4 +33,5 @@ export default {
   sell,
   sellers,
   sheets,
+  shipping,
 };

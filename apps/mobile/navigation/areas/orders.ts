@@ -9,6 +9,10 @@ export const orderScreens = {
     access: 'user',
   }),
   Order: route('orders/:id', () => import('@/screens/buyer/OrderScreen'), { access: 'user' }),
+  ToShip: route('to-ship', () => import('@/screens/seller/ToShipScreen'), {
+    access: 'user',
+    wide: true,
+  }),
   Addresses: route('addresses', () => import('@/screens/account/AddressesScreen'), {
     access: 'user',
   }),

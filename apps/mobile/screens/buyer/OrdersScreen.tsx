@@ -1,7 +1,9 @@
 import { MINUTE, orderCalls } from '@marketplace/contract';
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { OrderCard } from '@/components/orders/OrderCard';
+import { ToShipLink } from '@/components/shipping/ToShipLink';
 import { EmptyState, PagedList, Screen, SegmentedTabs } from '@/components/ui';
 import { usePagedCall } from '@/hooks/useCall';
 
@@ -35,6 +37,11 @@ export default function OrdersScreen({
       <PagedList
         key={role}
         query={query}
+        header={
+          <View className="px-4 pt-2.5">
+            <ToShipLink className="my-1.5" />
+          </View>
+        }
         keyExtractor={({ id }) => id}
         renderItem={(order) => <OrderCard order={order} />}
         empty={

@@ -1,0 +1,72 @@
+import {
+  orderCalls,
+  shipment,
+  type Carrier,
+  type Parcel,
+  type Shipment,
+} from '@marketplace/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { api, invalidate } from '@/lib/api';
+import { haptics } from '@/lib/haptics';
+
+/** How far a parcel has come on this screen. */
+export type Progress =
+  | { stage: 'typing' }
+  | { stage: 'refused'; error: unknown }
+  | { stage: 'sending' | 'shipped'; shipment: Shipment };
+
+const shipmentOf = (progress?: Progress) =>
+  progress && 'shipment' in progress ? progress.shipment : undefined;
+
+const sameAddress = (a: Parcel, b: Parcel) =>
+  JSON.stringify(a.addressSnapshot) === JSON.stringify(b.addressSnapshot);
+
+/** Ships parcels one after another. The list is not refreshed, so each result stays in its row. */
+export function useDispatch(parcels: Parcel[], carrier: Carrier | null) {
+  const { t } = useTranslation();
+  const [progress, setProgress] = useState<Record<string, Progress | undefined>>({});
+  const note = ({ id }: Parcel, next?: Progress) => setProgress((all) => ({ ...all, [id]: next }));
+  const unsent = parcels.filter(({ id }) => !shipmentOf(progress[id]));
+  useLeaveGuard(unsent.some(({ id }) => progress[id]));
+
+  function refuse(parcel: Parcel, error: unknown) {
+    haptics.error();
+    note(parcel, { stage: 'refused', error });
+    return false;
+  }
+
+  /** Says at once whether the number is sound, so that the next can be typed while it is sent. */
+  function send(parcel: Parcel, trackingNo: string): boolean {
+    if (!carrier) return refuse(parcel, t('shipping.chooseCarrier'));
+    const { data: body, error } = shipment.safeParse({ carrier, trackingNo });
+    if (!body) return refuse(parcel, error.issues[0]?.message);
+    // A label that is scanned twice would otherwise ship the next order too.
+    const twin = parcels.find(
+      (other) =>
+        shipmentOf(progress[other.id])?.trackingNo === body.trackingNo &&
+        !sameAddress(other, parcel),
+    );
+    if (twin) return refuse(parcel, t('shipping.numberUsed', { number: twin.number }));
+
+    note(parcel, { stage: 'sending', shipment: body });
+    api(orderCalls.ship, { params: { id: parcel.id }, body }).then(
+      () => {
+        haptics.success();
+        void invalidate([orderCalls.list, orderCalls.get]);
+        note(parcel, { stage: 'shipped', shipment: body });
+      },
+      (refusal: unknown) => refuse(parcel, refusal),
+    );
+    return true;
+  }
+
+  return {
+    progress,
+    send,
+    typed: (parcel: Parcel, text: string) => note(parcel, text ? { stage: 'typing' } : undefined),
+    after: (parcel: Parcel) => unsent.find(({ number }) => number > parcel.number),
+    shippedCount: parcels.filter(({ id }) => progress[id]?.stage === 'shipped').length,
+  };
+}

@@ -1,0 +1,15 @@
+export const shipping = {
+  title: 'To ship',
+  waiting_one: '{{count}} order to ship',
+  waiting_other: '{{count}} orders to ship',
+  bannerHint: 'Addresses, slips and tracking numbers on one page',
+  allShipped: 'Everything is shipped',
+  emptyHint: 'Orders appear here as soon as they are paid.',
+  how: 'Type or scan each tracking number and press Enter. The buyer is told, and the next order is ready.',
+  printSlips: 'Print all packing slips',
+  addresses: 'Addresses as CSV',
+  firstOnly: 'Each holds the oldest {{number}} orders.',
+  chooseCarrier: 'Choose the carrier above first.',
+  numberUsed: 'This number is on order {{number}}, which goes to another address.',
+  late: 'Overdue: the buyer may cancel',
+};

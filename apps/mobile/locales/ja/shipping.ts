@@ -1,0 +1,17 @@
+import type { shipping as en } from '../en/shipping';
+import type { Translation } from '../translation';
+
+export const shipping: Translation<typeof en> = {
+  title: '発送待ち',
+  waiting_other: '発送待ちの注文が{{count}}件あります',
+  bannerHint: 'お届け先・納品書・追跡番号をまとめて扱えます',
+  allShipped: 'すべて発送済みです',
+  emptyHint: '支払いが済んだ注文がここに表示されます。',
+  how: '追跡番号を入力またはスキャンしてEnterを押すと、購入者に通知され、次の注文に進みます。',
+  printSlips: '納品書をまとめて印刷',
+  addresses: 'お届け先をCSVで保存',
+  firstOnly: 'それぞれ古い順に{{number}}件までを含みます。',
+  chooseCarrier: '先に上で配送業者を選んでください。',
+  numberUsed: 'この番号は、お届け先の異なる注文{{number}}で使われています。',
+  late: '期限超過：購入者がキャンセルできます',
+};
