@@ -63,14 +63,27 @@ test('a business goes from a sheet to published listings', async ({ shop, open }
   await expect(guest.getByRole('button', { name: 'Buy now' })).toBeVisible();
 });
 
-test('an export is edited, previewed and applied in a wide window', async ({ shop, open }) => {
+test('an export is edited, dropped on the page, previewed and applied in a wide window', async ({
+  shop,
+  open,
+}) => {
   const seller = await shop.user('business');
   const { id } = await shop.publish(seller, { priceJpy: 1500, stock: 5 });
   const page = await open('/listing-sheet', { as: seller, viewport: { width: 1280, height: 900 } });
   const { text } = await download(page, 'Export your listings: CSV');
   const current = () => seller.api(listingCalls.get, { params: { id } });
 
-  await choose(page, 'Choose a sheet', [csv(text.replace(',1500,500,5,', ',1800,500,9,'))]);
+  const dataTransfer = await page.evaluateHandle(
+    (edited) => {
+      const dragged = new DataTransfer();
+      dragged.items.add(new File([edited], 'edited.csv'));
+      return dragged;
+    },
+    text.replace(',1500,500,5,', ',1800,500,9,'),
+  );
+  await page
+    .getByRole('button', { name: 'Choose a sheet' })
+    .dispatchEvent('drop', { dataTransfer });
   await expect(page.getByText('1 published listing would change')).toBeVisible();
   await expect(page.getByText('¥1,800')).toBeVisible();
   expect(await current()).toMatchObject({ priceJpy: 1500, stock: 5 });

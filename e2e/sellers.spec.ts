@@ -1,6 +1,7 @@
 import { accountCalls, languages, reviewCalls, sellerCalls } from '@marketplace/contract';
 import type { Page } from '@playwright/test';
 import { expect, freshEmail, screenshot, test } from './support';
+import { button, field } from './support/selling';
 import {
   approve,
   choosePhoto,
@@ -11,19 +12,14 @@ import {
   submitApplication,
 } from './support/steps';
 
-const press = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).last().click();
-const fill = (page: Page, label: string, text: string) =>
-  page.getByRole('textbox', { name: label, exact: true }).fill(text);
-
 async function describeListing(page: Page, title: string, category: string) {
   await choosePhoto(page);
   await page.getByRole('radio', { name: category }).click();
-  await press(page, 'Next');
-  await fill(page, 'Title', title);
+  await button(page, 'Next').click();
+  await field(page, 'Title').fill(title);
   await page.getByRole('radio', { name: /^New/ }).click();
-  await fill(page, 'Price', '2500');
-  await fill(page, 'Shipping fee', '500');
+  await field(page, 'Price').fill('2500');
+  await field(page, 'Shipping fee').fill('500');
   await page.getByRole('button', { name: /^Ships from/ }).click();
   await page.getByRole('radio', { name: 'Hokkaido' }).click();
 }
@@ -36,21 +32,21 @@ test('an individual goes from a new account, through one rejection, to a publish
   await signIn(page, shop, freshEmail('individual'));
   await expect(page.getByText(/Some residence statuses/)).toBeVisible();
   await screenshot(page, 'verification-1-kind');
-  await press(page, 'Next');
+  await button(page, 'Next').click();
 
-  await fill(page, 'Date of birth', '2020/1/1');
-  await press(page, 'Next');
+  await field(page, 'Date of birth').fill('2020/1/1');
+  await button(page, 'Next').click();
   await expect(page.getByRole('alert')).toHaveText([/required/, /18 or older/]);
   await giveDetails(page, 'Trần Văn Minh');
   await screenshot(page, 'verification-2-details');
-  await press(page, 'Next');
+  await button(page, 'Next').click();
 
   await page.getByRole('radio', { name: 'My Number card' }).click();
   await expect(page.getByText('Front again, at an angle')).toBeVisible();
   await expect(page.getByText('Back', { exact: true })).toHaveCount(0);
   await screenshot(page, 'verification-3-id');
   await photographId(page);
-  await press(page, 'Next');
+  await button(page, 'Next').click();
   await choosePhoto(page);
   await expect(page.getByRole('button', { name: 'Submit for review' })).toBeEnabled();
   await screenshot(page, 'verification-4-selfie');
@@ -67,8 +63,8 @@ test('an individual goes from a new account, through one rejection, to a publish
   await expect(desk.getByText('Trần Văn Minh')).toBeVisible();
   await screenshot(desk, 'case-identity-phone');
   await desk.getByRole('button', { name: 'Selfie' }).click();
-  await press(desk, 'Close');
-  await press(desk, 'Reject');
+  await button(desk, 'Close').click();
+  await button(desk, 'Reject').click();
   await desk.getByRole('radio', { name: /The selfie is unclear/ }).click();
   await screenshot(desk, 'case-identity-reject');
   await desk.getByRole('dialog').getByRole('button', { name: 'Reject' }).click();
@@ -77,12 +73,12 @@ test('an individual goes from a new account, through one rejection, to a publish
   await page.reload();
   await expect(page.getByText(/The selfie is unclear/)).toBeVisible();
   await screenshot(page, 'verification-6-rejected');
-  await press(page, 'Fix and resubmit');
-  await press(page, 'Next');
+  await button(page, 'Fix and resubmit').click();
+  await button(page, 'Next').click();
   await expect(page.getByLabel('Legal name')).toHaveValue('Trần Văn Minh');
-  await press(page, 'Next');
+  await button(page, 'Next').click();
   await expect(page.getByRole('button', { name: 'Remove photo 1' })).toHaveCount(2);
-  await press(page, 'Next');
+  await button(page, 'Next').click();
   await expect(page.getByRole('button', { name: 'Remove photo 1' })).toHaveCount(0);
   await choosePhoto(page);
   await expect(page.getByRole('button', { name: 'Remove photo 1' })).toHaveCount(1);
@@ -97,8 +93,8 @@ test('an individual goes from a new account, through one rejection, to a publish
     timeout: 40_000,
   });
   await describeListing(page, 'Nón lá Huế', 'Handicrafts');
-  await press(page, 'Next');
-  await press(page, 'Publish');
+  await button(page, 'Next').click();
+  await button(page, 'Publish').click();
   await expect(page).toHaveURL(/\/listings\//);
   const guest = await open(page.url());
   await expect(guest.getByRole('button', { name: 'Buy now' })).toBeEnabled();
@@ -111,31 +107,31 @@ test('a business goes from a new account to a listing with an approved badge', a
   const page = await open('/sell');
   await signIn(page, shop, freshEmail('business'));
   await page.getByRole('radio', { name: /^Business/ }).click();
-  await press(page, 'Next');
+  await button(page, 'Next').click();
   await giveDetails(page, 'Lê Thu Hà');
-  await press(page, 'Next');
+  await button(page, 'Next').click();
 
-  await fill(page, 'Company or trade name', '株式会社サイゴン商事');
-  await fill(page, 'Registration number', '1234 5678 9012');
-  await fill(page, 'Business address', '大阪府大阪市中央区本町1-2-3');
-  await fill(page, 'Business phone', '06-1234-5678');
-  await fill(page, 'Person in charge', 'Lê Thu Hà');
-  await fill(page, 'Returns terms', '未開封なら到着後8日以内');
-  await press(page, 'Next');
+  await field(page, 'Company or trade name').fill('株式会社サイゴン商事');
+  await field(page, 'Registration number').fill('1234 5678 9012');
+  await field(page, 'Business address').fill('大阪府大阪市中央区本町1-2-3');
+  await field(page, 'Business phone').fill('06-1234-5678');
+  await field(page, 'Person in charge').fill('Lê Thu Hà');
+  await field(page, 'Returns terms').fill('未開封なら到着後8日以内');
+  await button(page, 'Next').click();
   await expect(page.getByRole('alert')).toHaveText(/could be a My Number/);
   await screenshot(page, 'verification-business');
 
   // A restart keeps what was typed, but for the twelve digits.
   await page.reload();
-  await press(page, 'Next');
-  await press(page, 'Next');
+  await button(page, 'Next').click();
+  await button(page, 'Next').click();
   await expect(page.getByLabel('Returns terms')).toHaveValue('未開封なら到着後8日以内');
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/1234 ?5678 ?9012/);
-  await fill(page, 'Registration number', '７０００－０１２０－５０００２');
-  await press(page, 'Next');
+  await field(page, 'Registration number').fill('７０００－０１２０－５０００２');
+  await button(page, 'Next').click();
   await page.getByRole('radio', { name: 'Residence card' }).click();
   await photographId(page);
-  await press(page, 'Next');
+  await button(page, 'Next').click();
   await choosePhoto(page);
   await expect(page.getByRole('button', { name: 'Remove photo 1' })).toHaveCount(1);
   await submitApplication(page);
@@ -153,22 +149,22 @@ test('a business goes from a new account to a listing with an approved badge', a
   await page.reload();
   await describeListing(page, 'Cà phê Buôn Ma Thuột', 'Farm produce');
   await page.getByRole('switch', { name: /^Official import/ }).click();
-  await press(page, 'Next');
-  await press(page, 'Publish');
+  await button(page, 'Next').click();
+  await button(page, 'Publish').click();
   await expect(page.getByRole('checkbox', { name: /Cà phê Buôn Ma Thuột/ })).toBeChecked();
   const listingLink = `/listings/${new URL(page.url()).searchParams.get('listingId')}`;
   await screenshot(page, 'import-1-listings');
-  await press(page, 'Next');
-  await fill(page, 'Importer’s name', 'サイゴン商事');
-  await fill(page, 'Customs permit number', '123 4567 8900');
-  await fill(page, 'Permit date', '令和6年11月25日');
+  await button(page, 'Next').click();
+  await field(page, 'Importer’s name').fill('サイゴン商事');
+  await field(page, 'Customs permit number').fill('123 4567 8900');
+  await field(page, 'Permit date').fill('令和6年11月25日');
   await choosePhoto(page);
   await expect(page.getByRole('button', { name: 'Remove photo 1' })).toHaveCount(1);
-  await press(page, 'Ask for the badge');
+  await button(page, 'Ask for the badge').click();
   await expect(page.getByRole('alert')).toHaveText(/required/);
   await screenshot(page, 'import-2-papers');
-  await fill(page, 'Food import notification number', '24001234560');
-  await press(page, 'Ask for the badge');
+  await field(page, 'Food import notification number').fill('24001234560');
+  await button(page, 'Ask for the badge').click();
   await expect(page.getByText('Your papers are with an operator')).toBeVisible();
 
   const guest = await open(listingLink);
@@ -200,9 +196,9 @@ test('a business edits its disclosure, and anyone reads it on its page', async (
 
   const own = await open(link, { as: seller });
   await own.getByRole('tab', { name: 'Disclosure' }).click();
-  await press(own, 'Edit disclosure');
-  await fill(own, 'Returns terms', 'No returns on food');
-  await press(own, 'Save');
+  await button(own, 'Edit disclosure').click();
+  await field(own, 'Returns terms').fill('No returns on food');
+  await button(own, 'Save').click();
   await expect(own.getByText('Saved', { exact: true })).toBeVisible();
 
   for (const language of languages) {

@@ -1,4 +1,4 @@
-import { coveredListingIds, type ImportListing } from '@marketplace/contract';
+import type { ImportListing } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
@@ -47,8 +47,7 @@ export function BadgeRequest({ initial }: { initial: ImportListing[] }) {
   }
 
   if (step === 0) {
-    const problem = coveredListingIds.safeParse(chosen.map(({ id }) => id)).error?.issues[0]
-      ?.message;
+    const problem = chosen.length === 0 && 'choose_listings';
     const footer = (
       <>
         <ErrorText error={tried && problem} />
@@ -65,11 +64,11 @@ export function BadgeRequest({ initial }: { initial: ImportListing[] }) {
   const uploads = form.papersId === NEW_PAPERS ? form.photos.items.map(({ status }) => status) : [];
   const footer = (
     <>
-      <ErrorText error={form.reuse.error} />
+      <ErrorText error={form.cover.error} />
       <SubmitButton
         control={form.control}
         label={t('sellers.imports.submit')}
-        loading={isSubmitting || form.reuse.isPending || uploads.includes('uploading')}
+        loading={isSubmitting || form.cover.isPending || uploads.includes('uploading')}
         disabled={uploads.includes('failed')}
         onPress={form.send}
       />

@@ -1,7 +1,8 @@
 import { importLimits, sellerCalls, type ImportListing } from '@marketplace/contract';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, PagedList, StepHeading, Text } from '@/components/ui';
+import { Button, EmptyState, ErrorText, PagedList, StepHeading, Text } from '@/components/ui';
 import { usePagedCall } from '@/hooks/useCall';
 import { ListingChoice } from './ListingChoice';
 
@@ -10,15 +11,24 @@ interface ChooseListingsProps {
   onChange: (chosen: ImportListing[]) => void;
 }
 
+const isUnasked = ({ importStatus }: ImportListing) =>
+  importStatus !== 'approved' && importStatus !== 'pending';
+
 export function ChooseListings({ chosen, onChange }: ChooseListingsProps) {
   const { t } = useTranslation();
   const query = usePagedCall(sellerCalls.importListings, {
     query: { limit: importLimits.listingsAtOnce },
   });
   const isChosen = ({ id }: ImportListing) => chosen.some((other) => other.id === id);
-  const unasked = query.items.filter(
-    ({ importStatus }) => importStatus !== 'approved' && importStatus !== 'pending',
-  );
+  const chooseAll = useMutation({
+    async mutationFn() {
+      let { data, hasNextPage } = query;
+      while (hasNextPage)
+        ({ data, hasNextPage } = await query.fetchNextPage({ throwOnError: true }));
+      return data?.pages.flatMap(({ items }) => items.filter(isUnasked)) ?? [];
+    },
+    onSuccess: (listings) => onChange(listings),
+  });
 
   const header = (
     <View className="gap-1 px-4 pt-4">
@@ -27,15 +37,18 @@ export function ChooseListings({ chosen, onChange }: ChooseListingsProps) {
       </StepHeading>
       <View className="min-h-11 flex-row items-center justify-between">
         <Text variant="label">{t('sellers.imports.chosen', { number: chosen.length })}</Text>
-        {unasked.length > 1 && (
+        {(query.hasNextPage || query.items.filter(isUnasked).length > 1) && (
           <Button
             variant="ghost"
             size="small"
-            label={t('sellers.imports.chooseAll')}
-            onPress={() => onChange(unasked.slice(0, importLimits.listingsAtOnce))}
+            className="shrink"
+            label={t('sell.mine.badge.chooseAll')}
+            loading={chooseAll.isPending}
+            onPress={chooseAll.mutate}
           />
         )}
       </View>
+      <ErrorText error={chooseAll.error} />
     </View>
   );
 

@@ -1,7 +1,7 @@
 import { japanDay, type Listing } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '@/components/ui';
+import { Button, Notice, StatusChip } from '@/components/ui';
 import { useReasonText } from '@/hooks/reasons/useReasonText';
 
 const isPast = (day: string | null | undefined) => Boolean(day && day < japanDay(new Date()));
@@ -26,7 +26,7 @@ export function OwnerNotices({ listing }: { listing: Listing }) {
         <Notice tone="warning" message={t('sell.mine.pastBestBefore')} />
       )}
       {importStatus === 'pending' && (
-        <Notice icon="ribbon-outline" message={t('sell.mine.badge.pending')} />
+        <StatusChip tone="info" icon="ribbon-outline" label={t('sell.mine.badge.pending')} />
       )}
       {(importStatus === 'needs_papers' || importStatus === 'rejected') && (
         <Notice tone="warning" icon="ribbon-outline" message={t(`sell.mine.badge.${importStatus}`)}>

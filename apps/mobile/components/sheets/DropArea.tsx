@@ -1,8 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { Icon, Text, type IconName } from '@/components/ui';
 import { tones } from '@/constants/theme';
+import { useFileDrop } from '@/hooks/sheets/useFileDrop';
 import { useOnline } from '@/hooks/useOnline';
-import { useTranslation } from 'react-i18next';
+import type { ChosenFile } from '@/lib/files';
 
 interface DropAreaProps {
   icon: IconName;
@@ -10,20 +12,25 @@ interface DropAreaProps {
   hint?: string;
   busy: boolean;
   onPress: () => unknown;
+  onDrop: (files: ChosenFile[]) => void;
 }
 
-export function DropArea({ icon, label, hint, busy, onPress }: DropAreaProps) {
+export function DropArea({ icon, label, hint, busy, onPress, onDrop }: DropAreaProps) {
   const { t } = useTranslation();
   const online = useOnline();
-  const note = online ? hint : t('common.errors.offline');
+  const note = online ? hint : t('common.offline');
+  const disabled = busy || !online;
+  const { ref, hovering } = useFileDrop((files) => disabled || onDrop(files));
+  const ready = hovering ? 'border-brand bg-brand-soft' : 'border-brand bg-page';
   return (
     <Pressable
+      ref={ref}
       role="button"
       aria-label={label}
       aria-busy={busy}
-      disabled={busy || !online}
+      disabled={disabled}
       onPress={onPress}
-      className={`items-center gap-1 rounded-panel border-2 border-dashed p-5 active:opacity-70 ${online ? 'border-brand bg-page' : 'border-line-strong bg-fill'}`}
+      className={`items-center gap-1 rounded-panel border-2 border-dashed p-5 active:opacity-70 ${online ? ready : 'border-line-strong bg-fill'}`}
     >
       {busy ? (
         <ActivityIndicator aria-label={label} color={tones.brand} className="h-8" />

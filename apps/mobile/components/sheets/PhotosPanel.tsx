@@ -21,7 +21,7 @@ function Names({ names }: { names: string[] }) {
 export function PhotosPanel({ photos }: Pick<SheetProgress, 'photos'>) {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const { choose, retry, running, unmatched, failed } = useNamedPhotos(photos);
+  const { add, choose, retry, running, unmatched, failed } = useNamedPhotos(photos);
   const missing = photos.filter(({ attached }) => !attached).map(({ name }) => name);
   const count = running ?? { done: photos.length - missing.length, total: photos.length };
   return (
@@ -37,6 +37,7 @@ export function PhotosPanel({ photos }: Pick<SheetProgress, 'photos'>) {
             hint={t('sheets.photos.count', count)}
             busy={running !== null}
             onPress={choose}
+            onDrop={add}
           />
           {failed.length > 0 && (
             <Notice tone="danger">

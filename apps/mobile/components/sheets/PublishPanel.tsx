@@ -2,15 +2,19 @@ import { sheetCalls, type SheetProgress } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, DetailRow, ErrorText, Notice, Panel, Text, useConfirm } from '@/components/ui';
-import { usePublishDrafts } from '@/hooks/sheets/useBatches';
+import type { usePublishDrafts } from '@/hooks/sheets/useBatches';
 import { useAction } from '@/hooks/useCall';
 import { Failures } from './Failures';
 
-export function PublishPanel({ drafts, ready }: Pick<SheetProgress, 'drafts' | 'ready'>) {
+interface PublishPanelProps extends Pick<SheetProgress, 'drafts' | 'ready'> {
+  publishing: ReturnType<typeof usePublishDrafts>;
+}
+
+export function PublishPanel({ drafts, ready, publishing }: PublishPanelProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { action, outcome, clear } = usePublishDrafts();
+  const { action, outcome, clear } = publishing;
   const discard = useAction(sheetCalls.discardDrafts, { onSuccess: clear });
 
   function publish() {
@@ -33,11 +37,24 @@ export function PublishPanel({ drafts, ready }: Pick<SheetProgress, 'drafts' | '
   return (
     <Panel title={t('sheets.publish.title')}>
       {outcome.done > 0 && (
-        <Notice tone="success" title={t('sheets.publish.done', { count: outcome.done })} />
+        <Notice tone="success" title={t('sheets.publish.done', { count: outcome.done })}>
+          <Button
+            variant="secondary"
+            size="small"
+            icon="ribbon-outline"
+            className="mt-1 self-start"
+            label={t('sheets.publish.askForBadge')}
+            onPress={() => navigation.navigate('ImportPapers')}
+          />
+        </Notice>
       )}
       <Failures failures={outcome.failures} />
-      <DetailRow label={t('sheets.publish.ready')} value={String(ready)} />
-      <DetailRow label={t('sheets.publish.withoutPhoto')} value={String(drafts - ready)} />
+      {(drafts > 0 || outcome.done === 0) && (
+        <>
+          <DetailRow label={t('sheets.publish.ready')} value={String(ready)} />
+          <DetailRow label={t('sheets.publish.withoutPhoto')} value={String(drafts - ready)} />
+        </>
+      )}
       <ErrorText error={action.error ?? discard.error} />
       {ready > 0 && (
         <>

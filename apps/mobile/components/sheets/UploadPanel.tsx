@@ -17,10 +17,15 @@ export function UploadPanel({ upload }: { upload: ReturnType<typeof useSheetUplo
         hint={upload.fileName ?? t('sheets.upload.limits')}
         busy={upload.reading}
         onPress={upload.choose}
+        onDrop={([file]) => upload.send(file)}
       />
       <ErrorText error={upload.error} />
-      <Text variant="label">{t('sheets.upload.template')}</Text>
-      <SheetDownloads label={t('sheets.upload.template')} />
+      {!upload.result?.drafts.length && (
+        <>
+          <Text variant="label">{t('sheets.upload.template')}</Text>
+          <SheetDownloads label={t('sheets.upload.template')} />
+        </>
+      )}
     </Panel>
   );
 }

@@ -36,12 +36,12 @@ function BadRows({ errors }: { errors: RowError[] }) {
   );
 }
 
-export function UploadResult({ result }: { result: SheetImport }) {
+export function UploadResult({ result, draftsLeft }: { result: SheetImport; draftsLeft: boolean }) {
   const { t } = useTranslation();
   const { drafts, errors, updates, unchanged, staleStockRows, ignoredColumns } = result;
   return (
     <>
-      {drafts.length > 0 && (
+      {draftsLeft && drafts.length > 0 && (
         <Notice tone="success" title={t('sheets.result.drafts', { count: drafts.length })} />
       )}
       {unchanged > 0 && <Notice message={t('sheets.result.unchanged', { count: unchanged })} />}

@@ -1,4 +1,4 @@
-import { photoKey, sheetCalls, type SheetProgress } from '@marketplace/contract';
+import { numberedPhoto, photoKey, sheetCalls, type SheetProgress } from '@marketplace/contract';
 import { useMutation } from '@tanstack/react-query';
 import { getDocumentAsync } from 'expo-document-picker';
 import { useState } from 'react';
@@ -14,7 +14,7 @@ const UPLOADS_AT_ONCE = 3;
 
 async function attach(photo: NamedPhoto) {
   const url = await uploadPhoto(photo, 'listing');
-  await api(sheetCalls.attachPhotos, { body: { photos: [{ name: photo.name, url }] } });
+  return api(sheetCalls.attachPhotos, { body: { photos: [{ name: photo.name, url }] } });
 }
 
 /** Uploads the chosen files that a draft asks for. Each is attached at once, so stopping loses none. */
@@ -32,7 +32,10 @@ export function useNamedPhotos(wanted: SheetProgress['photos']) {
         for (let next = waiting.shift(); next; next = waiting.shift()) {
           const photo = next;
           await attach(photo).then(
-            () => setDone((count) => count + 1),
+            (answer) => {
+              setDone((count) => count + 1);
+              setUnmatched((others) => [...others, ...answer.unmatched]);
+            },
             (error: unknown) => setFailed((others) => [...others, { photo, error }]),
           );
         }
@@ -42,17 +45,22 @@ export function useNamedPhotos(wanted: SheetProgress['photos']) {
     onSettled: () => invalidate(),
   });
 
+  function add(photos: NamedPhoto[]) {
+    const keys = new Set(wanted.map(({ name }) => photoKey(name)));
+    const isWanted = ({ name }: NamedPhoto) =>
+      keys.has(photoKey(name)) || keys.has(numberedPhoto(name)?.key ?? '');
+    setUnmatched(photos.filter((photo) => !isWanted(photo)).map(({ name }) => name));
+    uploads.mutate(photos.filter(isWanted));
+  }
+
   async function choose() {
     // The photo library's picker replaces file names with numbers; the file picker keeps them.
     const { assets } = await getDocumentAsync({ type: 'image/*', multiple: true, base64: false });
-    if (!assets) return;
-    const keys = new Set(wanted.map(({ name }) => photoKey(name)));
-    const isWanted = ({ name }: NamedPhoto) => keys.has(photoKey(name));
-    setUnmatched(assets.filter((photo) => !isWanted(photo)).map(({ name }) => name));
-    uploads.mutate(assets.filter(isWanted));
+    if (assets) add(assets);
   }
 
   return {
+    add,
     choose,
     retry: () => uploads.mutate(failed.map(({ photo }) => photo)),
     running: uploads.isPending ? { done, total: uploads.variables.length } : null,

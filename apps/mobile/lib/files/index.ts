@@ -1,2 +1,3 @@
 export { pickDocument } from './pickDocument';
 export { saveFile } from './saveFile';
+export type { ChosenFile } from './types';

@@ -5,6 +5,8 @@ export interface LocalFile {
   type: string;
 }
 
+export type ChosenFile = LocalFile & { size?: number };
+
 export interface DownloadedFile {
   bytes: ArrayBuffer;
   name: string;

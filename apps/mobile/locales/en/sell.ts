@@ -76,6 +76,7 @@ export const sell = {
       sold_out: 'Nothing is sold out',
       hidden: 'Nothing is hidden',
     },
+    search: 'Title or product code',
     untitled: 'No title yet',
     localDraft: {
       new: 'On this device',
@@ -103,6 +104,7 @@ export const sell = {
       seller_suspended: 'Hidden while your account is suspended',
     },
     badge: {
+      chooseAll: 'Choose all without a badge',
       needs_papers: 'The official-import badge needs your papers.',
       pending: 'The official-import badge is waiting for an operator.',
       rejected: 'The official-import badge was not approved.',

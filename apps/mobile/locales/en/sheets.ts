@@ -20,7 +20,8 @@ export const sheets = {
     drafts_other: '{{count}} drafts saved',
     unchanged_one: '{{count}} published listing needs no change.',
     unchanged_other: '{{count}} published listings need no change.',
-    ignoredColumns: 'These columns were not recognised, and were left out: {{names}}',
+    ignoredColumns:
+      'These columns were not recognised, and were left out: {{names}}. To use one, give it the template’s heading.',
     staleStock:
       'Stock was left as it is, because these items may have sold since the sheet was made. To change stock, export your listings and edit that file.',
     badRows_one: '{{count}} row needs correcting',
@@ -48,7 +49,7 @@ export const sheets = {
   },
   photos: {
     title: 'Attach photos',
-    hint: 'Choose all the photos at once. Each goes to the row that names its file, or whose product code is its name.',
+    hint: 'Choose all the photos at once. Each goes to the row that names its file, or whose product code is its name: CF-1.jpg, then CF-1_2.jpg for a second photo.',
     choose: 'Choose photos',
     waiting: 'Photos come next, once a sheet has rows with a product code or photo file names.',
     count: '{{done}} of {{total}} attached',
@@ -66,6 +67,7 @@ export const sheets = {
     action_other: 'Publish {{count}} listings',
     done_one: '{{count}} listing published',
     done_other: '{{count}} listings published',
+    askForBadge: 'Ask for the official-import badge',
     review: 'Open My listings',
     discard: 'Delete all drafts',
     discardMessage: 'Every draft from your sheets is deleted. Published listings stay as they are.',

@@ -54,7 +54,7 @@ export const sell: Translation<typeof en> = {
     },
     removed: {
       title: 'この商品は掲載されていません',
-      message: 'すでに行った注文には影響しません。',
+      message: '注文済みの取引には影響しません。',
       browse: 'ほかの商品を見る',
     },
     badge: {
@@ -78,6 +78,7 @@ export const sell: Translation<typeof en> = {
       sold_out: '売り切れの商品はありません',
       hidden: '非表示の商品はありません',
     },
+    search: '商品名・商品コードで検索',
     untitled: '商品名は未入力',
     localDraft: {
       new: 'この端末に保存',
@@ -105,6 +106,7 @@ export const sell: Translation<typeof en> = {
       seller_suspended: '出品停止中は非表示です',
     },
     badge: {
+      chooseAll: '未申請をすべて選択',
       needs_papers: '正規輸入バッジには書類の提出が必要です。',
       pending: '正規輸入バッジは運営の確認待ちです。',
       rejected: '正規輸入バッジは承認されませんでした。',

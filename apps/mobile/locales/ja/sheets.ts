@@ -21,7 +21,8 @@ export const sheets: Translation<typeof en> = {
   result: {
     drafts_other: '下書きを{{count}}件保存しました',
     unchanged_other: '出品済みの{{count}}件に変更はありません。',
-    ignoredColumns: '次の列は認識できないため、読み込んでいません：{{names}}',
+    ignoredColumns:
+      '認識できない列（{{names}}）は読み込んでいません。使う場合は、見出しをテンプレートと同じにしてください。',
     staleStock:
       'ファイルの作成後に売れた可能性があるため、在庫数は変更していません。在庫数を変えるには、商品をエクスポートして、そのファイルを編集してください。',
     badRows_other: '{{count}}行に修正が必要です',
@@ -42,14 +43,14 @@ export const sheets: Translation<typeof en> = {
   },
   photos: {
     title: '写真を添付',
-    hint: '写真をまとめて選んでください。ファイル名が「写真」列または商品コードと一致する商品に添付されます。',
+    hint: '写真をまとめて選んでください。ファイル名が「写真」列または商品コードと一致する商品に添付されます（例：CF-1.jpg、2枚目はCF-1_2.jpg）。',
     choose: '写真を選ぶ',
     waiting:
       '商品コードか写真のファイル名が入った商品リストをアップロードすると、写真を添付できます。',
     count: '{{total}}枚中{{done}}枚を添付済み',
     missing: '未添付',
     unmatched_other: '{{count}}枚は一致する行がありません',
-    retry: '失敗した写真を再試行',
+    retry: '失敗した写真を再送信',
   },
   publish: {
     title: 'まとめて出品',
@@ -58,6 +59,7 @@ export const sheets: Translation<typeof en> = {
     affirm: '出品すると、これらの商品がベトナム製であることを確認したものとみなされます。',
     action_other: '{{count}}件を出品する',
     done_other: '{{count}}件を出品しました',
+    askForBadge: '正規輸入バッジを申請する',
     review: '出品した商品を開く',
     discard: '下書きをすべて削除',
     discardMessage:

@@ -6,8 +6,8 @@ export const sell: Translation<typeof en> = {
   conditionMeaning: {
     new: 'Chưa dùng, còn nguyên niêm phong nếu có',
     used_like_new: 'Mới dùng một hai lần, không có vết',
-    used_good: 'Có dấu dùng nhẹ, nhìn gần mới thấy',
-    used_fair: 'Thấy rõ vết dùng hoặc lỗi, vẫn dùng được',
+    used_good: 'Có vết sử dụng nhẹ, nhìn gần mới thấy',
+    used_fair: 'Thấy rõ vết sử dụng hoặc lỗi, vẫn dùng được',
   },
   food: {
     bestBefore: 'Hạn sử dụng',
@@ -15,7 +15,7 @@ export const sell: Translation<typeof en> = {
     netAmount: 'Khối lượng tịnh',
     allergens: 'Chất gây dị ứng',
     originProvince: 'Tỉnh xuất xứ',
-    notStated: 'Không nêu',
+    notStated: 'Không ghi',
     noAllergens: 'Không có 9 chất gây dị ứng chính',
     storages: {
       room: 'Nhiệt độ phòng',
@@ -67,7 +67,7 @@ export const sell: Translation<typeof en> = {
   },
   mine: {
     title: 'Tin đăng của tôi',
-    units: 'Số món đang bán',
+    units: 'Món đang bán',
     value: 'Giá trị hàng',
     papers: 'Giấy tờ nhập khẩu',
     lowStock_other: '{{count}} tin sắp hết hàng',
@@ -78,6 +78,7 @@ export const sell: Translation<typeof en> = {
       sold_out: 'Không có tin nào hết hàng',
       hidden: 'Không có tin nào bị ẩn',
     },
+    search: 'Tiêu đề hoặc mã sản phẩm',
     untitled: 'Chưa có tiêu đề',
     localDraft: {
       new: 'Lưu trên máy này',
@@ -105,6 +106,7 @@ export const sell: Translation<typeof en> = {
       seller_suspended: 'Bị ẩn trong thời gian bạn bị tạm ngưng bán hàng',
     },
     badge: {
+      chooseAll: 'Chọn mọi tin chưa có huy hiệu',
       needs_papers: 'Cần gửi giấy tờ để có huy hiệu nhập khẩu chính ngạch.',
       pending: 'Huy hiệu nhập khẩu chính ngạch đang chờ quản trị viên duyệt.',
       rejected: 'Huy hiệu nhập khẩu chính ngạch không được duyệt.',

@@ -21,9 +21,10 @@ export const sheets: Translation<typeof en> = {
   result: {
     drafts_other: 'Đã lưu {{count}} bản nháp',
     unchanged_other: '{{count}} tin đã đăng không có gì thay đổi.',
-    ignoredColumns: 'Không nhận ra các cột sau nên đã bỏ qua: {{names}}',
+    ignoredColumns:
+      'Không nhận ra các cột sau nên đã bỏ qua: {{names}}. Muốn dùng cột nào, hãy đổi tên cột theo tệp mẫu.',
     staleStock:
-      'Tồn kho được giữ nguyên vì hàng có thể đã bán thêm sau khi lập bảng. Để đổi tồn kho, bạn hãy xuất tin đăng rồi sửa trên tệp đó.',
+      'Tồn kho được giữ nguyên vì hàng có thể đã bán thêm sau khi lập bảng. Để đổi tồn kho, hãy xuất tin đăng rồi sửa trên tệp đó.',
     badRows_other: '{{count}} dòng cần sửa',
     badRowsHint: 'Các dòng này chưa được lưu. Bạn hãy sửa rồi tải bảng tính lên lại.',
     rows_other: 'Dòng {{rows}}',
@@ -37,13 +38,13 @@ export const sheets: Translation<typeof en> = {
     losesBadge: 'Sẽ mất huy hiệu',
     blank: '(trống)',
     now: 'Hiện tại',
-    after: 'Sau đó',
+    after: 'Sau khi đổi',
     apply: 'Áp dụng thay đổi',
     applied_other: 'Đã cập nhật {{count}} tin',
   },
   photos: {
     title: 'Gắn ảnh',
-    hint: 'Chọn tất cả ảnh một lần. Mỗi ảnh sẽ vào dòng ghi tên tệp đó, hoặc dòng có mã sản phẩm trùng tên tệp.',
+    hint: 'Chọn tất cả ảnh một lần. Mỗi ảnh sẽ vào dòng ghi tên tệp đó, hoặc dòng có mã sản phẩm trùng tên tệp: CF-1.jpg, rồi CF-1_2.jpg cho ảnh thứ hai.',
     choose: 'Chọn ảnh',
     waiting: 'Bạn sẽ gắn ảnh sau khi tải lên bảng tính có mã sản phẩm hoặc tên tệp ảnh.',
     count: 'Đã gắn {{done}}/{{total}} ảnh',
@@ -58,6 +59,7 @@ export const sheets: Translation<typeof en> = {
     affirm: 'Khi đăng, bạn xác nhận các sản phẩm này được sản xuất tại Việt Nam.',
     action_other: 'Đăng {{count}} tin',
     done_other: 'Đã đăng {{count}} tin',
+    askForBadge: 'Xin huy hiệu nhập khẩu chính ngạch',
     review: 'Mở tin đăng của tôi',
     discard: 'Xóa mọi bản nháp',
     discardMessage: 'Mọi bản nháp từ bảng tính sẽ bị xóa. Các tin đã đăng vẫn giữ nguyên.',
@@ -84,7 +86,7 @@ export const sheets: Translation<typeof en> = {
     extra_cells: 'Dòng này có nhiều ô hơn số cột. Hãy tìm dấu phẩy bị thừa.',
     repeated_row: 'Sản phẩm này đã có ở một dòng phía trên.',
     unknown_listing: 'Bạn không có tin đăng nào mang mã này. Hãy xóa ô này để tạo tin mới.',
-    photo_is_link: 'Hãy ghi tên tệp thay vì đường dẫn. Bạn sẽ gắn ảnh ở bước sau.',
+    photo_is_link: 'Hãy ghi tên tệp thay vì liên kết. Bạn sẽ gắn ảnh ở bước sau.',
     photos_of_published: 'Với tin đã đăng, hãy thêm ảnh bằng nút Sửa và để trống ô này.',
   },
 };

@@ -7,6 +7,7 @@ import { PublishPanel } from '@/components/sheets/PublishPanel';
 import { UploadPanel } from '@/components/sheets/UploadPanel';
 import { UploadResult } from '@/components/sheets/UploadResult';
 import { EmptyState, QueryState, Screen, SkeletonList, Steps, TwoColumns } from '@/components/ui';
+import { usePublishDrafts } from '@/hooks/sheets/useBatches';
 import { useSheetUpload } from '@/hooks/sheets/useSheetUpload';
 import { useCall } from '@/hooks/useCall';
 import { useSignedInUser } from '@/hooks/useSession';
@@ -15,23 +16,31 @@ function SheetSteps() {
   const { t } = useTranslation();
   const progress = useCall(sheetCalls.progress);
   const upload = useSheetUpload();
+  const publishing = usePublishDrafts();
+  const finished = publishing.outcome.done > 0;
   const labels = [t('sheets.steps.upload'), t('sheets.steps.photos'), t('sheets.steps.publish')];
   return (
     <QueryState query={progress} skeleton={<SkeletonList rows={3} />}>
       {({ listings, drafts, ready, photos }) => (
         <>
-          <Steps labels={labels} current={drafts === 0 ? 0 : ready < drafts ? 1 : 2} />
+          <Steps labels={labels} current={drafts === 0 && !finished ? 0 : ready < drafts ? 1 : 2} />
           <TwoColumns
             first={
               <>
                 <UploadPanel upload={upload} />
-                {upload.result && <UploadResult key={upload.startedAt} result={upload.result} />}
+                {upload.result && (
+                  <UploadResult
+                    key={upload.startedAt}
+                    result={upload.result}
+                    draftsLeft={drafts > 0}
+                  />
+                )}
               </>
             }
             second={
               <>
-                <PhotosPanel photos={photos} />
-                <PublishPanel drafts={drafts} ready={ready} />
+                {(drafts > 0 || !finished) && <PhotosPanel photos={photos} />}
+                <PublishPanel drafts={drafts} ready={ready} publishing={publishing} />
                 <ExportPanel listings={listings} />
               </>
             }

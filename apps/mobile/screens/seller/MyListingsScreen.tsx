@@ -7,10 +7,19 @@ import { ActionsSheet } from '@/components/myListings/ActionsSheet';
 import { DraftRow } from '@/components/myListings/DraftRow';
 import { ListingRow } from '@/components/myListings/ListingRow';
 import { Overview } from '@/components/myListings/Overview';
-import { EmptyState, IconButton, PagedList, Screen, SegmentedTabs } from '@/components/ui';
+import {
+  EmptyState,
+  IconButton,
+  PagedList,
+  Screen,
+  SearchBox,
+  SegmentedTabs,
+} from '@/components/ui';
 import { useLocalDrafts } from '@/hooks/listings/useLocalDrafts';
 import { useCall, usePagedCall } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
+
+const SEARCH_FROM = 10;
 
 export default function MyListingsScreen() {
   const { t } = useTranslation();
@@ -19,9 +28,15 @@ export default function MyListingsScreen() {
   const [tab, setTab] = useState<ListingTab>('active');
   const [chosenId, setChosenId] = useState<string>();
   const summary = useCall(listingCalls.summary, {}, { keepOffline: true }).data;
-  const query = usePagedCall(listingCalls.mine, { query: { tab } }, { keepOffline: true });
+  const [text, setText] = useState('');
+  const q = text.trim() || undefined;
+  const query = usePagedCall(
+    listingCalls.mine,
+    { query: { tab, q } },
+    { keepOffline: !q, keepPrevious: Boolean(q) },
+  );
   const local = useLocalDrafts();
-  const drafts = tab === 'draft' ? local.drafts : [];
+  const drafts = tab === 'draft' && !q ? local.drafts : [];
   const chosen = query.items.find(({ id }) => id === chosenId);
   const sell = () => navigation.navigate('Tabs', { screen: 'Sell' }, { pop: true });
 
@@ -51,6 +66,9 @@ export default function MyListingsScreen() {
           <View className="gap-3 px-4 pb-1.5 pt-4">
             <Overview summary={summary} />
             <SegmentedTabs options={tabs} value={tab} onChange={setTab} />
+            {(text !== '' || (summary?.counts[tab] ?? 0) > SEARCH_FROM) && (
+              <SearchBox label={t('sell.mine.search')} value={text} onChangeText={setText} />
+            )}
             {drafts.map((draft) => (
               <DraftRow key={draft.id} draft={draft} onDiscard={() => local.remove(draft)} />
             ))}
@@ -60,9 +78,9 @@ export default function MyListingsScreen() {
           drafts.length === 0 && (
             <EmptyState
               icon="pricetag-outline"
-              title={t(`sell.mine.empty.${tab}`)}
+              title={t(q ? 'common.noMatches' : `sell.mine.empty.${tab}`)}
               action={
-                tab === 'active' || tab === 'draft'
+                !q && (tab === 'active' || tab === 'draft')
                   ? { label: t('listingForm.title.new'), onPress: sell }
                   : undefined
               }

@@ -86,3 +86,11 @@ test('an individual is offered business verification', async () => {
   await renderApp('/listing-sheet', { user: aUser({ sellerType: 'individual' }) });
   expect(await screen.findByRole('button', { name: 'Verify my business' })).toBeOnTheScreen();
 });
+
+test('publishing leads on to the badge', async () => {
+  fakeApi.answer(sheetCalls.publishDrafts, { done: 1, failures: [], nextPage: null });
+  await renderApp('/listing-sheet', { user });
+  await press('Publish 1 listing');
+  await press('Ask for the official-import badge');
+  expect(await screen.findByText('Which listings do the papers cover?')).toBeOnTheScreen();
+});

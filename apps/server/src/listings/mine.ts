@@ -5,7 +5,7 @@ import {
   type PageQuery,
   statusesOfTab,
 } from '@marketplace/contract';
-import { and, desc, eq, lt, max, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, max, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { loadUser } from '../accounts/users';
 import type { Context } from '../platform/context';
@@ -15,10 +15,17 @@ import { isLow, listings } from './tables';
 import { countIn, talliesOf } from './tallies';
 import { asOwnListing } from './views';
 
+/** Without case, width or Latin accents. */
+const plain = (text: SQL) =>
+  sql`lower(translate(regexp_replace(normalize(${text}, nfkd), '[\u0300-\u036f]', '', 'g'), 'đĐ', 'dd'))`;
+
+const mentions = (q: string) =>
+  sql`strpos(${plain(sql`concat_ws(' ', ${listings.productCode}, ${listings.title})`)}, ${plain(sql`${q}::text`)}) > 0`;
+
 export async function listOwnListings(
   context: Context,
   sellerId: string,
-  { tab, page, limit }: PageQuery & { tab: ListingTab },
+  { tab, q, page, limit }: PageQuery & { tab: ListingTab; q?: string },
 ) {
   const before = readCursor(z.int(), page);
   // One walk of the index for each status: `in (…)` would sort all of a large shop's listings.
@@ -30,6 +37,7 @@ export async function listOwnListings(
         and(
           eq(listings.sellerId, sellerId),
           eq(listings.status, status),
+          q ? mentions(q) : undefined,
           before === undefined ? undefined : lt(listings.serial, before),
         ),
       )

@@ -14,6 +14,9 @@ const PUBLISHED_AT_ONCE = 250;
 
 const hasPhoto = sql`${listings.photoUrls} <> '[]'`;
 
+/** A product code asks for any photo of the product, such as a numbered one. */
+const hasOwnPhoto = sql`(${namedPhotos.name} = ${listings.productCode} and ${hasPhoto})`;
+
 export async function progressOf(context: Context, sellerId: string): Promise<SheetProgress> {
   const { db } = context;
   const counts = await db
@@ -23,7 +26,7 @@ export async function progressOf(context: Context, sellerId: string): Promise<Sh
   const photos = await db
     .select({
       name: min(namedPhotos.name).mapWith(String),
-      attached: sql<boolean>`bool_and(coalesce(${listings.photoUrls} ? ${namedPhotos.url}, false))`,
+      attached: sql<boolean>`bool_and(coalesce(${listings.photoUrls} ? ${namedPhotos.url} or ${hasOwnPhoto}, false))`,
     })
     .from(listings)
     .innerJoin(namedPhotos, eq(namedPhotos.listingId, listings.id))

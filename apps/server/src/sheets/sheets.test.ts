@@ -303,3 +303,45 @@ test('a title that begins with = is text in a CSV export', async () => {
   await publish(seller, { title: '=1+1' });
   expect(String(await exported(seller, { format: 'csv' }))).toContain("\r\n,'=1+1,");
 });
+
+test('photos numbered after a product code join it in order, unless another product has the name', async () => {
+  const seller = await shop.business();
+  const { drafts } = await sendRows(seller, row('A'), row('A_3'), row('B'));
+  const urls = {};
+  for (const name of ['A_10.jpg', 'a (2).JPG', 'A_3.jpg', 'A.jpg', 'B_1.jpg'])
+    urls[name] = (await attach(seller, name)).url;
+  await sendRows(seller, row('A'));
+
+  const photos = await Promise.all(
+    drafts.map(async (draft) => (await get(seller, draft)).photoUrls),
+  );
+  expect(photos).toEqual([
+    [urls['A.jpg'], urls['a (2).JPG'], urls['A_10.jpg']],
+    [urls['A_3.jpg']],
+    [urls['B_1.jpg']],
+  ]);
+  expect((await attach(seller, 'B-2.jpg')).unmatched).toEqual(['B-2.jpg']);
+  const progress = await seller.call(sheetCalls.progress);
+  expect(progress.photos.filter(({ attached }) => !attached)).toEqual([]);
+});
+
+test("a price list under a trader's own headings is read, and searched by code or title", async () => {
+  const seller = await shop.business();
+  const { errors, ignoredColumns } = await send(
+    seller,
+    [
+      'STT,Mã hàng,Tên hàng,Nhóm hàng,Tình trạng,Giá bán,Phí ship,SL,Gửi từ,HSD',
+      '1,MK001,Đậu phộng rang,Nông sản,Mới,900,0,5,Osaka,30/06/2030',
+      '2,MK002,ジャスミン茶 100%,Đặc sản,Mới,900,0,5,Osaka,',
+      ',,Tổng cộng,,,,,10,,',
+    ].join('\n'),
+  );
+  expect({ errors, ignoredColumns }).toEqual({ errors: [], ignoredColumns: ['STT'] });
+
+  const find = async (q) =>
+    (await seller.call(listingCalls.mine, { query: { tab: 'draft', q } })).items.map(
+      ({ productCode }) => productCode,
+    );
+  for (const q of ['dau PHONG', 'Đậu', 'ｍｋ001']) expect(await find(q)).toEqual(['MK001']);
+  for (const q of ['ｼﾞｬｽﾐﾝ', '%']) expect(await find(q)).toEqual(['MK002']);
+});

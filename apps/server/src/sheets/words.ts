@@ -152,13 +152,14 @@ const otherHeadings: Partial<Record<SheetColumn, string[]>> = {
   productCode: ['SKU', 'mã hàng', 'mã SP', '品番', '商品番号', '商品管理番号'],
   title: ['name', 'product name', 'tên sản phẩm', 'tên hàng', 'タイトル', '品名'],
   description: ['mô tả sản phẩm', '説明', '商品の説明'],
-  category: ['カテゴリ'],
+  category: ['カテゴリ', '分類', '商品分類', 'nhóm hàng', 'loại hàng', 'ngành hàng'],
   condition: ['状態'],
   priceJpy: ['giá bán', '販売価格', '値段'],
   shippingFeeJpy: ['shipping', 'phí ship', 'phí gửi hàng'],
-  stock: ['quantity', 'số lượng', '在庫', '数量'],
+  stock: ['quantity', 'số lượng', 'SL', '在庫', '数量'],
   shipFromPrefecture: ['prefecture', 'gửi từ', '発送元の地域', '都道府県'],
   photoUrls: ['photo', 'images', 'hình ảnh', '画像'],
+  bestBefore: ['HSD', 'hạn dùng', 'expiry date'],
 };
 
 /** Notes that people add to a heading. Any other, such as "(VND)", makes it a different heading. */
@@ -176,3 +177,9 @@ const columnsByHeading = new Map(
 
 export const readHeading = (text: string): SheetColumn | undefined =>
   columnsByHeading.get(headingKey(text));
+
+const TOTALS = ['total', 'grand total', 'tổng', 'tổng cộng', 'cộng', '合計', '総計', '計'].map(
+  wordKey,
+);
+
+export const meansTotal = (text: string): boolean => TOTALS.includes(wordKey(text));

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineCall, idParams, pageOf, pageQuery } from '../common';
+import { defineCall, idParams, line, pageOf, pageQuery } from '../common';
 import { listingEdit, newListing } from './input';
 import { listing } from './listing';
 import { listingSummary, listingTabs } from './mine';
@@ -44,7 +44,12 @@ export const listingCalls = {
     path: '/me/listings',
     summary: "The seller's own listings, newest first. Paused ones count as active",
     access: 'user',
-    query: pageQuery.extend({ tab: z.enum(listingTabs).default('active') }),
+    query: pageQuery.extend({
+      tab: z.enum(listingTabs).default('active'),
+      q: line(0, 200)
+        .optional()
+        .describe('Part of a title or product code, with or without accents'),
+    }),
     answer: pageOf(listing),
   }),
   summary: defineCall({

@@ -30,6 +30,13 @@ export const photoKey = (name: string): string =>
     .replace(/^.*[\\/¥]/, '')
     .replace(/\.(?:jpe?g|png|webp|avif|hei[cf])$/, '');
 
+/** `CF-1_2.jpg` and `CF-1 (2).jpg` are the second photo of the product `CF-1`. */
+export function numberedPhoto(name: string): { key: string; number: number } | undefined {
+  const [, key, underscored, bracketed] =
+    /^(.+?)(?:_(\d\d?)| ?\((\d\d?)\))$/.exec(photoKey(name)) ?? [];
+  return key ? { key, number: Number(underscored ?? bracketed) } : undefined;
+}
+
 export const rowError = z.object({
   row: z.number().describe('As the spreadsheet numbers it'),
   field: sheetColumn,

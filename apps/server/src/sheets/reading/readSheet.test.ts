@@ -30,6 +30,7 @@ describe('files as Excel saves them', () => {
     ['semicolons', lines(';').join('\n')],
     ['a sep= line', ['sep=;', ...lines(';')].join('\n')],
     ['title rows and empty rows', `商品リスト,,\n\n,,\n${lines(',').join('\n,,\n\n')}\n,,\n`],
+    ['a last row of sums', `${clean}\nTổng cộng:,,2500`],
     ['headings repeated', `${clean}\n${lines(',')[0]}`],
   ])('%s gives the exact text', async (_, file) => {
     expect(await valuesIn(file)).toEqual([

@@ -3,7 +3,7 @@ import { CsvError } from 'csv-parse';
 import { decodeText } from '../../platform/decodeText';
 import { delimitedRows } from '../../platform/delimitedRows';
 import { refuse } from '../../platform/errors';
-import { readHeading } from '../words';
+import { meansTotal, readHeading } from '../words';
 import type { Cell } from './cells';
 import { isWorkbook, readWorkbook } from './workbook';
 
@@ -42,6 +42,13 @@ const withoutOverflow = ({ columns }: Table, cells: Cell[]) => [
   cells.slice(columns.length).find((cell) => !isBlank(cell)) ?? '',
 ];
 
+/** A price list often ends with its sums, which are no product. */
+function endsInTotals({ columns, rows }: Table): boolean {
+  const cells = rows.at(-1)?.cells ?? [];
+  const first = cells.find((cell) => !isBlank(cell)) ?? '';
+  return meansTotal(String(first)) && isBlank(cells[columns.indexOf('category')]);
+}
+
 async function findTable(rows: Rows): Promise<Table | undefined> {
   let table: Table | undefined;
   let row = 0;
@@ -55,6 +62,7 @@ async function findTable(rows: Rows): Promise<Table | undefined> {
         refuse('sheet_too_large');
     }
   }
+  if (table && endsInTotals(table)) table.rows.pop();
   return table;
 }
 
