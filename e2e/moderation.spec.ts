@@ -88,7 +88,9 @@ test('an operator looks a seller up, suspends them, and reads it in the log', as
 
   await desk.goto('/console/log');
   await expect(
-    desk.getByRole('button', { name: /Suspended a seller Sold counterfeits twice/ }),
+    desk.getByRole('button', {
+      name: `Suspended a seller ${seller.user.displayName} · Sold counterfeits twice`,
+    }),
   ).toBeVisible();
   await screenshot(desk, 'operator-log');
 });

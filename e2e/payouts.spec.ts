@@ -2,11 +2,9 @@ import { DAY, orderCalls, payoutCalls } from '@marketplace/contract';
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { expect, screenshot, test, type Actor, type Shop } from './support';
+import { button, field } from './support/selling';
 
 const WIDE = { viewport: { width: 1280, height: 800 } };
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 
 /** Presses what asks for a fresh code, and enters the one that then arrives. */
 async function withCode(shop: Shop, actor: Actor, page: Page, opener: string, confirm = 'Confirm') {
@@ -81,7 +79,7 @@ test('from a Yucho account to a payout, with one failure on the way', async ({ s
   await expect(button(page, 'Change account')).toBeVisible();
 
   await shop.advanceClock(7 * DAY);
-  await desk.reload();
+  await desk.goto('/console/payouts');
   expect((await exportFile()).toString('latin1')).toContain('NGUYEN THI LAN');
   await button(desk, 'Mark the rest as sent').click();
   await button(desk, 'Confirm').click();
@@ -93,6 +91,8 @@ test('from a Yucho account to a payout, with one failure on the way', async ({ s
   await expect(button(page, /Failed.*went back to your balance/)).toBeVisible();
   await screenshot(page, 'earnings-history');
   await button(page, /¥1,850.*Sent/).click();
+  const statement = await downloaded(page, () => button(page, /^Download the statement/).click());
+  expect(String(statement)).toMatch(/Total,+2000,150,1850/);
   await button(page, /Bình gốm Bát Tràng/).click();
   await expect(page).toHaveURL(/\/orders\//);
 });
@@ -128,7 +128,7 @@ test('a konbini refund goes to a bank found by search, and Finance shows it wait
   await expect(page.getByText('On its way')).toBeVisible();
 
   const desk = await open('/console/finance', { as: operator, ...WIDE });
-  const waiting = button(desk, `Refund · ${buyer.user.displayName}`);
+  const waiting = button(desk, new RegExp(`^Refund · ${buyer.user.displayName}`));
   await expect(waiting).toContainText('Waits for export');
   const bankJpy = async () => (await operator.api(payoutCalls.finance)).places[0]?.amountJpy ?? 0;
   const before = await bankJpy();

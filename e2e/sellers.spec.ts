@@ -161,7 +161,7 @@ test('a business goes from a new account to a listing with an approved badge', a
   await choosePhoto(page);
   await expect(page.getByRole('button', { name: 'Remove photo 1' })).toHaveCount(1);
   await button(page, 'Ask for the badge').click();
-  await expect(page.getByRole('alert')).toHaveText(/required/);
+  await expect(page.getByText('This is required.')).toBeVisible();
   await screenshot(page, 'import-2-papers');
   await field(page, 'Food import notification number').fill('24001234560');
   await button(page, 'Ask for the badge').click();

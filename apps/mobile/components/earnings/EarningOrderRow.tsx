@@ -17,8 +17,11 @@ export function EarningOrderRow({ order }: { order: EarningOrder }) {
       <View className="flex-1">
         <Text numberOfLines={2}>{order.titleSnapshot}</Text>
         <Text variant="small" tone="muted">
-          {t(`common.orderStatus.${order.status}`)} ·{' '}
-          {format.day(order.completedAt ?? order.createdAt)}
+          {[
+            t('orders.number', { number: order.number }),
+            t(`common.orderStatus.${order.status}`),
+            format.day(order.completedAt ?? order.createdAt),
+          ].join(' · ')}
         </Text>
         <Text variant="small" tone="muted">
           {t('payouts.earnings.sum', {

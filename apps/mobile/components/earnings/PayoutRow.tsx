@@ -1,44 +1,12 @@
-import { payoutCalls, type PayoutSummary } from '@marketplace/contract';
+import type { PayoutSummary } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { describeAccount } from '@/components/bankAccounts/AccountSummary';
-import {
-  DetailRow,
-  Icon,
-  MoreButton,
-  PressablePanel,
-  QueryState,
-  Sheet,
-  StatusChip,
-  Text,
-} from '@/components/ui';
-import { usePagedCall } from '@/hooks/useCall';
+import { Icon, PressablePanel, Sheet, StatusChip, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { EarningOrderRow } from './EarningOrderRow';
+import { PayoutStatement } from './PayoutStatement';
 
 const statusTones = { scheduled: 'info', sent: 'success', failed: 'danger' } as const;
-
-function PayoutOrders({ payout }: { payout: PayoutSummary }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const orders = usePagedCall(payoutCalls.orders, { params: { id: payout.id }, query: {} });
-  return (
-    <>
-      {payout.bankAccount && <Text tone="muted">{describeAccount(payout.bankAccount)}</Text>}
-      {payout.adjustmentJpy !== 0 && (
-        <DetailRow
-          label={t('payouts.earnings.adjustment')}
-          value={format.yen(payout.adjustmentJpy)}
-        />
-      )}
-      <QueryState query={orders}>
-        {() => orders.items.map((order) => <EarningOrderRow key={order.id} order={order} />)}
-      </QueryState>
-      <MoreButton query={orders} />
-    </>
-  );
-}
 
 export function PayoutRow({ payout }: { payout: PayoutSummary }) {
   const { t } = useTranslation();
@@ -76,7 +44,8 @@ export function PayoutRow({ payout }: { payout: PayoutSummary }) {
         onClose={() => setOpen(false)}
         title={t('payouts.earnings.payoutOf', { amount })}
       >
-        <PayoutOrders payout={payout} />
+        <Text tone="muted">{when}</Text>
+        <PayoutStatement payout={payout} />
       </Sheet>
     </>
   );

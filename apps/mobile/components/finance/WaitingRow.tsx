@@ -1,11 +1,10 @@
-import { payoutCalls, type WaitingMoney } from '@marketplace/contract';
+import type { WaitingMoney } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountFormWithCode } from '@/components/bankAccounts/BankAccountForm';
-import { ListRow, Panel, Sheet, Text } from '@/components/ui';
-import { useAction } from '@/hooks/useCall';
+import { ListRow, Panel, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { DepartedAccountSheet } from './DepartedAccountSheet';
 
 const icons = {
   payout: 'paper-plane-outline',
@@ -16,19 +15,6 @@ const icons = {
   reversal: 'swap-horizontal-outline',
 } as const;
 
-function DepartedAccountSheet({ sellerId, onClose }: { sellerId: string; onClose: () => void }) {
-  const { t } = useTranslation();
-  const save = useAction(payoutCalls.setDepartedAccount, { onSuccess: onClose });
-  return (
-    <Sheet open tall onClose={onClose} title={t('payouts.account.fix')}>
-      <Text tone="muted">{t('payouts.finance.departedHint')}</Text>
-      <AccountFormWithCode
-        onSave={(body) => save.mutateAsync({ params: { id: sellerId }, body })}
-      />
-    </Sheet>
-  );
-}
-
 export function WaitingRow({ money }: { money: WaitingMoney }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -36,7 +22,7 @@ export function WaitingRow({ money }: { money: WaitingMoney }) {
   const [correcting, setCorrecting] = useState(false);
   const { kind, reason, orderId, userId } = money;
 
-  /** Leads to where an operator can move the money on, or else to its order. */
+  /** Leads to where an operator can move the money on, or else to its order or its owner. */
   function nextStep() {
     if (kind === 'suspense') return () => navigation.navigate('OperatorSuspense');
     if (kind === 'reversal') return () => navigation.navigate('OperatorReversals');
@@ -46,7 +32,8 @@ export function WaitingRow({ money }: { money: WaitingMoney }) {
     if (money.departed && ['no_account', 'account_problem'].includes(reason)) {
       return () => setCorrecting(true);
     }
-    return orderId ? () => navigation.navigate('Order', { id: orderId }) : undefined;
+    if (orderId) return () => navigation.navigate('Order', { id: orderId });
+    return userId ? () => navigation.navigate('OperatorLookup', { q: userId }) : undefined;
   }
 
   const name = money.departed ? t('common.deletedUser') : money.name;
@@ -61,7 +48,7 @@ export function WaitingRow({ money }: { money: WaitingMoney }) {
         onPress={nextStep()}
       />
       {correcting && userId && (
-        <DepartedAccountSheet sellerId={userId} onClose={() => setCorrecting(false)} />
+        <DepartedAccountSheet money={money} userId={userId} onClose={() => setCorrecting(false)} />
       )}
     </Panel>
   );

@@ -1,8 +1,11 @@
 import { glossaryLanguages, newGlossaryAddition, searchCalls } from '@marketplace/contract';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { FormField, Panel, SubmitButton, Text, toast } from '@/components/ui';
 import { useAction } from '@/hooks/useCall';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 const commaList = z
@@ -23,6 +26,7 @@ const examples = { vi: 'bánh khoái', ja: 'バインコアイ', en: 'hue pancak
 export function AdditionForm() {
   const { t } = useTranslation();
   const { control, submit, reset } = useSchemaForm(additionForm, { vi: '', ja: '', en: '' });
+  useLeaveGuard(useFormState({ control }).isDirty);
   const add = useAction(searchCalls.addToGlossary, {
     onSuccess: () => {
       reset();
@@ -35,19 +39,23 @@ export function AdditionForm() {
       <Text variant="small" tone="muted">
         {t('browse.glossary.explanation')}
       </Text>
-      {glossaryLanguages.map((language) => (
-        <FormField
-          key={language}
-          control={control}
-          name={language}
-          label={t(`common.language.${language}`)}
-          placeholder={examples[language]}
-          autoCapitalize="none"
-        />
-      ))}
+      <View className="gap-3 lg:flex-row">
+        {glossaryLanguages.map((language) => (
+          <FormField
+            key={language}
+            control={control}
+            name={language}
+            label={t(`common.language.${language}`)}
+            placeholder={examples[language]}
+            autoCapitalize="none"
+            className="lg:flex-1"
+          />
+        ))}
+      </View>
       <SubmitButton
         control={control}
         label={t('common.add')}
+        className="lg:w-44 lg:self-end"
         onPress={submit((body) => add.mutateAsync({ body }))}
       />
     </Panel>

@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ExpiryWarning } from '@/components/statements/ExpiryWarning';
-import { ListRow, Panel, StatusChip } from '@/components/ui';
+import { PausedNotice } from '@/components/transfers/PauseSwitch';
+import { Button, ListRow, Panel, StatusChip } from '@/components/ui';
 import { useCall } from '@/hooks/useCall';
 
 const waiting = (count = 0) => count > 0 && <StatusChip tone="warning" label={String(count)} />;
@@ -15,7 +16,18 @@ export function ConsoleLinks() {
   const outgoing = useCall(payoutCalls.outgoing).data;
   return (
     <>
-      {bank && <ExpiryWarning overview={bank} />}
+      {bank && (
+        <ExpiryWarning overview={bank}>
+          <Button
+            variant="neutral"
+            size="small"
+            className="mt-1 self-start"
+            label={t('bank.statements.upload')}
+            onPress={() => navigation.navigate('OperatorStatements')}
+          />
+        </ExpiryWarning>
+      )}
+      {outgoing?.pause && <PausedNotice pause={outgoing.pause} />}
       <View className="gap-4 lg:flex-row lg:items-start">
         <Panel title={t('operator.money')} padded={false} className="pb-2 lg:flex-1">
           <ListRow
@@ -38,7 +50,9 @@ export function ConsoleLinks() {
           <ListRow
             icon="wallet-outline"
             title={t('payouts.operator.title')}
-            trailing={waiting(outgoing && outgoing.readyCount + outgoing.approvalCount)}
+            trailing={waiting(
+              outgoing && outgoing.readyCount + outgoing.approvalCount + outgoing.openCount,
+            )}
             onPress={() => navigation.navigate('OperatorPayouts')}
           />
           <ListRow

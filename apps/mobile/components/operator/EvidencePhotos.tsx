@@ -14,7 +14,7 @@ export function EvidencePhotos({ photos }: { photos: { url: string; label: strin
           key={index}
           role="button"
           onPress={() => setOpened(index)}
-          className="w-full gap-1 p-1.5 active:opacity-70 sm:w-1/2"
+          className={`w-full gap-1 p-1.5 active:opacity-70 ${photos.length > 1 ? 'sm:w-1/2' : ''}`}
         >
           <Text variant="label">{label}</Text>
           <View className="aspect-[3/2] overflow-hidden rounded-card bg-fill">

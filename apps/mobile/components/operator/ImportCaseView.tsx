@@ -1,9 +1,9 @@
 import { needsFoodNotification, type ImportCase } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Checkbox, DetailRow, Notice, Panel } from '@/components/ui';
 import type { useSeenListings } from '@/hooks/operator/useSeenListings';
 import { useFormat } from '@/hooks/useFormat';
-import { CaseLayout } from './CaseLayout';
 import { EvidencePhotos } from './EvidencePhotos';
 import { ListingContentView } from './ListingContentView';
 import { PersonRow } from './PersonRow';
@@ -22,9 +22,11 @@ export function ImportCaseView({ request, seen }: ImportCaseViewProps) {
     label: `${index + 1}/${papers.photoUrls.length}`,
   }));
 
-  const facts = (
+  const paperwork = (
     <>
-      <PersonRow person={request.seller} subtitle={request.companyName ?? undefined} />
+      <Panel title={t('sellers.imports.photos')}>
+        <EvidencePhotos photos={photos} />
+      </Panel>
       <Panel title={t('operator.verifications.typed')}>
         <DetailRow label={t('sellers.imports.importerName')} value={papers.importerName} />
         <DetailRow label={t('sellers.imports.permitNo')} value={papers.permitNo} />
@@ -41,16 +43,19 @@ export function ImportCaseView({ request, seen }: ImportCaseViewProps) {
     </>
   );
 
-  const evidence = (
+  const goods = (
     <>
-      <Panel title={t('sellers.imports.photos')}>
-        <EvidencePhotos photos={photos} />
-      </Panel>
+      <PersonRow person={request.seller} subtitle={request.companyName ?? undefined} />
       {waitingCount === 0 && <Notice message={t('operator.imports.decided')} />}
       {waitingCount > 1 && (
         <Checkbox
           label={t('sellers.imports.chooseAll')}
-          description={t('operator.imports.waiting', { number: waitingCount })}
+          description={t(
+            waitingCount > listings.length
+              ? 'operator.imports.firstOf'
+              : 'operator.imports.waiting',
+            { number: waitingCount, shown: listings.length },
+          )}
           value={seen.chosen.length === listings.length}
           onChange={seen.setAll}
         />
@@ -71,5 +76,13 @@ export function ImportCaseView({ request, seen }: ImportCaseViewProps) {
     </>
   );
 
-  return <CaseLayout facts={facts} evidence={evidence} />;
+  // The papers stay in view while a long list of goods is compared with them.
+  return (
+    <View className="gap-4 lg:flex-row lg:items-start">
+      <View className="gap-4 lg:flex-1 web:lg:sticky web:lg:top-4 web:lg:max-h-[calc(100vh-184px)] web:lg:overflow-y-auto">
+        {paperwork}
+      </View>
+      <View className="gap-4 lg:flex-1">{goods}</View>
+    </View>
+  );
 }

@@ -7,7 +7,13 @@ import { Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
 /** All that a decision on a listing rests on, but for its title. */
-export function ListingContentView({ listing }: { listing: ListingContent }) {
+export function ListingContentView({
+  listing,
+  large,
+}: {
+  listing: ListingContent;
+  large?: boolean;
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const facts = [
@@ -17,7 +23,7 @@ export function ListingContentView({ listing }: { listing: ListingContent }) {
   ];
   return (
     <View className="gap-3">
-      <PhotoStrip urls={listing.photoUrls} label={listing.title} />
+      <PhotoStrip urls={listing.photoUrls} label={listing.title} large={large} />
       <Text variant="small" tone="muted">
         {facts.join(' · ')}
       </Text>

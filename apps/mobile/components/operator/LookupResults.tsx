@@ -8,7 +8,8 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, ListRow, Panel, StatusChip, Thumbnail } from '@/components/ui';
+import { OrderStatusChip } from '@/components/orders/OrderStatusChip';
+import { Button, EmptyState, ListRow, Panel, Thumbnail } from '@/components/ui';
 import { useAction } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
 import { CaseLayout } from './CaseLayout';
@@ -61,14 +62,13 @@ function ListingRow({
 }
 
 function OrderRow({ id, number, titleSnapshot, totalJpy, status, createdAt }: FoundOrder) {
-  const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   return (
     <ListRow
       title={titleSnapshot}
       subtitle={`#${number} · ${format.yen(totalJpy)} · ${format.day(createdAt)}`}
-      trailing={<StatusChip label={t(`common.orderStatus.${status}`)} />}
+      trailing={<OrderStatusChip status={status} actions={[]} />}
       onPress={() => navigation.navigate('Order', { id })}
     />
   );

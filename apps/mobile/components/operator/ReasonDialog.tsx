@@ -2,6 +2,7 @@ import type { Explanation } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog, SubmitButton } from '@/components/ui';
 import { useExplanationForm } from '@/hooks/reasons/useExplanationForm';
+import { haptics } from '@/lib/haptics';
 import { ReasonFields } from './ReasonFields';
 
 export interface ReasonDialogProps {
@@ -25,7 +26,11 @@ export function ReasonDialog({ confirmLabel, presets, onSubmit, ...dialog }: Rea
       <SubmitButton
         control={control}
         label={confirmLabel}
-        onPress={submit((explanation) => onSubmit(explanation).then(dialog.onClose))}
+        onPress={submit(async (explanation) => {
+          await onSubmit(explanation);
+          haptics.success();
+          dialog.onClose();
+        })}
       />
       <Button variant="neutral" label={t('common.cancel')} onPress={dialog.onClose} />
     </Dialog>

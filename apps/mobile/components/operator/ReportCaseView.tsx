@@ -1,4 +1,4 @@
-import { explanationText, type ReportCase } from '@marketplace/contract';
+import type { ReportCase } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, Notice, Panel, StatusChip } from '@/components/ui';
 import { useReasonText } from '@/hooks/reasons/useReasonText';
@@ -26,8 +26,10 @@ export function ReportCaseView({ outcome, listing, seller, reports }: ReportCase
           <ListRow
             key={report.id}
             leading={<Avatar person={report.reporter} />}
-            title={reasonText(explanationText(report) ?? '')}
-            subtitle={`${nameOf(report.reporter)} · ${format.dayAndTime(report.at)}`}
+            title={reasonText(report.reason)}
+            subtitle={[report.note, `${nameOf(report.reporter)} · ${format.dayAndTime(report.at)}`]
+              .filter(Boolean)
+              .join('\n')}
           />
         ))}
       </Panel>
@@ -41,7 +43,7 @@ export function ReportCaseView({ outcome, listing, seller, reports }: ReportCase
         tone={listing.status === 'active' ? 'success' : 'danger'}
         label={t(`common.listingStatus.${listing.status}`)}
       />
-      <ListingContentView listing={listing} />
+      <ListingContentView large listing={listing} />
     </Panel>
   );
 

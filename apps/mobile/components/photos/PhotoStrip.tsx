@@ -11,10 +11,12 @@ export function PhotoStrip({
   urls,
   label,
   isPrivate,
+  large,
 }: {
   urls: string[];
   label: string;
   isPrivate?: boolean;
+  large?: boolean;
 }) {
   const { t } = useTranslation();
   const [opened, setOpened] = useState<number>();
@@ -26,7 +28,7 @@ export function PhotoStrip({
           role="button"
           aria-label={`${label}: ${t('photos.position', { number: index + 1, total: urls.length })}`}
           onPress={() => setOpened(index)}
-          className="h-20 w-20 overflow-hidden rounded-card border border-line bg-fill active:opacity-70"
+          className={`overflow-hidden rounded-card border border-line bg-fill active:opacity-70 ${large ? 'h-36 w-36 lg:h-52 lg:w-52' : 'h-20 w-20'}`}
         >
           {isPrivate ? (
             <PrivatePhoto url={url} label="" className="h-full w-full" />

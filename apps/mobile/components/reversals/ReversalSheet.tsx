@@ -6,10 +6,11 @@ import {
 } from '@marketplace/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField, RadioGroup, Sheet, SubmitButton, toast } from '@/components/ui';
+import { FormField, RadioGroup, Sheet, SubmitButton, Text, toast } from '@/components/ui';
 import { useAction } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { haptics } from '@/lib/haptics';
 
 export function ReversalSheet({ reversal, onClose }: { reversal: Reversal; onClose: () => void }) {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export function ReversalSheet({ reversal, onClose }: { reversal: Reversal; onClo
   const bearer = useController({ control, name: 'borneBy' });
   const decide = useAction(statementCalls.decideReversal, {
     onSuccess() {
+      haptics.success();
       toast(t('common.saved'));
       onClose();
     },
@@ -27,6 +29,11 @@ export function ReversalSheet({ reversal, onClose }: { reversal: Reversal; onClo
     <Sheet
       open
       title={t('bank.reversals.decide')}
+      top={
+        <Text tone="muted">
+          {t('orders.number', { number: reversal.order.number })} · {amounts.amount}
+        </Text>
+      }
       onClose={onClose}
       footer={
         <SubmitButton

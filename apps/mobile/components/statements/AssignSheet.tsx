@@ -15,6 +15,7 @@ import {
 } from '@/components/ui';
 import { useAction, useCall } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
+import { haptics } from '@/lib/haptics';
 import { LineSummary } from './LineSummary';
 
 export function AssignSheet({ line, onClose }: { line: StatementLine; onClose: () => void }) {
@@ -28,6 +29,7 @@ export function AssignSheet({ line, onClose }: { line: StatementLine; onClose: (
   const chosen = orders.data?.items.find(({ id }) => id === orderId);
   const assign = useAction(statementCalls.assign, {
     onSuccess({ outcome }) {
+      haptics.success();
       toast(t(`bank.outcomes.${outcome}`));
       onClose();
     },

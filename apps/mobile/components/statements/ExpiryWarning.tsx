@@ -1,10 +1,14 @@
 import type { BankOverview } from '@marketplace/contract';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
 /** Says that buyers may have paid in time without the shop knowing. Empty when none can have. */
-export function ExpiryWarning({ overview }: { overview: BankOverview }) {
+export function ExpiryWarning({
+  overview,
+  children,
+}: PropsWithChildren<{ overview: BankOverview }>) {
   const { t } = useTranslation();
   const format = useFormat();
   const { expiringTransfers, expiredTransfers, nextExpiryAt } = overview;
@@ -22,6 +26,7 @@ export function ExpiryWarning({ overview }: { overview: BankOverview }) {
       {expiredTransfers > 0 && (
         <Text variant="small">{t('bank.overview.expired', { count: expiredTransfers })}</Text>
       )}
+      {children}
     </Notice>
   );
 }

@@ -70,7 +70,7 @@ export function ImportCard({ statement, onOpen }: ImportCardProps) {
             label={t('bank.statements.undo')}
             accessibilityLabel={`${t('bank.statements.undo')}: ${statement.fileName}`}
             title={t('bank.statements.undoTitle')}
-            message={t('bank.statements.undoHint')}
+            message={`${statement.fileName} · ${format.yen(statement.totalJpy)}\n${t('bank.statements.undoHint')}`}
             onSubmit={(body) => undo.mutateAsync({ params: { id: statement.id }, body })}
           />
         </View>

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { BankAccountForm } from '@/components/bankAccounts/BankAccountForm';
 import { Notice, Sheet, toast } from '@/components/ui';
 import { useAction } from '@/hooks/useCall';
+import { haptics } from '@/lib/haptics';
 import { LineSummary } from './LineSummary';
 
 export function ReturnSheet({ line, onClose }: { line: StatementLine; onClose: () => void }) {
   const { t } = useTranslation();
   const giveBack = useAction(statementCalls.giveBack, {
     onSuccess() {
+      haptics.success();
       toast(t('bank.suspense.returnQueued'));
       onClose();
     },

@@ -7,13 +7,18 @@ import { useErrorText } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
 import { useSandbox } from '@/hooks/useSandbox';
 import { pickDocument, saveFile } from '@/lib/files';
+import { haptics } from '@/lib/haptics';
 
-export function StatementUpload() {
+/** What an upload says of itself goes once it is among the `undone`. */
+export function StatementUpload({ undone }: { undone: string[] }) {
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
   const isSandbox = useSandbox();
-  const upload = useAction(statementCalls.upload);
+  const upload = useAction(statementCalls.upload, {
+    onSuccess: haptics.success,
+    onError: haptics.error,
+  });
   const sample = useAction(sandboxCalls.statement, { invalidates: [], onSuccess: saveFile });
 
   async function choose() {
@@ -55,7 +60,7 @@ export function StatementUpload() {
           message={errorText(upload.error)}
         />
       )}
-      {upload.data && (
+      {upload.data && !undone.includes(upload.data.id) && (
         <View role="status">
           <Notice
             tone={upload.data.unmatched > 0 ? 'warning' : 'success'}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { DecisionButton } from '@/components/operator/DecisionButton';
 import { Button, Notice, Panel } from '@/components/ui';
 import { useAction } from '@/hooks/useCall';
+import { useFormat } from '@/hooks/useFormat';
 import { LineSummary } from './LineSummary';
 
 interface SuspenseCardProps {
@@ -14,6 +15,7 @@ interface SuspenseCardProps {
 
 export function SuspenseCard({ line, onAssign, onReturn }: SuspenseCardProps) {
   const { t } = useTranslation();
+  const format = useFormat();
   const noSale = useAction(statementCalls.noSale);
   return (
     <Panel className="grow">
@@ -42,7 +44,7 @@ export function SuspenseCard({ line, onAssign, onReturn }: SuspenseCardProps) {
             className="shrink grow"
             label={t('bank.suspense.noSale')}
             title={t('bank.suspense.noSaleTitle')}
-            message={t('bank.suspense.noSaleHint')}
+            message={`${line.text} · ${format.yen(line.amountJpy)}\n${t('bank.suspense.noSaleHint')}`}
             onSubmit={(body) => noSale.mutateAsync({ params: { id: line.id }, body })}
           />
         </View>

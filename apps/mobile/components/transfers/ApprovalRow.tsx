@@ -5,16 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AccountSummary } from '@/components/bankAccounts/AccountSummary';
 import { ReasonDialog } from '@/components/operator/ReasonDialog';
-import { Button, DetailRow, ErrorText, Panel } from '@/components/ui';
+import { Button, DetailRow, ErrorText, Panel, toast } from '@/components/ui';
 import { useAction } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
+import { haptics } from '@/lib/haptics';
 
 export function ApprovalRow({ approval }: { approval: RefundApproval }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const [rejecting, setRejecting] = useState(false);
-  const approve = useAction(payoutCalls.approveRefund);
+  const approve = useAction(payoutCalls.approveRefund, {
+    onSuccess() {
+      haptics.success();
+      toast(t('bank.suspense.returnQueued'));
+    },
+  });
   const reject = useAction(payoutCalls.rejectRefund);
   const params = { id: approval.refundId };
   const { version } = approval;

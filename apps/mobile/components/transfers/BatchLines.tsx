@@ -13,6 +13,7 @@ import {
   useConfirm,
 } from '@/components/ui';
 import { useAction, useCall, usePagedCall } from '@/hooks/useCall';
+import { haptics } from '@/lib/haptics';
 import { saveBatchFile } from '@/lib/transfers/saveBatchFile';
 import { BatchRow } from './BatchRow';
 import { TransferRow } from './TransferRow';
@@ -22,7 +23,7 @@ function BatchActions({ batch }: { batch: Batch }) {
   const confirm = useConfirm();
   const [confirming, setConfirming] = useState(false);
   const params = { id: batch.id };
-  const markSent = useAction(payoutCalls.markBatchSent);
+  const markSent = useAction(payoutCalls.markBatchSent, { onSuccess: haptics.success });
   const download = useAction(payoutCalls.downloadBatch, {
     invalidates: [],
     onSuccess: (file) => void saveBatchFile(file),

@@ -5,15 +5,17 @@ import { View } from 'react-native';
 import { Button, CodeDialog, FigureCard, Panel, Select, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
+import { haptics } from '@/lib/haptics';
 import { saveBatchFile } from '@/lib/transfers/saveBatchFile';
 import { PauseButton, PausedNotice } from './PauseSwitch';
 
 interface ExportPanelProps {
   outgoing: Outgoing;
   onExported: (batchId: string) => void;
+  onShowBatches: () => void;
 }
 
-export function ExportPanel({ outgoing, onExported }: ExportPanelProps) {
+export function ExportPanel({ outgoing, onExported, onShowBatches }: ExportPanelProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const [chosenDay, setChosenDay] = useState<string>();
@@ -21,6 +23,7 @@ export function ExportPanel({ outgoing, onExported }: ExportPanelProps) {
   const transferDay = chosenDay ?? outgoing.transferDays[0];
   const exportBatch = useAction(payoutCalls.exportBatch, {
     onSuccess: (file) => {
+      haptics.success();
       onExported(file.batch.id);
       void saveBatchFile(file);
     },
@@ -66,6 +69,9 @@ export function ExportPanel({ outgoing, onExported }: ExportPanelProps) {
               icon="hourglass-outline"
               label={t('payouts.operator.open')}
               value={format.count(outgoing.openCount)}
+              tone={outgoing.openCount > 0 ? 'warning' : undefined}
+              hint={outgoing.openCount > 0 ? t('payouts.operator.openHint') : undefined}
+              onPress={onShowBatches}
             />
             <FigureCard
               icon="hand-left-outline"

@@ -34,7 +34,13 @@ export function OutgoingLists({ onOpenBatch }: { onOpenBatch: (id: string) => vo
     header: (
       <View className="gap-4 p-4 pb-2">
         <QueryState query={outgoing} skeleton={<PanelSkeleton rows={3} />}>
-          {(data) => <ExportPanel outgoing={data} onExported={onOpenBatch} />}
+          {(data) => (
+            <ExportPanel
+              outgoing={data}
+              onExported={onOpenBatch}
+              onShowBatches={() => setList('batches')}
+            />
+          )}
         </QueryState>
         <SegmentedTabs
           options={outgoingLists.map((value) => ({ value, label: labelOf(value) }))}

@@ -3,9 +3,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeAccount } from '@/components/bankAccounts/AccountSummary';
-import { Button, Dialog, ErrorText, RadioGroup, StatusChip, Text } from '@/components/ui';
+import {
+  Button,
+  DetailRow,
+  Dialog,
+  ErrorText,
+  RadioGroup,
+  StatusChip,
+  Text,
+} from '@/components/ui';
 import { useAction } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
+import { haptics } from '@/lib/haptics';
 
 const statusTones = {
   waiting: 'muted',
@@ -16,6 +25,7 @@ const statusTones = {
 
 function FailureDialog({ transfer, onClose }: { transfer: Transfer; onClose: () => void }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const [failure, setFailure] = useState<BankFailure>();
   const fail = useAction(payoutCalls.markFailed, { onSuccess: onClose });
   return (
@@ -25,6 +35,11 @@ function FailureDialog({ transfer, onClose }: { transfer: Transfer; onClose: () 
       title={t('payouts.operator.failTitle')}
       message={t('payouts.operator.failWarning')}
     >
+      <DetailRow
+        strong
+        label={`${transfer.line}. ${transfer.bankAccount?.holderKana ?? ''}`}
+        value={format.yen(transfer.amountJpy)}
+      />
       <RadioGroup
         hideLabel
         label={t('common.reason')}
@@ -48,7 +63,7 @@ function FailureDialog({ transfer, onClose }: { transfer: Transfer; onClose: () 
 function ResultButtons({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
   const [failing, setFailing] = useState(false);
-  const send = useAction(payoutCalls.markSent);
+  const send = useAction(payoutCalls.markSent, { onSuccess: haptics.success });
   const isOpen = transfer.status === 'exported';
   return (
     <View className="gap-1">
@@ -81,7 +96,8 @@ export function TransferRow({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { bankAccount, status, hold, failure } = transfer;
-  const title = [t(`payouts.kinds.${transfer.kind}`), transfer.payeeName].filter(Boolean);
+  const payee = transfer.departed ? t('common.deletedUser') : transfer.payeeName;
+  const title = [t(`payouts.kinds.${transfer.kind}`), payee].filter(Boolean);
   const decidable = status === 'exported' || status === 'sent';
 
   return (

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui';
 import { useErrorText } from '@/hooks/useErrorText';
@@ -15,7 +15,7 @@ export function useAfterDecision(
   return {
     onSuccess() {
       toast(t('operator.decided'));
-      if (!stay) navigation.navigate(queue, undefined, { pop: true });
+      if (!stay) navigation.dispatch(StackActions.popTo(queue));
     },
     onError(error: Refusal) {
       if (!isRefusal(error, 'already_decided', 'content_changed', 'listing_removed')) return;

@@ -27,7 +27,7 @@ export const operator = {
     caseTitle: 'Identity check',
     typed: 'Details as typed',
     photos: 'Photos',
-    viewsLogged: 'Tap a photo to zoom. Each view is logged.',
+    viewsLogged: 'Open a photo to zoom. Each view is logged.',
     noPhoto: 'No photo is stored',
     earlier: 'Earlier applications',
     matchPresent: 'The name and date of birth match a seller suspended on {{day}}.',
@@ -39,6 +39,7 @@ export const operator = {
   imports: {
     caseTitle: 'Import check',
     waiting: 'Listings waiting: {{number}}',
+    firstOf: 'The first {{shown}} of {{number}}. The rest follow once these are decided.',
     approvedBefore: 'Already approved',
     decided: 'No listing waits on these papers.',
     foodWithoutNumber: 'This is food, and the papers have no notification number.',

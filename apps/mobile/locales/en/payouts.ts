@@ -103,6 +103,11 @@ export const payouts = {
     orderCount_one: '{{count}} order',
     orderCount_other: '{{count}} orders',
     returned: '{{cause}}. The money went back to your balance.',
+    sales_one: 'Sales, {{count}} order',
+    sales_other: 'Sales, {{count}} orders',
+    fees: 'Fees',
+    toBank: 'To your bank',
+    statement: 'Download the statement (CSV)',
     payoutOf: 'Payout of {{amount}}',
   },
   refund: {
@@ -134,6 +139,7 @@ export const payouts = {
     open: 'Awaiting result',
     held: 'On hold',
     transferDay: 'Transfer day',
+    openHint: 'Mark them once the bank has paid',
     export: 'Export bank file',
     freeze: 'Freeze and download',
     lists: {
@@ -207,6 +213,9 @@ export const payouts = {
     waiting: 'Waiting money, oldest first',
     empty: 'No money is waiting',
     since: 'since {{day}}',
+    departedBuyer:
+      'This buyer has deleted their account, so only an operator can say where the refund goes.',
+    askedAt: 'We asked {{email}} for a bank account. Enter one only from that address’s reply.',
     departedHint:
       'This seller has deleted their account, so only an operator can correct it. Compare the holder with the verified name before you export.',
     reasons: {

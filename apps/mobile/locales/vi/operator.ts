@@ -10,7 +10,7 @@ export const operator: Translation<typeof en> = {
   },
   waitingSince: 'Từ {{time}}',
   nothingWaiting: 'Không có việc nào đang chờ',
-  money: 'Tiền',
+  money: 'Thu chi',
   tools: 'Công cụ',
   reason: {
     other: 'Lý do khác',
@@ -30,7 +30,7 @@ export const operator: Translation<typeof en> = {
     caseTitle: 'Duyệt danh tính',
     typed: 'Thông tin đã khai',
     photos: 'Ảnh',
-    viewsLogged: 'Chạm vào ảnh để phóng to. Mỗi lượt xem đều được ghi lại.',
+    viewsLogged: 'Nhấn vào ảnh để phóng to. Mỗi lượt xem đều được ghi lại.',
     noPhoto: 'Không lưu ảnh',
     earlier: 'Hồ sơ trước đây',
     matchPresent: 'Họ tên và ngày sinh trùng với một người bán bị tạm ngưng ngày {{day}}.',
@@ -42,6 +42,8 @@ export const operator: Translation<typeof en> = {
   imports: {
     caseTitle: 'Duyệt giấy tờ nhập khẩu',
     waiting: 'Tin đăng chờ duyệt: {{number}}',
+    firstOf:
+      '{{shown}} tin đầu trong số {{number}}. Các tin còn lại sẽ hiện sau khi bạn quyết định.',
     approvedBefore: 'Đã duyệt trước đó',
     decided: 'Không còn tin đăng nào chờ duyệt với bộ giấy tờ này.',
     foodWithoutNumber: 'Đây là thực phẩm nhưng giấy tờ không có số khai báo.',
@@ -65,23 +67,23 @@ export const operator: Translation<typeof en> = {
   },
   lookup: {
     title: 'Tra cứu',
-    label: 'Số đơn hàng, email, tên, ID hoặc đường dẫn',
+    label: 'Mã đơn hàng, email, tên, ID hoặc liên kết',
     prompt: 'Tìm đơn hàng, người dùng hoặc tin đăng.',
-    nothing: 'Số đơn hàng, email và tên phải nhập chính xác.',
+    nothing: 'Mã đơn hàng, email và tên phải nhập chính xác.',
     listings: 'Tin đăng',
     orders: 'Đơn hàng',
     sealed: 'Hồ sơ niêm phong của tài khoản đã xóa',
     suspended: 'Đang tạm ngưng',
     suspend: 'Tạm ngưng người bán',
     suspendHint:
-      'Tin đăng bị ẩn và tiền bán hàng tạm giữ lại. Các đơn đang xử lý vẫn tiếp tục. Người bán sẽ đọc được lý do này.',
+      'Tin đăng bị ẩn và tiền bán hàng bị tạm giữ. Các đơn đang xử lý vẫn tiếp tục. Người bán sẽ đọc được lý do này.',
     reinstate: 'Gỡ tạm ngưng',
   },
   log: {
     title: 'Nhật ký quyết định',
     filters: {
       decisions: 'Quyết định',
-      views: 'Lượt xem riêng tư',
+      views: 'Lượt xem giấy tờ',
     },
     commandLine: 'Dòng lệnh',
     actions: {
@@ -120,7 +122,7 @@ export const operator: Translation<typeof en> = {
       assign_credit: 'Đã gán khoản tiền vào cho đơn hàng',
       return_credit: 'Đã trả lại khoản tiền vào',
       no_sale: 'Đã đánh dấu không phải tiền hàng',
-      record_chargeback: 'Đã ghi nhận bồi hoàn thẻ',
+      record_chargeback: 'Đã ghi nhận tra soát thẻ',
       reversal_borne_by_seller: 'Đã để người bán chịu khoản bị thu hồi',
       reversal_borne_by_marketplace: 'Đã để sàn chịu khoản bị thu hồi',
       reversal_borne_by_nobody: 'Đã đóng khoản bị thu hồi, không có thiệt hại',

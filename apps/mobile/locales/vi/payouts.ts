@@ -23,7 +23,7 @@ export const payouts: Translation<typeof en> = {
     reversal: 'Khoản bị thu hồi',
   },
   failures: {
-    wrong_account: 'Không có tài khoản này',
+    wrong_account: 'Tài khoản không tồn tại',
     name_mismatch: 'Sai tên chủ tài khoản',
     account_closed: 'Tài khoản đã đóng hoặc bị khóa',
     not_processed: 'Ngân hàng chưa xử lý',
@@ -109,6 +109,10 @@ export const payouts: Translation<typeof en> = {
     closedOn: 'Chốt ngày {{day}}',
     orderCount_other: '{{count}} đơn hàng',
     returned: '{{cause}}. Tiền đã được trả về số dư của bạn.',
+    sales_other: 'Doanh thu {{count}} đơn hàng',
+    fees: 'Phí bán hàng',
+    toBank: 'Chuyển cho bạn',
+    statement: 'Tải bảng kê (CSV)',
     payoutOf: 'Khoản chuyển {{amount}}',
   },
   refund: {
@@ -132,8 +136,7 @@ export const payouts: Translation<typeof en> = {
       failed: 'Hãy kiểm tra tài khoản rồi lưu lại.',
     },
     rejected: 'Vui lòng dùng tài khoản khác',
-    payer:
-      'Bạn đã chuyển tiền dưới tên {{name}}. Tài khoản đứng tên khác cần quản trị viên phê duyệt.',
+    payer: 'Bạn đã chuyển tiền dưới tên {{name}}. Tài khoản đứng tên khác cần quản trị viên duyệt.',
   },
   operator: {
     title: 'Chuyển tiền',
@@ -141,6 +144,7 @@ export const payouts: Translation<typeof en> = {
     open: 'Chờ kết quả',
     held: 'Đang tạm giữ',
     transferDay: 'Ngày chuyển',
+    openHint: 'Hãy đánh dấu khi ngân hàng đã chuyển',
     export: 'Xuất tệp chuyển khoản',
     freeze: 'Chốt và tải xuống',
     lists: {
@@ -190,9 +194,9 @@ export const payouts: Translation<typeof en> = {
   },
   finance: {
     title: 'Tài chính',
-    where: 'Tiền phải đang ở đâu',
+    where: 'Số dư theo sổ sách',
     whereHint:
-      'Các số này khớp với số dư thực khi đã ghi lại tiền cổng thanh toán chuyển về, các loại phí và thu chi riêng của Chợ Việt.',
+      'Các số này khớp với số dư thực khi đã ghi lại tiền cổng thanh toán chuyển về, các loại phí và thu chi riêng của sàn.',
     whose: 'Tiền thuộc về ai',
     total: 'Tổng',
     places: {
@@ -200,17 +204,21 @@ export const payouts: Translation<typeof en> = {
       providers: 'Cổng thanh toán',
     },
     owners: {
-      open_orders: 'Giữ cho đơn đang mở',
+      open_orders: 'Giữ cho đơn chưa hoàn tất',
       sellers: 'Số dư người bán',
       payouts: 'Tiền bán hàng sắp chuyển',
       refunds: 'Hoàn tiền chưa chuyển',
       suspense: 'Khoản chờ xử lý',
       reversals: 'Khoản bị thu hồi chưa xử lý',
-      marketplace: 'Của Chợ Việt',
+      marketplace: 'Của sàn',
     },
     waiting: 'Tiền đang chờ, cũ nhất trước',
     empty: 'Không có khoản nào đang chờ',
     since: 'từ {{day}}',
+    departedBuyer:
+      'Người mua này đã xóa tài khoản, nên chỉ quản trị viên nhập được tài khoản nhận hoàn tiền.',
+    askedAt:
+      'Chúng ta đã gửi thư hỏi tài khoản tới {{email}}. Chỉ nhập tài khoản có trong thư trả lời từ địa chỉ đó.',
     departedHint:
       'Người bán này đã xóa tài khoản, nên chỉ quản trị viên sửa được. Hãy so tên chủ tài khoản với tên đã xác minh trước khi xuất tệp.',
     reasons: {
@@ -223,7 +231,7 @@ export const payouts: Translation<typeof en> = {
       export: 'Chờ xuất tệp',
       bank_result: 'Chờ kết quả ngân hàng',
       provider: 'Cổng thanh toán đang xử lý',
-      approval: 'Chờ phê duyệt',
+      approval: 'Chờ duyệt',
       decision: 'Chờ quyết định',
     },
   },
@@ -257,6 +265,6 @@ export const payouts: Translation<typeof en> = {
     outgoing_paused: 'Các khoản chi đang tạm dừng. Hãy mở lại trước.',
     remitter_not_set: 'Cài đặt máy chủ chưa có tài khoản ngân hàng của Chợ Việt.',
     batch_file_erased:
-      'Tệp này có thông tin ngân hàng của người bán đã rời đi, và thông tin đó đã bị xóa.',
+      'Tệp này có thông tin ngân hàng của người bán đã xóa tài khoản nên không thể tải lại.',
   },
 };

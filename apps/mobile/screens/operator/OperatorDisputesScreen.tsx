@@ -1,13 +1,14 @@
 import { disputeCalls } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { DisputeCard } from '@/components/disputes/DisputeCard';
-import { EmptyState, PagedList, Screen } from '@/components/ui';
+import { ConsolePage } from '@/components/operator/ConsolePage';
+import { EmptyState, PagedList } from '@/components/ui';
 import { usePagedCall } from '@/hooks/useCall';
 
 export default function OperatorDisputesScreen() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('operator.queues.disputes')} scroll={false}>
+    <ConsolePage title={t('operator.queues.disputes')} scroll={false}>
       <PagedList
         query={usePagedCall(disputeCalls.queue)}
         renderItem={(dispute) => <DisputeCard dispute={dispute} />}
@@ -15,6 +16,6 @@ export default function OperatorDisputesScreen() {
           <EmptyState icon="checkmark-done-outline" title={t('messages.dispute.queueEmpty')} />
         }
       />
-    </Screen>
+    </ConsolePage>
   );
 }

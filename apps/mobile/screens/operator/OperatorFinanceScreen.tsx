@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MoneyPanels } from '@/components/finance/MoneyPanels';
 import { WaitingRow } from '@/components/finance/WaitingRow';
-import { EmptyState, PagedList, PanelSkeleton, QueryState, Screen, Text } from '@/components/ui';
+import { ConsolePage } from '@/components/operator/ConsolePage';
+import { EmptyState, PagedList, PanelSkeleton, QueryState, Text } from '@/components/ui';
 import { useCall, usePagedCall } from '@/hooks/useCall';
 
 export default function OperatorFinanceScreen() {
@@ -11,7 +12,7 @@ export default function OperatorFinanceScreen() {
   const finance = useCall(payoutCalls.finance);
   const waiting = usePagedCall(payoutCalls.waitingMoney, { query: {} });
   return (
-    <Screen title={t('payouts.finance.title')} scroll={false}>
+    <ConsolePage title={t('payouts.finance.title')} scroll={false}>
       <PagedList
         query={waiting}
         gap={8}
@@ -28,6 +29,6 @@ export default function OperatorFinanceScreen() {
           </View>
         }
       />
-    </Screen>
+    </ConsolePage>
   );
 }

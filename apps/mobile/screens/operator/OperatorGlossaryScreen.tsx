@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AdditionForm } from '@/components/glossary/AdditionForm';
 import { AdditionRow } from '@/components/glossary/AdditionRow';
-import { EmptyState, PagedList, Screen } from '@/components/ui';
+import { ConsolePage } from '@/components/operator/ConsolePage';
+import { EmptyState, PagedList } from '@/components/ui';
 import { usePagedCall } from '@/hooks/useCall';
 
 export default function OperatorGlossaryScreen() {
   const { t } = useTranslation();
   const query = usePagedCall(searchCalls.additions);
   return (
-    <Screen title={t('browse.glossary.title')} scroll={false}>
+    <ConsolePage title={t('browse.glossary.title')} scroll={false}>
       <PagedList
         query={query}
         keyExtractor={({ id }) => id}
@@ -22,6 +23,6 @@ export default function OperatorGlossaryScreen() {
         }
         empty={<EmptyState icon="language-outline" title={t('browse.glossary.empty')} />}
       />
-    </Screen>
+    </ConsolePage>
   );
 }

@@ -7,9 +7,10 @@ import {
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Decisions } from '@/components/operator/CaseLayout';
+import { ConsolePage } from '@/components/operator/ConsolePage';
 import { DecisionButton } from '@/components/operator/DecisionButton';
 import { ImportCaseView } from '@/components/operator/ImportCaseView';
-import { PendingScreen, Screen } from '@/components/ui';
+import { PendingScreen } from '@/components/ui';
 import { useAfterDecision } from '@/hooks/operator/useAfterDecision';
 import { useSeenListings } from '@/hooks/operator/useSeenListings';
 import { useAction, useCall } from '@/hooks/useCall';
@@ -54,9 +55,9 @@ function ImportCheck({ title, request }: { title: string; request: ImportCase })
   );
 
   return (
-    <Screen title={title} footer={decisions}>
+    <ConsolePage title={title} footer={decisions}>
       <ImportCaseView request={request} seen={seen} />
-    </Screen>
+    </ConsolePage>
   );
 }
 

@@ -2,8 +2,9 @@ import { operatorCalls, type LogEntry } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConsolePage } from '@/components/operator/ConsolePage';
 import { FilterRow } from '@/components/operator/FilterRow';
-import { EmptyState, ListRow, PagedList, Panel, Screen } from '@/components/ui';
+import { EmptyState, ListRow, PagedList, Panel } from '@/components/ui';
 import { useReasonText } from '@/hooks/reasons/useReasonText';
 import { usePagedCall } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
@@ -11,7 +12,7 @@ import { usePersonName } from '@/hooks/usePersonName';
 
 const filters = ['decisions', 'views'] as const;
 
-function Entry({ operator, action, subjectType, subjectId, reason, at }: LogEntry) {
+function Entry({ operator, action, subjectType, subjectId, subjectName, reason, at }: LogEntry) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -23,13 +24,17 @@ function Entry({ operator, action, subjectType, subjectId, reason, at }: LogEntr
     user: lookUp,
     listing: lookUp,
     order: () => navigation.navigate('Order', { id: subjectId }),
+    batch: () => navigation.navigate('OperatorPayouts', { batch: subjectId }),
     dispute: () => navigation.navigate('Dispute', { id: subjectId }),
   };
   return (
     <Panel padded={false}>
       <ListRow
         title={t(`operator.log.actions.${action}`, { defaultValue: action })}
-        subtitle={[reason && reasonText(reason), `${who} · ${format.dayAndTime(at)}`]
+        subtitle={[
+          [subjectName, reason && reasonText(reason)].filter(Boolean).join(' · '),
+          `${who} · ${format.dayAndTime(at)}`,
+        ]
           .filter(Boolean)
           .join('\n')}
         onPress={openers[subjectType]}
@@ -47,7 +52,7 @@ export default function OperatorLogScreen() {
     label: t(`operator.log.filters.${value}`),
   }));
   return (
-    <Screen title={t('operator.log.title')} scroll={false}>
+    <ConsolePage title={t('operator.log.title')} scroll={false}>
       <PagedList
         query={query}
         gap={8}
@@ -56,6 +61,6 @@ export default function OperatorLogScreen() {
         renderItem={(entry) => <Entry {...entry} />}
         empty={<EmptyState icon="list-outline" title={t('operator.log.empty')} />}
       />
-    </Screen>
+    </ConsolePage>
   );
 }

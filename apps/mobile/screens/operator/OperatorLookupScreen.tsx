@@ -2,8 +2,9 @@ import { operatorCalls } from '@marketplace/contract';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConsolePage } from '@/components/operator/ConsolePage';
 import { LookupResults } from '@/components/operator/LookupResults';
-import { EmptyState, QueryState, Screen, SearchBox } from '@/components/ui';
+import { EmptyState, QueryState, SearchBox } from '@/components/ui';
 import { useCall } from '@/hooks/useCall';
 
 function LookupBox({ q }: { q: string }) {
@@ -27,13 +28,13 @@ export default function OperatorLookupScreen({
   const q = route.params?.q ?? '';
   const query = useCall(operatorCalls.lookUp, { query: { q } }, { enabled: q !== '' });
   return (
-    <Screen title={t('operator.lookup.title')}>
+    <ConsolePage title={t('operator.lookup.title')}>
       <LookupBox key={q} q={q} />
       {q ? (
         <QueryState query={query}>{(found) => <LookupResults {...found} />}</QueryState>
       ) : (
         <EmptyState icon="search-outline" title={t('operator.lookup.prompt')} />
       )}
-    </Screen>
+    </ConsolePage>
   );
 }

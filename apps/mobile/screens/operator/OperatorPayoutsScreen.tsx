@@ -1,19 +1,20 @@
-import { useState } from 'react';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ConsolePage } from '@/components/operator/ConsolePage';
 import { BatchLines } from '@/components/transfers/BatchLines';
 import { OutgoingLists } from '@/components/transfers/OutgoingLists';
-import { Screen } from '@/components/ui';
 
-export default function OperatorPayoutsScreen() {
+export default function OperatorPayoutsScreen({
+  route,
+}: StaticScreenProps<{ batch?: string } | undefined>) {
   const { t } = useTranslation();
-  const [batchId, setBatchId] = useState<string>();
+  const navigation = useNavigation();
+  const batchId = route.params?.batch;
+  const openBatch = (batch: string) =>
+    navigation.dispatch(StackActions.push('OperatorPayouts', { batch }));
   return (
-    <Screen
-      title={t('payouts.operator.title')}
-      scroll={false}
-      onBack={batchId ? () => setBatchId(undefined) : undefined}
-    >
-      {batchId ? <BatchLines batchId={batchId} /> : <OutgoingLists onOpenBatch={setBatchId} />}
-    </Screen>
+    <ConsolePage title={t('payouts.operator.title')} scroll={false}>
+      {batchId ? <BatchLines batchId={batchId} /> : <OutgoingLists onOpenBatch={openBatch} />}
+    </ConsolePage>
   );
 }

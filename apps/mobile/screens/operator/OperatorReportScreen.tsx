@@ -2,9 +2,10 @@ import { reportCalls, reportReasons } from '@marketplace/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Decisions } from '@/components/operator/CaseLayout';
+import { ConsolePage } from '@/components/operator/ConsolePage';
 import { DecisionButton } from '@/components/operator/DecisionButton';
 import { ReportCaseView } from '@/components/operator/ReportCaseView';
-import { QueryState, Screen } from '@/components/ui';
+import { QueryState } from '@/components/ui';
 import { useAfterDecision } from '@/hooks/operator/useAfterDecision';
 import { useAction, useCall } from '@/hooks/useCall';
 
@@ -41,8 +42,8 @@ export default function OperatorReportScreen({
   );
 
   return (
-    <Screen title={t('operator.reports.caseTitle')} footer={decisions}>
+    <ConsolePage title={t('operator.reports.caseTitle')} footer={decisions}>
       <QueryState query={query}>{(reported) => <ReportCaseView {...reported} />}</QueryState>
-    </Screen>
+    </ConsolePage>
   );
 }

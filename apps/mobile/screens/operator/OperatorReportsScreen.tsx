@@ -1,15 +1,8 @@
 import { reportCalls, type ReportQueueItem } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import {
-  EmptyState,
-  ListRow,
-  PagedList,
-  Panel,
-  Screen,
-  StatusChip,
-  Thumbnail,
-} from '@/components/ui';
+import { ConsolePage } from '@/components/operator/ConsolePage';
+import { EmptyState, ListRow, PagedList, Panel, StatusChip, Thumbnail } from '@/components/ui';
 import { usePagedCall } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -38,7 +31,7 @@ export default function OperatorReportsScreen() {
   const { t } = useTranslation();
   const query = usePagedCall(reportCalls.queue, { query: {} });
   return (
-    <Screen title={t('operator.queues.reports')} scroll={false}>
+    <ConsolePage title={t('operator.queues.reports')} scroll={false}>
       <PagedList
         query={query}
         gap={8}
@@ -46,6 +39,6 @@ export default function OperatorReportsScreen() {
         renderItem={(item) => <Case {...item} />}
         empty={<EmptyState icon="checkmark-done-outline" title={t('operator.nothingWaiting')} />}
       />
-    </Screen>
+    </ConsolePage>
   );
 }

@@ -1,10 +1,11 @@
 import { statementCalls, type Reversal } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConsolePage } from '@/components/operator/ConsolePage';
 import { ChargebackDialog } from '@/components/reversals/ChargebackDialog';
 import { ReversalCard } from '@/components/reversals/ReversalCard';
 import { ReversalSheet } from '@/components/reversals/ReversalSheet';
-import { Button, EmptyState, PagedList, Screen, UnderlinedTabs } from '@/components/ui';
+import { Button, EmptyState, PagedList, UnderlinedTabs } from '@/components/ui';
 import { usePagedCall } from '@/hooks/useCall';
 import { useCardColumns } from '@/hooks/useCardColumns';
 
@@ -20,7 +21,7 @@ export default function OperatorReversalsScreen() {
   });
   const options = tabs.map((value) => ({ value, label: t(`bank.reversals.tabs.${value}`) }));
   return (
-    <Screen
+    <ConsolePage
       title={t('bank.reversals.title')}
       scroll={false}
       actions={
@@ -50,6 +51,6 @@ export default function OperatorReversalsScreen() {
       />
       {deciding && <ReversalSheet reversal={deciding} onClose={() => setDeciding(undefined)} />}
       {recording && <ChargebackDialog onClose={() => setRecording(false)} />}
-    </Screen>
+    </ConsolePage>
   );
 }

@@ -2,11 +2,12 @@ import { statementCalls, type StatementImport } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ConsolePage } from '@/components/operator/ConsolePage';
 import { BankFigures } from '@/components/statements/BankFigures';
 import { ImportCard } from '@/components/statements/ImportCard';
 import { ImportLinesSheet } from '@/components/statements/ImportLinesSheet';
 import { StatementUpload } from '@/components/statements/StatementUpload';
-import { EmptyState, PagedList, Screen, Text } from '@/components/ui';
+import { EmptyState, PagedList, Text } from '@/components/ui';
 import { usePagedCall } from '@/hooks/useCall';
 import { useCardColumns } from '@/hooks/useCardColumns';
 
@@ -15,7 +16,7 @@ export default function OperatorStatementsScreen() {
   const imports = usePagedCall(statementCalls.imports);
   const [opened, setOpened] = useState<StatementImport>();
   return (
-    <Screen title={t('bank.statements.title')} scroll={false}>
+    <ConsolePage title={t('bank.statements.title')} scroll={false}>
       <PagedList
         query={imports}
         numColumns={useCardColumns()}
@@ -23,7 +24,9 @@ export default function OperatorStatementsScreen() {
         header={
           <View className="gap-4 p-4 pb-1">
             <BankFigures />
-            <StatementUpload />
+            <StatementUpload
+              undone={imports.items.filter(({ undoneAt }) => undoneAt).map(({ id }) => id)}
+            />
             <Text role="heading" variant="heading">
               {t('bank.statements.history')}
             </Text>
@@ -39,6 +42,6 @@ export default function OperatorStatementsScreen() {
         }
       />
       {opened && <ImportLinesSheet statement={opened} onClose={() => setOpened(undefined)} />}
-    </Screen>
+    </ConsolePage>
   );
 }

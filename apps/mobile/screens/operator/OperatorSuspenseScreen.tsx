@@ -2,10 +2,11 @@ import { statementCalls, type StatementLine } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConsolePage } from '@/components/operator/ConsolePage';
 import { AssignSheet } from '@/components/statements/AssignSheet';
 import { ReturnSheet } from '@/components/statements/ReturnSheet';
 import { SuspenseCard } from '@/components/statements/SuspenseCard';
-import { EmptyState, PagedList, Screen, Text } from '@/components/ui';
+import { EmptyState, PagedList, Text } from '@/components/ui';
 import { usePagedCall } from '@/hooks/useCall';
 import { useCardColumns } from '@/hooks/useCardColumns';
 
@@ -16,7 +17,7 @@ export default function OperatorSuspenseScreen() {
   const [assigning, setAssigning] = useState<StatementLine>();
   const [returning, setReturning] = useState<StatementLine>();
   return (
-    <Screen title={t('bank.suspense.title')} scroll={false}>
+    <ConsolePage title={t('bank.suspense.title')} scroll={false}>
       <PagedList
         query={lines}
         numColumns={useCardColumns()}
@@ -46,6 +47,6 @@ export default function OperatorSuspenseScreen() {
       />
       {assigning && <AssignSheet line={assigning} onClose={() => setAssigning(undefined)} />}
       {returning && <ReturnSheet line={returning} onClose={() => setReturning(undefined)} />}
-    </Screen>
+    </ConsolePage>
   );
 }

@@ -2,9 +2,10 @@ import { sellerCalls, verificationRejections } from '@marketplace/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Decisions } from '@/components/operator/CaseLayout';
+import { ConsolePage } from '@/components/operator/ConsolePage';
 import { DecisionButton } from '@/components/operator/DecisionButton';
 import { VerificationCaseView } from '@/components/operator/VerificationCaseView';
-import { QueryState, Screen } from '@/components/ui';
+import { QueryState } from '@/components/ui';
 import { useAfterDecision } from '@/hooks/operator/useAfterDecision';
 import { useAction, useCall } from '@/hooks/useCall';
 
@@ -39,10 +40,10 @@ export default function OperatorVerificationScreen({
   );
 
   return (
-    <Screen title={t('operator.verifications.caseTitle')} footer={decisions}>
+    <ConsolePage title={t('operator.verifications.caseTitle')} footer={decisions}>
       <QueryState query={query}>
         {(application) => <VerificationCaseView application={application} />}
       </QueryState>
-    </Screen>
+    </ConsolePage>
   );
 }

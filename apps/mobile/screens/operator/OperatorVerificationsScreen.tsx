@@ -2,8 +2,9 @@ import { sellerCalls, type VerificationQueueItem } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConsolePage } from '@/components/operator/ConsolePage';
 import { FilterRow } from '@/components/operator/FilterRow';
-import { Avatar, EmptyState, ListRow, PagedList, Panel, Screen, StatusChip } from '@/components/ui';
+import { Avatar, EmptyState, ListRow, PagedList, Panel, StatusChip } from '@/components/ui';
 import { usePagedCall } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -50,7 +51,7 @@ export default function OperatorVerificationsScreen() {
     label: t(`operator.verifications.filters.${value}`),
   }));
   return (
-    <Screen title={t('operator.queues.verifications')} scroll={false}>
+    <ConsolePage title={t('operator.queues.verifications')} scroll={false}>
       <PagedList
         query={query}
         gap={8}
@@ -59,6 +60,6 @@ export default function OperatorVerificationsScreen() {
         renderItem={(item) => <Case {...item} />}
         empty={<EmptyState icon="checkmark-done-outline" title={t('operator.nothingWaiting')} />}
       />
-    </Screen>
+    </ConsolePage>
   );
 }

@@ -74,3 +74,9 @@ test('a listing that changes under the operator is unticked, not approved', asyn
     { body: { listings: [{ id: 'l1', contentVersion: 1 }] } },
   ]);
 });
+
+test('a page that was opened by its link leads back to the console', async () => {
+  await renderApp('/console/reports', { user });
+  fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+  expect(await screen.findByRole('heading', { name: 'Operator console' })).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
 import { accountCalls, payoutCalls, type BankAccount, type Earnings } from '@marketplace/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { aUser, fakeApi, renderApp, setOnline } from '@/testing';
 
 const AT = '2027-01-31T15:00:00.000Z';
@@ -30,6 +30,17 @@ const earnings: Earnings = {
 const pageOf = <T,>(...items: T[]) => ({ items, nextPage: null });
 const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
+async function saveYuchoAccount() {
+  fireEvent.changeText(await screen.findByLabelText('Code (記号)'), '14030');
+  fireEvent.changeText(screen.getByLabelText('Number (番号)'), '12345671');
+  fireEvent.changeText(screen.getByLabelText('Holder’s name'), 'グエン アン');
+  press('Check the details');
+  await screen.findByText('四〇八 (408)');
+  press('Save this account');
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
+  press('Confirm');
+}
+
 test('Earnings says when the next cut-off is, and why a small sum waits', async () => {
   fakeApi.answer(payoutCalls.earnings, earnings);
   fakeApi.answer(payoutCalls.earningOrders, pageOf());
@@ -49,14 +60,7 @@ test('a Yucho account is converted and confirmed, and a wrong code loses nothing
   fakeApi.refuse(payoutCalls.setAccount, 'wrong_code');
   await renderApp('/payout-account', { user: seller });
 
-  fireEvent.changeText(await screen.findByLabelText('Code (記号)'), '14030');
-  fireEvent.changeText(screen.getByLabelText('Number (番号)'), '12345671');
-  fireEvent.changeText(screen.getByLabelText('Holder’s name'), 'グエン アン');
-  press('Check the details');
-  await screen.findByText('四〇八 (408)');
-  press('Save this account');
-  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
-  press('Confirm');
+  await saveYuchoAccount();
 
   await screen.findByText('That code is wrong or has expired.');
   expect(fakeApi.requests(payoutCalls.setAccount)[0]?.body).toMatchObject({
@@ -115,6 +119,7 @@ test('an operator sees the holder beside the verified name, and cannot export of
       line: null,
       payeeId: 'seller',
       payeeName: 'An',
+      departed: false,
       verifiedName: 'Nguyễn Văn An',
       bankAccount,
       createdAt: AT,
@@ -139,4 +144,46 @@ test('Finance shows its totals even when the list of waiting money fails', async
   expect(await screen.findByText('Held for open orders')).toBeOnTheScreen();
   expect(screen.getByText('Restored from a backup')).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('a batch opens from its link, and says which line is about to be marked failed', async () => {
+  fakeApi.answer(
+    payoutCalls.transfers,
+    pageOf({
+      ...{ id: 'line', kind: 'payout', amountJpy: 3200, status: 'exported', failure: null },
+      ...{ hold: null, line: 4, payeeId: 'seller', payeeName: 'Deleted account', departed: true },
+      ...{ verifiedName: null, bankAccount, createdAt: AT },
+    } as const),
+  );
+  await renderApp('/console/payouts?batch=one', { user: operator, language: 'ja' });
+  fireEvent.press(await screen.findByRole('button', { name: '振込不能…' }));
+  expect(await screen.findByText('4. ｸﾞｴﾝ ｱﾝ')).toBeOnTheScreen();
+  expect(screen.queryByText(/Deleted account/)).toBeNull();
+  expect(fakeApi.requests(payoutCalls.transfers)[0]?.query).toMatchObject({ batchId: 'one' });
+});
+
+test("the account given for a departed buyer's refund is that refund's", async () => {
+  fakeApi.answer(
+    payoutCalls.waitingMoney,
+    pageOf({
+      ...{ id: 'refund', kind: 'refund', reason: 'no_account', amountJpy: 3500, since: AT },
+      ...{ orderId: 'order', userId: 'buyer', name: null, departed: true },
+      contactEmail: 'gone@example.com',
+    } as const),
+  );
+  fakeApi.answer(
+    payoutCalls.branches,
+    pageOf({ code: '408', name: '四〇八', kana: '', romaji: '' }),
+  );
+  fakeApi.answer(accountCalls.sendConfirmationCode, { expiresInSeconds: 600 });
+  await renderApp('/console/finance', { user: operator });
+  fireEvent.press(await screen.findByRole('button', { name: /^Refund · Deleted account/ }));
+  expect(await screen.findByText(/We asked gone@example.com/)).toBeOnTheScreen();
+  await saveYuchoAccount();
+
+  await waitFor(() =>
+    expect(fakeApi.requests(payoutCalls.setRefundAccount)).toMatchObject([
+      { url: '/refunds/refund/account' },
+    ]),
+  );
 });

@@ -1,5 +1,16 @@
-import { HOUR, mediaCalls, operatorCalls, reportCalls, sellerCalls } from '@marketplace/contract';
+import {
+  disputeCalls,
+  HOUR,
+  mediaCalls,
+  operatorCalls,
+  orderCalls,
+  payoutCalls,
+  reportCalls,
+  sellerCalls,
+} from '@marketplace/contract';
 import { beforeAll, expect, test } from 'vitest';
+import { moneyOf } from '../testing/money';
+import { saleIn } from '../testing/sales';
 import { apply, COMPANY, submitPapers } from '../testing/sellers';
 import { publish, START, useShop } from '../testing/shop';
 
@@ -82,10 +93,42 @@ test('the log holds each decision with its reason, and each view of an ID image'
       action: 'reject_verification',
       operator: { id: operator.id },
       subjectId: user.id,
+      subjectName: user.displayName,
       reason: 'details_differ\nMiddle name',
     },
   ]);
   const view = [{ action: 'view_identity_image', subjectId: user.id }];
   expect((await latest({ only: 'views' })).items).toMatchObject(view);
   expect((await latest({ page: (await latest({})).nextPage })).items).toMatchObject(view);
+});
+
+test('the log names the order, dispute, listing, batch or bank line that was decided on', async () => {
+  const money = moneyOf(shop);
+  const { seller, listing } = await shop.sale('completed');
+  await money.setAccount(seller);
+  await money.nextWeek();
+  const batch = await money.exportBatch();
+  const body = { reason: 'Checked' };
+  await operator.call(payoutCalls.markFailed, {
+    params: batch.lineOf(seller),
+    body: { failure: 'not_processed' },
+  });
+  await operator.call(reportCalls.hide, { params: listing, body });
+  const paid = await shop.sale('paid');
+  await operator.call(orderCalls.cancel, { params: paid.params, body });
+  const { buyer, params } = await saleIn(shop, 'disputed');
+  const disputed = await buyer.call(orderCalls.get, { params });
+  await operator.call(disputeCalls.resolve, {
+    params: { id: disputed.disputeId },
+    body: { ...body, outcome: 'refund' },
+  });
+
+  const { items } = await operator.call(operatorCalls.log, { query: { limit: 5 } });
+  expect(items.map(({ subjectName }) => subjectName)).toEqual([
+    `#${disputed.number}`,
+    `#${paid.order.number}`,
+    listing.title,
+    '#1-1',
+    '#1',
+  ]);
 });

@@ -61,6 +61,7 @@ export async function listTransfers(context: Context, query: PageQuery & { batch
     const verified = names.get(row.payeeId ?? '');
     return {
       ...row,
+      departed: row.payeeDeletedAt !== null,
       bankAccount: openAccount(context, row.account),
       verifiedName: verified ? (verified.companyName ?? verified.legalName) : null,
     };

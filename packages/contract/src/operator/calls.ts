@@ -50,6 +50,7 @@ export const logEntry = z.object({
   action: z.string(),
   subjectType: z.string(),
   subjectId: z.string(),
+  subjectName: z.string().nullable().describe('Its name, title or number, as it is now'),
   reason: z.string().nullable(),
   at: instant,
 });

@@ -24,6 +24,7 @@ export const transfer = z.object({
   line: z.number().nullable(),
   payeeId: id.nullable(),
   payeeName: z.string().nullable(),
+  departed: z.boolean().describe('The payee has deleted their account'),
   verifiedName: z.string().nullable().describe("A seller's legal or company name"),
   bankAccount: bankAccount.nullable(),
   createdAt: instant,

@@ -1,10 +1,12 @@
 import {
   categories,
+  DAY,
   demoEmail,
   disputeCalls,
   languages,
   listingCalls,
   orderCalls,
+  payoutCalls,
   reportCalls,
   searchCalls,
   sellerCalls,
@@ -88,4 +90,10 @@ test('each one-tap account has something to do', async () => {
   expect(await operator.call(statementCalls.overview)).toMatchObject({ suspense: 1 });
   expect((await operator.call(reportCalls.queue)).items).toHaveLength(1);
   expect((await operator.call(disputeCalls.queue)).items).toHaveLength(1);
+});
+
+test('the first Monday brings payouts to send', async () => {
+  await shop.advance(7 * DAY);
+  const operator = await signIn('operator');
+  expect(await operator.call(payoutCalls.outgoing)).toMatchObject({ readyCount: 3 });
 });
