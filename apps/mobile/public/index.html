@@ -12,9 +12,21 @@
       }
       body {
         overflow: hidden;
+        /* No Japanese line starts with ー or a small kana. */
+        line-break: strict;
       }
       #root {
         display: flex;
+      }
+      /* The splash screen, while the scripts arrive. */
+      #root:empty::before {
+        content: 'Chợ Việt';
+        flex: 1;
+        align-content: center;
+        background: #c62828;
+        color: #fff;
+        font: 700 32px sans-serif;
+        text-align: center;
       }
       /* The navigator takes a covered screen out of the layout, where a list would lose its place. */
       [style*='display: none']:has(.keeps-layout) {
