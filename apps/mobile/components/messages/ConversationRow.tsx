@@ -29,7 +29,7 @@ export function ConversationRow({ conversation }: { conversation: ListedConversa
           {messageText(lastMessage) || t('messages.photos')}
         </Text>
         <View className="flex-row items-center gap-2">
-          <Text variant="caption" tone="muted" numberOfLines={1} className="flex-1">
+          <Text variant="caption" tone="muted" className="flex-1">
             {[t(`messages.kind.${kind}`), name, format.day(lastMessage.at)].join(' · ')}
           </Text>
           {unread > 0 && (

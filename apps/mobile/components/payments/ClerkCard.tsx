@@ -7,7 +7,7 @@ import { payments as japanese } from '@/locales/ja/payments';
 
 export const japaneseLabels = japanese.konbini.numbers;
 
-const REQUEST = 'インターネット通販の代金を支払いたいです。番号はこちらです。';
+const REQUEST = 'ネット通販の代金を\n支払いたいです。\n番号はこちらです。';
 
 interface ClerkCardProps {
   slip: KonbiniSlip;

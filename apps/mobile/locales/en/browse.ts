@@ -17,7 +17,7 @@ export const browse = {
   card: {
     officialImport: 'Official import',
     freeShipping: 'Free shipping',
-    shipping: '{{fee}} shipping',
+    shipping: '{{fee}}\u00a0shipping',
   },
   sort: {
     newest: 'Newest',

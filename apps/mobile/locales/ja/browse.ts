@@ -20,7 +20,7 @@ export const browse: Translation<typeof en> = {
   card: {
     officialImport: '正規輸入',
     freeShipping: '送料無料',
-    shipping: '送料 {{fee}}',
+    shipping: '送料\u00a0{{fee}}',
   },
   sort: {
     newest: '新着順',

@@ -20,7 +20,7 @@ export const browse: Translation<typeof en> = {
   card: {
     officialImport: 'Chính ngạch',
     freeShipping: 'Miễn phí ship',
-    shipping: 'Ship {{fee}}',
+    shipping: 'Ship\u00a0{{fee}}',
   },
   sort: {
     newest: 'Mới nhất',
