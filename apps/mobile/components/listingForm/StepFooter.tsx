@@ -1,4 +1,4 @@
-import type { Listing } from '@marketplace/contract';
+import { listingFields, type Listing } from '@marketplace/contract';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -7,17 +7,9 @@ import type { DraftEditor } from '@/hooks/listingForm/useDraftEditor';
 import { usePublish } from '@/hooks/listingForm/usePublish';
 import { haptics } from '@/lib/haptics';
 
-const detailFields = [
-  'title',
-  'description',
-  'condition',
-  'priceJpy',
-  'stock',
-  'shippingFeeJpy',
-  'shipFromPrefecture',
-  'foodFacts',
-  'translations',
-] as const;
+const detailFields = listingFields
+  .keyof()
+  .exclude(['photoUrls', 'category', 'language', 'officialImport', 'productCode']).options;
 
 interface Props {
   editor: DraftEditor;

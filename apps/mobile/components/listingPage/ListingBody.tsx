@@ -1,31 +1,17 @@
-import type { Listing } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DetailRow, ListRow, Panel, Text } from '@/components/ui';
+import { ListRow, Panel, Text } from '@/components/ui';
 import { useShippingText } from '@/hooks/listings/useShippingText';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage } from '@/hooks/useLanguage';
+import type { ShownListing } from '@/lib/listings/shownListing';
+import { Facts } from './Facts';
 import { FoodFactsPanel } from './FoodFactsPanel';
 import { Gallery } from './Gallery';
 import { ImportBadge } from './ImportBadge';
 import { SellerCardPanel } from './SellerCardPanel';
-
-type Known =
-  | 'title'
-  | 'language'
-  | 'photoUrls'
-  | 'category'
-  | 'condition'
-  | 'officialImport'
-  | 'priceJpy'
-  | 'shippingFeeJpy'
-  | 'stock'
-  | 'shipFromPrefecture';
-
-/** A card or a form knows only part of a listing. The page shows what it is given. */
-type ShownListing = Pick<Listing, Known> & Partial<Listing>;
 
 function Headline({ listing }: { listing: ShownListing }) {
   const { t } = useTranslation();
@@ -79,38 +65,6 @@ function Description({
           <Text selectable>{translated}</Text>
         </View>
       ) : null}
-    </Panel>
-  );
-}
-
-function Facts({ listing }: { listing: ShownListing }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  return (
-    <Panel>
-      <View>
-        <DetailRow
-          label={t('listingForm.fields.condition')}
-          value={t(`common.condition.${listing.condition}`)}
-        />
-        <Text variant="caption" tone="muted" className="text-right">
-          {t(`sell.conditionMeaning.${listing.condition}`)}
-        </Text>
-      </View>
-      <DetailRow
-        label={t('listingForm.fields.stock')}
-        value={
-          listing.stock === 0 ? t('common.listingStatus.sold_out') : format.count(listing.stock)
-        }
-      />
-      <DetailRow
-        label={t('listingForm.fields.shipFromPrefecture')}
-        value={format.prefecture(listing.shipFromPrefecture)}
-      />
-      <DetailRow
-        label={t('listingForm.fields.category')}
-        value={t(`common.category.${listing.category}`)}
-      />
     </Panel>
   );
 }

@@ -32,19 +32,19 @@ export const listingFields = z.object({
   category,
   condition,
   priceJpy: wholeNumber(listingLimits.minPriceJpy, listingLimits.maxPriceJpy, 'price_out_of_range'),
-  shippingFeeJpy: wholeNumber(0, listingLimits.maxShippingFeeJpy, 'shipping_fee_out_of_range'),
   stock: wholeNumber(0, listingLimits.maxStock, 'stock_out_of_range'),
+  shippingFeeJpy: wholeNumber(0, listingLimits.maxShippingFeeJpy, 'shipping_fee_out_of_range'),
   photoUrls: z
     .array(mediaUrl, 'photo_required')
     .min(1, 'photo_required')
     .max(listingLimits.photos, 'too_many_photos'),
   shipFromPrefecture: prefectureCode,
   officialImport: z.boolean().describe('Asks for the badge, which shows once an operator approves'),
+  foodFacts: foodFactsInput.nullable(),
   translations: z.partialRecord(
     language,
     z.object({ title: line(0, listingLimits.titleLength), description: description.default('') }),
   ),
-  foodFacts: foodFactsInput.nullable(),
   productCode: line(1, 60).nullable(),
 } satisfies Partial<Record<keyof Listing, z.ZodType>>);
 export type ListingFields = z.output<typeof listingFields>;
