@@ -99,9 +99,11 @@ test('an unreadable file is refused by row, and the sample imports and is undone
 
   await desk.getByRole('button', { name: 'Undo: sample.csv' }).click();
   const dialog = desk.getByRole('dialog');
+  await expect(dialog).toContainText('sample.csv');
   await dialog.getByLabel('Reason').fill('Only a trial');
   await dialog.getByRole('button', { name: 'Undo' }).click();
   await expect(desk.getByText('Undone')).toBeVisible();
+  await expect(desk.getByText(/matched, 1 unmatched/)).toBeHidden();
 });
 
 test('a chargeback is recorded, and the marketplace bears it', async ({ shop, open }) => {

@@ -1,5 +1,5 @@
 import { sheetCalls } from '@marketplace/contract';
-import { jpeg } from '../support';
+import { expect, jpeg } from '../support';
 import type { Chapter } from './chapter';
 import { TOO_MANY_TRIES } from './scenes';
 
@@ -64,7 +64,7 @@ export const shipping: Chapter = async ({ shop, visit, newcomer, words }) => {
   // Each Enter moves on to the next order, for which this number is no good.
   for (const number of ['1234-5678-9013', '1234']) await seller.page.keyboard.type(`${number}\n`);
   await seller.waitFor(words.common.orderStatus.shipped);
-  await seller.page.getByRole('group').nth(1).getByRole('alert').waitFor();
+  await expect(seller.page.getByRole('textbox').first()).toHaveValue('1234');
   await seller.see('to-ship-under-way');
 };
 

@@ -19,7 +19,18 @@ export function MovementSheet({ onClose }: { onClose: () => void }) {
   const record = useAction(payoutCalls.recordMovement, { onSuccess: onClose });
 
   return (
-    <Sheet open onClose={onClose} title={t('payouts.movement.record')}>
+    <Sheet
+      open
+      onClose={onClose}
+      title={t('payouts.movement.record')}
+      footer={
+        <SubmitButton
+          control={control}
+          label={t('common.save')}
+          onPress={submit((body) => record.mutateAsync({ body, idempotencyKey }))}
+        />
+      }
+    >
       <RadioGroup
         hideLabel
         label={t('payouts.movement.record')}
@@ -39,11 +50,6 @@ export function MovementSheet({ onClose }: { onClose: () => void }) {
         keyboardType="numbers-and-punctuation"
       />
       <FormField control={control} name="note" label={t('payouts.movement.note')} />
-      <SubmitButton
-        control={control}
-        label={t('common.save')}
-        onPress={submit((body) => record.mutateAsync({ body, idempotencyKey }))}
-      />
     </Sheet>
   );
 }

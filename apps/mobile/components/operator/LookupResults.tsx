@@ -67,7 +67,7 @@ function OrderRow({ id, number, titleSnapshot, totalJpy, status, createdAt }: Fo
   return (
     <ListRow
       title={titleSnapshot}
-      subtitle={`#${number} · ${format.yen(totalJpy)} · ${format.day(createdAt)}`}
+      subtitle={`#${number} · ${format.yen(totalJpy)}\n${format.day(createdAt)}`}
       trailing={<OrderStatusChip status={status} actions={[]} />}
       onPress={() => navigation.navigate('Order', { id })}
     />

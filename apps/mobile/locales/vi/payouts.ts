@@ -42,7 +42,7 @@ export const payouts: Translation<typeof en> = {
       yucho: 'Yucho (bưu điện)',
       other: 'Ngân hàng khác',
     },
-    yuchoHint: 'Hai dãy số này có ở trang đầu sổ Yucho và trên thẻ rút tiền của bạn.',
+    yuchoHint: 'Hai dãy số này có ở trang đầu sổ Yucho và trên thẻ rút tiền.',
     yuchoSymbol: 'Ký hiệu (記号)',
     yuchoNumber: 'Số (番号)',
     bank: 'Ngân hàng',
