@@ -1,5 +1,4 @@
 export { expect } from '@playwright/test';
-export { createApi } from './api';
 export { test } from './fixtures';
 export { jpeg } from './photos';
 export { screenshot } from './screenshot';

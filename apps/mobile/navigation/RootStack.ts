@@ -29,7 +29,7 @@ export const RootStack = createNativeStackNavigator({
   },
 });
 
-export type RootParams = StaticParamList<typeof RootStack>;
+type RootParams = StaticParamList<typeof RootStack>;
 
 /* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type
    -- React Navigation types `useNavigation` through this global. */

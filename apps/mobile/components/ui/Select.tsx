@@ -1,3 +1,4 @@
+import { withoutAccents } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -11,13 +12,7 @@ import { Text } from './Text';
 const SEARCH_FROM = 10;
 const MOST_SHOWN = 100;
 
-const fold = (text: string) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/đ/g, 'd')
-    .trim();
+const fold = (text: string) => withoutAccents(text).trim();
 
 interface Choice<Value extends string> {
   options: readonly Option<Value>[];

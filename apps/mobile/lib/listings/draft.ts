@@ -20,7 +20,7 @@ import {
 export const TAB_DRAFT = 'new';
 
 export const steps = ['photos', 'details', 'preview'] as const;
-export type Step = (typeof steps)[number];
+type Step = (typeof steps)[number];
 
 export interface Draft {
   id: string;

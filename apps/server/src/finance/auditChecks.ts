@@ -4,7 +4,7 @@ import { isAdjustment, type LedgerAccount, ledgerAccounts } from '../ledger/tabl
 import { movementAccounts } from './movements';
 
 /** `faults` selects one column, which names each thing that breaks the rule. */
-export interface AuditCheck {
+interface AuditCheck {
   rule: string;
   faults: SQL;
 }

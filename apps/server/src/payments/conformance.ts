@@ -13,7 +13,7 @@ import type {
 // Not a round sum, so that an adapter that counts in hundredths or rounds is caught.
 const AMOUNT_JPY = 999;
 
-export type Payment = KnownPayment & StartedPayment;
+type Payment = KnownPayment & StartedPayment;
 
 /** Pays as a buyer would. It may answer the event that the provider then sends. */
 export type Payer = (payment: Payment) => Promise<EventRequest | void>;

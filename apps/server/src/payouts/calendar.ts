@@ -1,7 +1,7 @@
 import holidayJp from '@holiday-jp/holiday_jp';
 import { DAY, japanDay, later, startOfJapanDay } from '@marketplace/contract';
 
-export const WEEK = 7 * DAY;
+const WEEK = 7 * DAY;
 
 /** Counted from Monday as 0. */
 const weekdayOf = (day: string): number => (new Date(day).getUTCDay() + 6) % 7;

@@ -1,3 +1,4 @@
+import { withoutAccents } from '@marketplace/contract';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../platform/context';
@@ -5,7 +6,7 @@ import { type Identity, verifiedIdentities } from './tables';
 
 /** Papers write one name in either order, with or without its accents and spaces. */
 function digestOf({ vault }: Context, { legalName, birthDate }: Identity): string {
-  const letters = legalName.normalize('NFKD').toLowerCase().replace(/[đð]/g, 'd').match(/\p{L}/gu);
+  const letters = withoutAccents(legalName).match(/\p{L}/gu);
   return vault.digest(`identity:${birthDate}:${letters?.sort().join('')}`);
 }
 

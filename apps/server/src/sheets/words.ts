@@ -11,16 +11,13 @@ import {
   sheetColumns,
   sheetHeadings,
   type storages,
+  withoutAccents,
 } from '@marketplace/contract';
 import { wording } from '../locales';
 
 /** The same whatever the case, width, accents, spaces or punctuation. */
 const wordKey = (text: string) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[đð]/g, 'd')
-    .replace(/[^\p{L}\p{N}\u3099\u309a○◯〇×✓]/gu, '');
+  withoutAccents(text).replace(/[^\p{L}\p{N}\u3099\u309a○◯〇×✓]/gu, '');
 
 export interface Vocabulary<T extends string> {
   read(text: string): T | undefined;

@@ -32,7 +32,7 @@ export const addressSnapshot = z.object({
 });
 export type AddressSnapshot = z.output<typeof addressSnapshot>;
 
-export const address = addressSnapshot.extend({ id, userId: id, isDefault: z.boolean() });
+const address = addressSnapshot.extend({ id, userId: id, isDefault: z.boolean() });
 export type Address = z.output<typeof address>;
 
 export const addressCalls = {

@@ -4,7 +4,7 @@ import type { z } from 'zod';
  * Who may make a call. `owner` and `party` need a session, as `user` does, and also say that the
  * record in the path belongs to someone: to its owner, or to an order's buyer and seller.
  */
-export type Access = 'anyone' | 'user' | 'owner' | 'party' | 'operator';
+type Access = 'anyone' | 'user' | 'owner' | 'party' | 'operator';
 
 /** One call of the API. The server's validation, OpenAPI and the app's client all read this. */
 export interface Call {

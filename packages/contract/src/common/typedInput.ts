@@ -5,6 +5,14 @@ const SEPARATORS = /[\s\-\u2010-\u2015\u2212\u2500\u30fc]/g;
 export const withoutSeparators = (text: string): string =>
   text.normalize('NFKC').replace(SEPARATORS, '');
 
+/** In lower case and plain width, without Latin accents. Japanese voicing marks stay, decomposed. */
+export const withoutAccents = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[đð]/g, 'd');
+
 // Shift_JIS has its yen sign where ASCII has the backslash.
 const CURRENCY = /^(?:[¥\\]|JPY) ?| ?(?:[¥円]|yen|yên|JPY)$/gi;
 const DIGITS = /^-?(?:\d+|[1-9]\d{0,2}([,. ])\d{3}(?:\1\d{3})*)$/;

@@ -29,7 +29,7 @@ export const newDispute = z.object({
   photoUrls: messagePhotos,
 });
 
-export const disputeSummary = z.object({
+const disputeSummary = z.object({
   id,
   orderId: id,
   openedBy: id,
@@ -39,13 +39,13 @@ export const disputeSummary = z.object({
   returnRequestedAt: instant.nullable(),
 });
 
-export const queuedDispute = disputeSummary.extend({
+const queuedDispute = disputeSummary.extend({
   ...order.pick({ number: true, titleSnapshot: true, coverUrl: true, totalJpy: true }).shape,
   silent: z.boolean().describe('Nobody has written for 7 days'),
 });
 export type QueuedDispute = z.output<typeof queuedDispute>;
 
-export const dispute = disputeSummary.extend({
+const dispute = disputeSummary.extend({
   order,
   conversationId: id.describe('Write to the dispute through this conversation'),
   messages: z.array(message).describe('Oldest first. The first is the description'),

@@ -40,7 +40,7 @@ export const allergens = [
   'cashew',
 ] as const;
 
-export const foodFacts = z.object({
+const foodFacts = z.object({
   bestBefore: z.string().nullable(),
   storage: z.enum(storages).nullable(),
   netAmount: z.string().nullable(),
@@ -53,7 +53,7 @@ export const foodFacts = z.object({
 export type FoodFacts = z.output<typeof foodFacts>;
 
 /** The seller's own wording in other languages. */
-export const translations = z.partialRecord(
+const translations = z.partialRecord(
   language,
   z.object({ title: z.string(), description: z.string() }),
 );

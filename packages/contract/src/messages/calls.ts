@@ -22,7 +22,7 @@ export const messagePhotos = z
   .max(MAX_MESSAGE_PHOTOS, 'too_many_message_photos')
   .default([]);
 
-export const newMessage = z
+const newMessage = z
   .object({
     text: paragraphs(0, MESSAGE_LENGTH).default(''),
     phrase: z.enum(phrases).nullable().default(null),
@@ -46,7 +46,7 @@ export const message = z.object({
 });
 export type Message = z.output<typeof message>;
 
-export const conversationSummary = z.object({
+const conversationSummary = z.object({
   id,
   kind: z.enum(conversationKinds),
   subjectId: id.describe('The listing, order or dispute'),
@@ -57,13 +57,13 @@ export const conversationSummary = z.object({
   unread: z.number(),
 });
 
-export const conversation = conversationSummary.extend({
+const conversation = conversationSummary.extend({
   blockedByMe: z.boolean(),
   canWrite: z.boolean(),
 });
 export type Conversation = z.output<typeof conversation>;
 
-export const listedConversation = conversationSummary.extend({ lastMessage: message });
+const listedConversation = conversationSummary.extend({ lastMessage: message });
 export type ListedConversation = z.output<typeof listedConversation>;
 
 export const messageCalls = {

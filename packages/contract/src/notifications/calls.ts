@@ -3,13 +3,13 @@ import { defineCall, id, idParams, instant, language, pageOf, pageQuery } from '
 
 /** Mail on these can be turned off. Mail about security and money cannot. */
 export const optionalTopics = ['orders', 'messages', 'listings'] as const;
-export const noticeTopics = ['security', 'money', ...optionalTopics] as const;
+const noticeTopics = ['security', 'money', ...optionalTopics] as const;
 export type NoticeTopic = (typeof noticeTopics)[number];
 
 /** Counting stops here, so that the bell costs the same for any inbox. */
 export const MAX_UNREAD_COUNT = 100;
 
-export const notification = z.object({
+const notification = z.object({
   id,
   topic: z.enum(noticeTopics),
   title: z.string(),

@@ -6,10 +6,10 @@ import { orderSummary } from '../orders';
 import { explanation } from '../sellers';
 
 const queue = z.object({ count: z.number(), oldestAt: instant.nullable() });
-export const queues = z.object({ verifications: queue, reports: queue, disputes: queue });
+const queues = z.object({ verifications: queue, reports: queue, disputes: queue });
 export type Queues = z.output<typeof queues>;
 
-export const foundUser = person.extend({
+const foundUser = person.extend({
   ...user.pick({ sellerType: true, verificationStatus: true, suspended: true, createdAt: true })
     .shape,
   email: z.string().nullable(),
@@ -20,12 +20,12 @@ export const foundUser = person.extend({
 });
 export type FoundUser = z.output<typeof foundUser>;
 
-export const foundListing = listing
+const foundListing = listing
   .pick({ id: true, sellerId: true, title: true, priceJpy: true, status: true })
   .extend({ coverUrl: z.string().nullable(), hiddenReason: z.enum(hiddenReasons).nullable() });
 export type FoundListing = z.output<typeof foundListing>;
 
-export const foundOrder = orderSummary.pick({
+const foundOrder = orderSummary.pick({
   id: true,
   number: true,
   buyerId: true,
@@ -37,14 +37,14 @@ export const foundOrder = orderSummary.pick({
 });
 export type FoundOrder = z.output<typeof foundOrder>;
 
-export const lookupResult = z.object({
+const lookupResult = z.object({
   users: z.array(foundUser),
   listings: z.array(foundListing),
   orders: z.array(foundOrder),
 });
 export type LookupResult = z.output<typeof lookupResult>;
 
-export const logEntry = z.object({
+const logEntry = z.object({
   id,
   operator: person.nullable().describe('Null for the command line'),
   action: z.string(),

@@ -8,7 +8,7 @@ import { disclosure } from '../sellers';
 import { orderActors, orderRoles, orderStatuses } from './orderTable';
 import { carriers } from './tracking';
 
-export const orderActions = [
+const orderActions = [
   'pay',
   'cancel',
   'ship',
@@ -27,7 +27,7 @@ export const orderActions = [
 export type OrderAction = (typeof orderActions)[number];
 
 /** `ship_by` is when the buyer may cancel; the others are when the server acts by itself. */
-export const deadlineKinds = ['pay_by', 'ship_by', 'refund_at', 'release_at'] as const;
+const deadlineKinds = ['pay_by', 'ship_by', 'refund_at', 'release_at'] as const;
 export type DeadlineKind = (typeof deadlineKinds)[number];
 
 /** The listing as it was sold. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineCall, id, wholeNumber } from '../common';
 import { konbiniChains, paymentMethod } from './methods';
 
-export const methodBars = [
+const methodBars = [
   'method_over_limit',
   'too_many_pay_later_orders',
   'pay_later_order_exists',

@@ -3,7 +3,7 @@ import { id, instant } from '../common';
 import { konbiniChains } from './methods';
 
 /** The numbers that tills and kiosks ask for. Which ones depends on the chain and the acquirer. */
-export const konbiniNumberLabels = [
+const konbiniNumberLabels = [
   'slip_number',
   'reception_number',
   'customer_number',

@@ -46,10 +46,10 @@ export const newMovement = z.object({
 });
 export type NewMovement = z.output<typeof newMovement>;
 
-export const waitingKinds = [...transferKinds, 'balance', 'suspense', 'reversal'] as const;
+const waitingKinds = [...transferKinds, 'balance', 'suspense', 'reversal'] as const;
 export type WaitingKind = (typeof waitingKinds)[number];
 
-export const waitingReasons = [
+const waitingReasons = [
   ...payoutWaits,
   'cut_off',
   'export',

@@ -5,12 +5,11 @@ import { bankAccount, refund } from '../payments';
 
 export const MIN_PAYOUT_JPY = 1000;
 
-export const payoutStatuses = ['scheduled', 'sent', 'failed'] as const;
+const payoutStatuses = ['scheduled', 'sent', 'failed'] as const;
 export type PayoutStatus = (typeof payoutStatuses)[number];
 
 /** Why a bank refuses an account. Nothing more is sent to it until its holder saves it again. */
 export const accountProblems = ['wrong_account', 'name_mismatch', 'account_closed'] as const;
-export type AccountProblem = (typeof accountProblems)[number];
 
 /** `not_processed` is no fault of the account, as when the bank never got the file. */
 export const bankFailures = [...accountProblems, 'not_processed'] as const;
@@ -43,7 +42,6 @@ export const payoutAccount = z.object({
   bankAccount: bankAccount.nullable(),
   problem: z.enum(accountProblems).nullable(),
 });
-export type PayoutAccount = z.output<typeof payoutAccount>;
 
 export const payoutSummary = z.object({
   id,

@@ -15,7 +15,7 @@ export const reportReasons = [
   'offensive',
 ] as const;
 
-export const report = z.object({
+const report = z.object({
   id,
   listingId: id,
   reporterId: id,
@@ -23,9 +23,8 @@ export const report = z.object({
   note: z.string().nullable(),
   at: instant,
 });
-export type Report = z.output<typeof report>;
 
-export const reportQueueItem = z.object({
+const reportQueueItem = z.object({
   id: id.describe('Of the case: the reports on one listing since its last decision'),
   listingId: id,
   title: z.string(),
@@ -39,7 +38,7 @@ export type ReportQueueItem = z.output<typeof reportQueueItem>;
 export const reportOutcomes = ['keep', 'hide'] as const;
 export type ReportOutcome = (typeof reportOutcomes)[number];
 
-export const reportCase = z.object({
+const reportCase = z.object({
   id,
   outcome: z.enum(reportOutcomes).nullable(),
   listing: listingContent.extend({ status: z.enum(listingStatuses) }),

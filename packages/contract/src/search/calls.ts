@@ -13,18 +13,17 @@ import {
 import { listingCard } from '../listings';
 import { listingSort, MAX_SEARCH_LENGTH, searchFilters, searchText } from './query';
 
-export const searchResults = pageOf(listingCard).extend({
+const searchResults = pageOf(listingCard).extend({
   alsoSearched: z.array(z.string()).describe('Words of the other languages that were included'),
   accentsIgnored: z.boolean().describe('Nothing matched with the accents as typed'),
 });
-export type SearchResults = z.output<typeof searchResults>;
 
-export const suggestion = z.object({ text: z.string(), translations: z.array(z.string()) });
+const suggestion = z.object({ text: z.string(), translations: z.array(z.string()) });
 export type Suggestion = z.output<typeof suggestion>;
 
 const submittedText = line(1, MAX_SEARCH_LENGTH);
 
-export const searchEntry = z.object({
+const searchEntry = z.object({
   id,
   userId: id,
   query: z.string(),
@@ -51,7 +50,7 @@ export const newGlossaryAddition = z
   });
 
 const words = z.array(z.string());
-export const glossaryAddition = z.object({ id, vi: words, ja: words, en: words, at: instant });
+const glossaryAddition = z.object({ id, vi: words, ja: words, en: words, at: instant });
 export type GlossaryAddition = z.output<typeof glossaryAddition>;
 
 export const searchCalls = {

@@ -14,14 +14,14 @@ import {
 } from './importPapers';
 import { application, verification, verificationCase } from './verification';
 
-export const sellerPage = sellerCard.extend({
+const sellerPage = sellerCard.extend({
   suspended: z.boolean(),
   createdAt: instant,
   disclosure: disclosure.nullable(),
 });
 export type SellerPage = z.output<typeof sellerPage>;
 
-export const verificationQueueItem = z.object({
+const verificationQueueItem = z.object({
   id: id.describe('Of the verification, or of the import papers'),
   kind: z.enum([...sellerType.options, 'import']),
   applicant: person,

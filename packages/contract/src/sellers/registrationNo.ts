@@ -9,7 +9,7 @@ function hasValidCheckDigit(digits: string): boolean {
 }
 
 /** Twelve digits could be a My Number, which a marketplace may not collect. */
-export const couldBeMyNumber = (text: string): boolean =>
+const couldBeMyNumber = (text: string): boolean =>
   text.normalize('NFKC').replace(/\D/g, '').length === 12;
 
 function problemWith(number: string) {

@@ -11,7 +11,7 @@ export const idDocuments = [
   'passport',
   'my_number_card',
 ] as const;
-export const idDocument = z.enum(idDocuments, 'required');
+const idDocument = z.enum(idDocuments, 'required');
 export type IdDocument = z.output<typeof idDocument>;
 
 export const identityPhotos = ['idFrontUrl', 'idBackUrl', 'selfieUrl'] as const;

@@ -37,7 +37,7 @@ export function numberedPhoto(name: string): { key: string; number: number } | u
   return key ? { key, number: Number(underscored ?? bracketed) } : undefined;
 }
 
-export const rowError = z.object({
+const rowError = z.object({
   row: z.number().describe('As the spreadsheet numbers it'),
   field: sheetColumn,
   code: z.string(),
@@ -45,7 +45,7 @@ export const rowError = z.object({
 export type RowError = z.output<typeof rowError>;
 
 /** What a row would do to a published listing. Nothing is changed until `edit` is sent back. */
-export const listingUpdate = z.object({
+const listingUpdate = z.object({
   row: z.number(),
   id,
   title: z.string(),

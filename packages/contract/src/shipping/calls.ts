@@ -6,7 +6,7 @@ import { carriers, orderSummary } from '../orders';
 export const PARCELS_IN_ONE_FILE = 500;
 
 /** A paid order, with all that its seller needs to pack and send it. */
-export const parcel = orderSummary
+const parcel = orderSummary
   .pick({ id: true, number: true, titleSnapshot: true, coverUrl: true, quantity: true })
   .extend({
     productCode: z.string().nullable(),

@@ -1,7 +1,7 @@
 import type { Refusals } from '../common';
 
 /** Why a statement is refused whole. `details` gives the `row` and the `value` at fault. */
-export const unreadableStatementRefusals = {
+const unreadableStatementRefusals = {
   statement_empty: [400, 'The file is empty.'],
   statement_not_text: [400, 'This is not a CSV or Zengin file. Download one from the bank.'],
   statement_is_payout_file: [

@@ -22,7 +22,7 @@ export type ReversalBearer = (typeof reversalBearers)[number];
 /** `refund` needs no decision: the order was refunded, and the reversal stood in for the refund. */
 export const reversalEndings = [...reversalBearers, 'refund'] as const;
 
-export const reversal = z.object({
+const reversal = z.object({
   id,
   kind: z.enum(reversalKinds),
   amountJpy: z.number(),

@@ -64,14 +64,14 @@ export const statementLine = z.object({
 });
 export type StatementLine = z.output<typeof statementLine>;
 
-export const transferOrder = namedOrder.extend({
+const transferOrder = namedOrder.extend({
   referenceCode: z.string(),
   buyerName: z.string().describe('On the shipping address'),
   missingJpy: z.number(),
   paymentDeadline: instant.nullable(),
 });
 
-export const likenesses = ['reference', 'amount', 'name'] as const;
+const likenesses = ['reference', 'amount', 'name'] as const;
 export type Likeness = (typeof likenesses)[number];
 
 export const likelyOrder = transferOrder.extend({ likenesses: z.array(z.enum(likenesses)) });

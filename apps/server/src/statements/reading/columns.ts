@@ -23,7 +23,7 @@ const NAMES = {
 type Role = keyof typeof NAMES;
 
 /** Without spaces, brackets, the unit and the polite お or ご. */
-export const headerName = (cell: string): string =>
+const headerName = (cell: string): string =>
   plainText(cell)
     .toLowerCase()
     .replace(/[([](?:円|¥|jpy|和暦|西暦)[)\]]|[\s()[\]_]/g, '')

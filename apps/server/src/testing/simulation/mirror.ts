@@ -23,7 +23,7 @@ export interface Rows {
   seller_balances: Json<typeof sellerBalances.$inferSelect>;
   refund_accounts: Json<typeof refundAccounts.$inferSelect>;
 }
-export type Table = keyof Rows;
+type Table = keyof Rows;
 
 export type Change = {
   [T in Table]: { table: T; before: Rows[T] | undefined; after: Rows[T] | undefined };
