@@ -112,7 +112,6 @@ function checkMove(before: Order | undefined, after: Order) {
   throw new Violation('moves', `order ${after.number} went ${move}`);
 }
 
-
 /** Checks each step's writes against the records, the provider's books and the bank's. */
 export function createBooks({ rows }: Mirror, provider: UnreliableProvider) {
   const gaps = new Map<string, number>();

@@ -4,7 +4,6 @@ import { createHash } from 'node:crypto';
 export const drawFor = (...parts: unknown[]): number =>
   createHash('sha256').update(parts.join()).digest().readUInt32BE() / 2 ** 32;
 
-
 export function seededRandom(seed: number) {
   let draws = 0;
   const next = () => drawFor(seed, draws++);
