@@ -3,7 +3,7 @@ import { and, max, type SQL, sql } from 'drizzle-orm';
 import { listings } from '../listings/tables';
 import type { Context } from '../platform/context';
 import { type Db, only, prepared } from '../platform/database';
-import { facetQueries } from '../search/facets';
+import { facetQueries, priceQuery } from '../search/facets';
 import {
   hasTokens,
   type Matching,
@@ -47,7 +47,10 @@ const oneCategory = forEachSort(true);
 /** The sample shows how far from the cursor the token index must be read. */
 async function findInSlices({ db }: Context, matching: Matching) {
   const { sort, words, filters, limit } = matching;
+  const values = matchingValues(matching);
   const tsqueries = [...words, ...facetQueries(filters)];
+  // With no condition at all, the sample would be read from the whole table.
+  if (tsqueries.length === 0) tsqueries.push(priceQuery(values.minPriceJpy, values.maxPriceJpy));
   const { serial, priceJpy } = searchIndex;
   const [sample, newest] = await Promise.all([
     db
@@ -56,10 +59,10 @@ async function findInSlices({ db }: Context, matching: Matching) {
       .where(and(isSampled, hasTokens(tsqueries))),
     db.select({ serial: max(serial) }).from(searchIndex),
   ]);
-  const values = matchingValues(matching);
   let found;
   for (const { narrowing, ...ends } of slicesOf(sort, values, sample, only(newest).serial ?? 0)) {
-    const serials = sortedSerials(sort, hasTokens([...tsqueries, ...narrowing]));
+    // The index tries them in this order, and the first word seldom meets the slice.
+    const serials = sortedSerials(sort, hasTokens(tsqueries.toSpliced(1, 0, ...narrowing)));
     found = only(await selectMatches(db, serials).execute({ ...values, ...ends })).matches;
     if (found?.length === limit) break;
   }
@@ -69,8 +72,10 @@ async function findInSlices({ db }: Context, matching: Matching) {
 /** The next matches, in order. They come from one statement, and so from one moment. */
 export async function findMatches(context: Context, matching: Matching): Promise<Match[]> {
   const { filters, sort } = matching;
+  const values = matchingValues(matching);
+  if (values.minPriceJpy > values.maxPriceJpy) return [];
   const selectQuickly = (filters.category ? oneCategory : wholeShop)[sort];
-  const { matches } = only(await selectQuickly(context, matchingValues(matching)));
+  const { matches } = only(await selectQuickly(context, values));
   return (matches ?? (await findInSlices(context, matching)))
     .map(([serial, priceJpy, rowVersion]) => ({ serial, priceJpy, rowVersion }))
     .sort(comparisons[sort]);

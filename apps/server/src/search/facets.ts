@@ -56,6 +56,9 @@ export function priceSpans(minPriceJpy: number, maxPriceJpy: number): string[] {
   return spans;
 }
 
+export const priceQuery = (min: number, max: number): string =>
+  anyOf(priceSpans(min, max).map(token));
+
 /** A `tsquery` for each filter but the price. */
 export function facetQueries(filters: Filters): string[] {
   const { category, condition, sellerId, sellerType, officialImport } = filters;
