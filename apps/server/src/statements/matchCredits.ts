@@ -1,4 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
+import { users } from '../accounts/tables';
 import { orders } from '../orders/tables';
 import type { Transaction } from '../platform/context';
 import { sideBySide } from '../platform/database';
@@ -6,6 +7,13 @@ import { matchCredit } from './matchCredit';
 import type { LineRow } from './tables';
 
 async function lockAwaitingPayment({ db }: Transaction, orderIds: string[]) {
+  // Users are locked before orders, here as everywhere.
+  await db
+    .select({ id: users.id })
+    .from(users)
+    .innerJoin(orders, eq(orders.buyerId, users.id))
+    .where(inArray(orders.id, orderIds))
+    .for('share', { of: users });
   const rows = await db
     .select({ id: orders.id })
     .from(orders)
