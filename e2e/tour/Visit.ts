@@ -2,7 +2,8 @@ import type { Language } from '@marketplace/contract';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TestFile } from '../support/api';
 import { rawKeys, seriousViolations } from './inspect';
-import { drawn, pictureSizes, picturing } from './pictures';
+import { drawn, pictureSizes, pictureSmall, picturing } from './pictures';
+import { brokenText, withLargeText } from './textSize';
 import { containing, exactly, wordsIn } from './words';
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -64,8 +65,16 @@ export class Visit {
     await expect(retry, name).toHaveCount(showing === 'retry' ? 1 : 0);
     await drawn(page);
 
-    expect.soft([...(await rawKeys(page)), ...(await seriousViolations(page))], name).toEqual([]);
+    for (const inspect of [rawKeys, seriousViolations, brokenText]) {
+      expect.soft(await inspect(page), name).toEqual([]);
+    }
     if (picturing) await pictureSizes(page, language, name, this.onLaptop);
+
+    await withLargeText(page, async () => {
+      await drawn(page);
+      expect.soft(await brokenText(page), `${name}, with text at 200%`).toEqual([]);
+      if (picturing) await pictureSmall(page, `${language}/large-text`, name);
+    });
   }
 
   /** Sees the sheet or dialog just opened, which must hold the focus and close on Escape. */
