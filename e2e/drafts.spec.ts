@@ -56,7 +56,7 @@ test('publishing again after a lost answer and a restart makes one listing', asy
     times: 1,
   });
   await button(page, 'Publish').click();
-  await expect(page.getByText(/Check your connection/)).toBeVisible();
+  await expect(page.getByText(/The connection dropped/)).toBeVisible();
 
   await page.reload();
   await button(page, 'Publish').dblclick();

@@ -5,3 +5,9 @@ export function scalable(pixels: number, largestScale?: number | null): string {
   const size = `${pixels / USUAL_TEXT_SIZE}rem`;
   return largestScale ? `min(${size}, ${pixels * largestScale}px)` : size;
 }
+
+export const textColumn = (pixels: number) => ({
+  flexGrow: 1,
+  flexShrink: 1,
+  flexBasis: scalable(pixels),
+});

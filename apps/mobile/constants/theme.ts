@@ -43,14 +43,17 @@ export const tints = {
 } satisfies Partial<Record<Tone, string>>;
 export type Tint = keyof typeof tints;
 
-/** Lines are at least 1.4 times the size, so that stacked Vietnamese marks are never clipped. */
+/**
+ * Lines are at least 1.4 times the size, so that stacked Vietnamese marks are never clipped. Text
+ * follows the reader's size up to `largestScale`: what is already large grows less, as on the phones.
+ */
 export const textStyles = {
-  display: { fontSize: 28, lineHeight: 40, weight: 'bold' },
-  title: { fontSize: 21, lineHeight: 30, weight: 'bold' },
-  heading: { fontSize: 17, lineHeight: 25, weight: 'semibold' },
-  body: { fontSize: 15, lineHeight: 23, weight: 'regular' },
-  label: { fontSize: 14, lineHeight: 21, weight: 'semibold' },
-  small: { fontSize: 13, lineHeight: 20, weight: 'regular' },
-  caption: { fontSize: 12, lineHeight: 18, weight: 'regular' },
+  display: { fontSize: 28, lineHeight: 40, weight: 'bold', largestScale: 1.5 },
+  title: { fontSize: 21, lineHeight: 30, weight: 'bold', largestScale: 1.7 },
+  heading: { fontSize: 17, lineHeight: 25, weight: 'semibold', largestScale: 2 },
+  body: { fontSize: 15, lineHeight: 23, weight: 'regular', largestScale: 2 },
+  label: { fontSize: 14, lineHeight: 21, weight: 'semibold', largestScale: 2 },
+  small: { fontSize: 13, lineHeight: 20, weight: 'regular', largestScale: 2 },
+  caption: { fontSize: 12, lineHeight: 18, weight: 'regular', largestScale: 2 },
 } as const;
 export type TextVariant = keyof typeof textStyles;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ErrorText, Labelled, RoundIcon, Text, type IconName } from '@/components/ui';
 import type { LabelledProps } from '@/components/ui/Field';
+import { textColumn } from '@/constants/scalable';
 import { usePhotoSource } from '@/hooks/photos/usePhotoSource';
 import type { PhotoUploads } from '@/hooks/photos/usePhotoUploads';
 import { useErrorText } from '@/hooks/useErrorText';
@@ -22,7 +23,8 @@ function SourceButton({ icon, label, roomy, onPress }: SourceProps) {
     <Pressable
       role="button"
       onPress={onPress}
-      className={`flex-1 items-center justify-center gap-2 rounded-card px-2 active:bg-line ${roomy ? 'flex-col py-6' : 'flex-row py-2'}`}
+      className={`items-center gap-2 rounded-card px-2 active:bg-line ${roomy ? 'flex-col py-6' : 'flex-row justify-center py-2'}`}
+      style={textColumn(roomy ? 60 : 110)}
     >
       <RoundIcon name={icon} tone="brand" size={roomy ? 52 : 36} />
       <Text variant="label" className="shrink text-center">
@@ -83,7 +85,7 @@ export function PhotosField({ photos, facing, guide, ordered, onPicking, ...labe
       ))}
       {room > 0 && (
         <View
-          className={`flex-row rounded-card border border-dashed bg-surface ${labelled.error ? 'border-brand' : 'border-line-strong'}`}
+          className={`flex-row flex-wrap rounded-card border border-dashed bg-surface ${labelled.error ? 'border-brand' : 'border-line-strong'}`}
         >
           <SourceButton
             icon="camera"

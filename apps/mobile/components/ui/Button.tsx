@@ -37,7 +37,7 @@ export function Button({
   disabled = false,
   needsNetwork = false,
   accessibilityLabel,
-  className,
+  className = '',
 }: ButtonProps) {
   const { t } = useTranslation();
   const offline = !useOnline() && needsNetwork;
@@ -47,7 +47,7 @@ export function Button({
   const shape = size === 'large' ? 'min-h-[52px] rounded-panel px-5' : 'min-h-11 rounded-card px-4';
 
   return (
-    <View className={className}>
+    <View className={`max-w-full ${className}`}>
       {offline && (
         <Text variant="small" tone="danger" className="mb-1 text-center">
           {t('common.offline')}

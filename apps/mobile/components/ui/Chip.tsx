@@ -35,10 +35,10 @@ export function Chip({
         if (selected !== undefined) haptics.tap();
         onPress();
       }}
-      className="min-h-11 max-w-full justify-center active:opacity-70"
+      className="min-h-11 max-w-full justify-center py-1 active:opacity-70"
     >
       <View
-        className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 ${selected ? 'border-brand bg-brand' : 'border-line bg-surface'}`}
+        className={`min-h-9 flex-row items-center gap-1.5 rounded-header border px-3.5 ${selected ? 'border-brand bg-brand' : 'border-line bg-surface'}`}
       >
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <Text variant="small" weight="semibold" tone={tone} className="shrink">
@@ -54,18 +54,27 @@ export function StatusChip({
   label,
   tone = 'muted',
   icon,
+  overPhoto,
 }: {
   label: string;
   tone?: Tint;
   icon?: IconName;
+  /** Keeps large text from covering the photo. */
+  overPhoto?: boolean;
 }) {
   return (
     <View
-      className="max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-0.5"
+      className="max-w-full flex-row items-center gap-1 self-start rounded-panel px-2.5 py-0.5"
       style={{ backgroundColor: tints[tone] }}
     >
       {icon && <Icon name={icon} size={13} tone={tone} />}
-      <Text variant="caption" weight="semibold" tone={tone} className="shrink">
+      <Text
+        variant="caption"
+        weight="semibold"
+        tone={tone}
+        maxFontSizeMultiplier={overPhoto ? 1.2 : undefined}
+        className="shrink"
+      >
         {label}
       </Text>
     </View>

@@ -136,7 +136,7 @@ export function Field({
             setFocused(false);
             onBlur?.(event);
           }}
-          className={`min-w-0 flex-1 py-3 web:outline-none ${input.multiline ? 'min-h-28' : 'min-h-12'}`}
+          className={`min-w-0 flex-1 py-3 web:scroll-mb-16 web:outline-none ${input.multiline ? 'min-h-28' : 'min-h-12'}`}
           style={[inputFont(language), input.style]}
         />
         {suffix ? <Text tone="muted">{suffix}</Text> : null}

@@ -4,6 +4,7 @@ import { startTransition, use, useEffect, type ReactNode, type Ref } from 'react
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { textColumn } from '@/constants/scalable';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useScreenInView } from '@/hooks/useScreenInView';
@@ -47,7 +48,9 @@ function Header({ title, header, actions, onBack }: ScreenProps) {
   const start = useReadingStart<View>(inView && !isTab && title);
 
   const row = (
-    <View className={`min-h-14 flex-row items-center gap-1 pr-2 ${back ? 'pl-1' : 'pl-5'}`}>
+    <View
+      className={`min-h-14 flex-row flex-wrap content-center items-center justify-end gap-1 pr-2 ${back ? 'pl-1' : 'pl-5'}`}
+    >
       {back && (
         <IconButton icon="chevron-back" tone={tone} label={t('common.back')} onPress={back} />
       )}
@@ -56,7 +59,8 @@ function Header({ title, header, actions, onBack }: ScreenProps) {
         accessible
         role={title ? 'heading' : undefined}
         tabIndex={-1}
-        className="flex-1 web:outline-none"
+        style={textColumn(60)}
+        className="web:outline-none"
       >
         <Text
           variant={back ? 'heading' : 'title'}

@@ -20,7 +20,7 @@ export function SearchBox({ label, className = '', ...input }: SearchBoxProps) {
   const language = useLanguage();
   return (
     <View
-      className={`flex-row items-center gap-2 rounded-full border border-line bg-surface pl-4 ${className}`}
+      className={`flex-row items-center gap-2 rounded-full border border-line bg-surface pl-4 ${input.value ? '' : 'pr-4'} ${className}`}
     >
       <Icon name="search-outline" tone="muted" />
       <TextInput
@@ -32,7 +32,7 @@ export function SearchBox({ label, className = '', ...input }: SearchBoxProps) {
         autoCapitalize="none"
         autoCorrect={false}
         {...input}
-        className="min-h-11 min-w-0 flex-1 web:outline-none"
+        className="min-h-11 min-w-0 flex-1 web:text-ellipsis web:outline-none"
         style={inputFont(language)}
       />
       {input.value !== '' && (

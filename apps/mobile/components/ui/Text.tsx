@@ -21,15 +21,17 @@ export function Text({ variant = 'body', tone = 'ink', weight, lang, style, ...p
   const japanese = typeof props.children === 'string' && JAPANESE.test(props.children);
   const language = japanese ? 'ja' : (lang ?? reader);
   const usual = textStyles[variant];
+  const largestScale = props.maxFontSizeMultiplier ?? usual.largestScale;
   const look = {
-    fontSize: scalable(usual.fontSize, props.maxFontSizeMultiplier),
-    lineHeight: scalable(usual.lineHeight, props.maxFontSizeMultiplier),
+    fontSize: scalable(usual.fontSize, largestScale),
+    lineHeight: scalable(usual.lineHeight, largestScale),
     color: tones[tone],
   };
   return (
     <NativeText
       aria-level={props.role === 'heading' ? 2 : undefined}
       {...props}
+      maxFontSizeMultiplier={largestScale}
       {...(language !== reader && { lang: language, accessibilityLanguage: language })}
       style={[look, fontFor(language, weight ?? usual.weight), style]}
     />

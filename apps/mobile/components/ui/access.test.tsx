@@ -1,3 +1,4 @@
+import { orderCalls } from '@marketplace/contract';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import type { ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Providers } from '@/components/shell/Providers';
 import { showLanguage } from '@/lib/language/i18n';
+import { fakeApi, renderApp } from '@/testing';
 import { Checkbox } from './choices';
 import { FadeIn } from './FadeIn';
 import { Field } from './Field';
@@ -99,4 +101,11 @@ test('a choice is felt, on Android by the call that obeys the phone’s setting'
   fireEvent.press(screen.getByRole('checkbox', { name: 'Free', checked: false }));
   const call = Platform.OS === 'ios' ? Haptics.selectionAsync : Haptics.performAndroidHapticsAsync;
   expect(call).toHaveBeenCalledTimes(1);
+});
+
+test('a record that has gone offers Home, and no retry', async () => {
+  fakeApi.refuse(orderCalls.get, 'not_found');
+  await renderApp('/orders/abc');
+  expect(await screen.findByRole('button', { name: 'Home' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });

@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { textColumn } from '@/constants/scalable';
 import type { Tint, Tone } from '@/constants/theme';
 import { haptics } from '@/lib/haptics';
 import { IconButton } from './Button';
@@ -26,15 +27,17 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPres
   const content = (
     <>
       {icon ? <RoundIcon name={icon} tone={tone} /> : leading}
-      <View className="flex-1">
-        <Text tone={tone === 'danger' ? 'danger' : 'ink'}>{title}</Text>
-        {subtitle ? (
-          <Text variant="small" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View style={textColumn(80)}>
+          <Text tone={tone === 'danger' ? 'danger' : 'ink'}>{title}</Text>
+          {subtitle ? (
+            <Text variant="small" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing ? <View className="max-w-full">{trailing}</View> : null}
       </View>
-      {trailing ? <View>{trailing}</View> : null}
     </>
   );
   if (!onPress) return <View className={box}>{content}</View>;
@@ -57,15 +60,15 @@ interface DetailRowProps {
 /** A name on the left and its value on the right. */
 export function DetailRow({ label, value, strong, tone }: DetailRowProps) {
   return (
-    <View className="flex-row items-baseline justify-between gap-4">
+    <View className="flex-row flex-wrap items-baseline gap-x-4">
       <Text
         tone={strong ? 'ink' : 'muted'}
         weight={strong ? 'semibold' : 'regular'}
-        className="max-w-[60%]"
+        style={textColumn(100)}
       >
         {label}
       </Text>
-      <Text variant={strong ? 'title' : 'body'} tone={tone} className="flex-1 text-right">
+      <Text variant={strong ? 'title' : 'body'} tone={tone} className="ml-auto shrink text-right">
         {value}
       </Text>
     </View>

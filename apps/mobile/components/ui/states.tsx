@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,6 +47,23 @@ function OfflineState({ onRetry }: { onRetry?: () => unknown }) {
   );
 }
 
+/** Trying again cannot help. */
+function GoneState({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="compass-outline"
+      title={errorText(error)}
+      action={{
+        label: t('common.tabs.Home'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
+      }}
+    />
+  );
+}
+
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
@@ -74,9 +92,10 @@ export function QueryState<Data>({
   skeleton = <SkeletonList />,
   children,
 }: QueryStateProps<Data>) {
-  // An earlier answer stays through a failed refresh, unless the record has gone.
-  const gone = isRefusal(query.error, 'not_found', 'forbidden', 'listing_removed');
-  if (query.data !== undefined && !gone) return children(query.data);
+  if (isRefusal(query.error, 'not_found', 'forbidden', 'listing_removed'))
+    return <GoneState error={query.error} />;
+  // An earlier answer stays through a failed refresh.
+  if (query.data !== undefined) return children(query.data);
   if (query.isPaused) return <OfflineState />;
   if (query.error) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
   return <Loading>{skeleton}</Loading>;

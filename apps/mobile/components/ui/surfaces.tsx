@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { textColumn } from '@/constants/scalable';
 import { tints, type Tint, type Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useScreenReader';
 import { Icon, type IconName } from './Icon';
@@ -103,20 +104,12 @@ interface FigureCardProps {
   icon?: IconName;
   tone?: Tone;
   onPress?: () => void;
-  className?: string;
 }
 
-/** One number with its name. Cards in a row share its width. */
-export function FigureCard({
-  label,
-  value,
-  hint,
-  icon,
-  tone,
-  onPress,
-  className = 'flex-1',
-}: FigureCardProps) {
-  const box = `gap-0.5 rounded-panel border border-line bg-surface p-3.5 ${className}`;
+/** One number with its name. Cards share a row, which must wrap for large text. */
+export function FigureCard({ label, value, hint, icon, tone, onPress }: FigureCardProps) {
+  const box = 'gap-0.5 rounded-panel border border-line bg-surface p-3.5';
+  const width = textColumn(120);
   const content = (
     <>
       <View className="flex-row items-center gap-1.5">
@@ -135,9 +128,14 @@ export function FigureCard({
       ) : null}
     </>
   );
-  if (!onPress) return <View className={box}>{content}</View>;
+  if (!onPress)
+    return (
+      <View className={box} style={width}>
+        {content}
+      </View>
+    );
   return (
-    <Pressable role="button" onPress={onPress} className={`${box} active:bg-fill`}>
+    <Pressable role="button" onPress={onPress} className={`${box} active:bg-fill`} style={width}>
       {content}
     </Pressable>
   );

@@ -120,7 +120,7 @@ export const common = {
     other: 'Other carrier',
   },
   errors: {
-    offline: "You're offline. Check your connection and try again.",
+    offline: 'The connection dropped before an answer came. Try again.',
     invalid_input: 'Some of what was entered is not valid.',
     malformed_request: 'The request could not be read. Try again.',
     invalid_page: 'This list has changed. Refresh it.',

@@ -49,7 +49,7 @@ export const common: Translation<typeof en> = {
   },
   code: {
     label: '6桁のコード',
-    confirmTitle: 'ご本人であることの確認',
+    confirmTitle: '認証コードの入力',
     sentTo: '{{email}} に6桁のコードを送信しました。有効期限は10分です。',
     resend: 'コードを再送信',
     resent: '新しいコードを送信しました',
@@ -118,7 +118,7 @@ export const common: Translation<typeof en> = {
     other: 'その他',
   },
   errors: {
-    offline: 'オフラインです。接続を確認して、もう一度お試しください。',
+    offline: '通信が途切れたため、結果を確認できませんでした。もう一度お試しください。',
     invalid_input: '入力内容に誤りがあります。',
     malformed_request: 'リクエストを読み取れませんでした。もう一度お試しください。',
     invalid_page: '一覧が更新されました。再読み込みしてください。',

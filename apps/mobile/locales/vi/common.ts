@@ -122,7 +122,7 @@ export const common: Translation<typeof en> = {
     other: 'Hãng khác',
   },
   errors: {
-    offline: 'Bạn đang ngoại tuyến. Hãy kiểm tra kết nối rồi thử lại.',
+    offline: 'Kết nối bị gián đoạn nên chưa có kết quả. Hãy thử lại.',
     invalid_input: 'Một số thông tin chưa hợp lệ.',
     malformed_request: 'Không đọc được yêu cầu. Hãy thử lại.',
     invalid_page: 'Danh sách đã thay đổi. Hãy tải lại.',

@@ -16,7 +16,7 @@ export const photos: Translation<typeof en> = {
   numbered: 'Ảnh {{number}}',
   arrange: 'Sắp xếp ảnh {{number}}',
   remove: 'Xóa ảnh {{number}}',
-  retry: 'Tải lại ảnh {{number}}',
+  retry: 'Thử lại ảnh {{number}}',
   uploading: 'Đang tải ảnh {{number}} lên',
   failed: 'Ảnh {{number}}: {{reason}}',
   unavailable: 'Không tải được ảnh này',
@@ -31,7 +31,7 @@ export const photos: Translation<typeof en> = {
     message: 'Bạn có thể chọn ảnh trong thư viện, hoặc cho phép dùng máy ảnh trong Cài đặt.',
   },
   bothDenied: {
-    title: 'Chưa có quyền dùng máy ảnh và ảnh',
+    title: 'Chưa có quyền dùng máy ảnh và thư viện ảnh',
     message: 'Hãy mở Cài đặt, chọn Chợ Việt, cho phép Máy ảnh hoặc Ảnh rồi quay lại đây.',
   },
   unreadable: {
