@@ -1,5 +1,6 @@
 import './global.css';
 import './lib/configureZod';
+import './lib/spaceBar';
 import { registerRootComponent } from 'expo';
 import { App } from '@/components/shell/App';
 

@@ -17,9 +17,11 @@ export function TotalLine({
   return (
     <View className="flex-row items-center gap-4">
       <View className="flex-1">
-        <Text variant="label">{t('orders.amounts.total')}</Text>
+        <Text variant="label" maxFontSizeMultiplier={1.4}>
+          {t('orders.amounts.total')}
+        </Text>
         {paymentMethod && (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
             {t('checkout.payingBy', { method: t(`common.paymentMethod.${paymentMethod}`) })}
           </Text>
         )}

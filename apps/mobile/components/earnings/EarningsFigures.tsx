@@ -61,7 +61,7 @@ export function EarningsFigures({ earnings }: { earnings: Earnings }) {
           />
         )}
       </Panel>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <FigureCard
           icon="shield-checkmark-outline"
           label={t('payouts.earnings.held')}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { RoundIcon, Text, type IconName } from '@/components/ui';
+import { textColumn } from '@/constants/scalable';
 import type { Tint } from '@/constants/theme';
 
 interface PromiseTileProps {
@@ -17,7 +18,8 @@ function PromiseTile({ icon, tone, title, detail, onPress }: PromiseTileProps) {
     <Pressable
       role="link"
       onPress={onPress}
-      className="min-h-11 flex-1 flex-row items-center gap-2 p-2.5 active:opacity-70"
+      className="min-h-11 flex-row items-center gap-2 p-2.5 active:opacity-70"
+      style={textColumn(120)}
     >
       <RoundIcon name={icon} tone={tone} size={30} />
       <View className="flex-1">
@@ -36,7 +38,7 @@ export function Promises() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View className="flex-row rounded-panel border border-line bg-surface">
+    <View className="flex-row flex-wrap rounded-panel border border-line bg-surface">
       <PromiseTile
         icon="shield-checkmark"
         tone="success"

@@ -32,7 +32,7 @@ function Cover({ listing }: { listing: Card }) {
       )}
       {listing.officialImport && (
         <View className="absolute left-2 right-11 top-2.5">
-          <StatusChip tone="gold" label={t('browse.card.officialImport')} />
+          <StatusChip overPhoto tone="gold" label={t('browse.card.officialImport')} />
         </View>
       )}
     </View>

@@ -35,6 +35,7 @@ function Subject({
   return (
     <View className="border-b border-line bg-surface">
       <ListRow
+        short
         icon={kind === 'listing' ? 'pricetag-outline' : 'receipt-outline'}
         title={title}
         subtitle={

@@ -47,7 +47,7 @@ export function Overview({ summary }: { summary: ListingSummary | undefined }) {
   const business = useSignedInUser().sellerType === 'business';
   return (
     <View className="gap-3">
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <FigureCard
           icon="cube-outline"
           label={t('sell.mine.units')}

@@ -30,7 +30,7 @@ export function NotificationRow({
         <Text variant="small" tone="muted">
           {text}
         </Text>
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="caption" tone="muted">
             {format.dayAndTime(at)}
           </Text>

@@ -15,7 +15,13 @@ function Ribbon({ tone, icon, text }: { tone: Tint; icon: IconName; text: string
       style={{ backgroundColor: tints[tone] }}
     >
       <Icon name={icon} size={14} tone={tone} />
-      <Text variant="caption" weight="semibold" tone={tone} className="shrink">
+      <Text
+        variant="caption"
+        weight="semibold"
+        tone={tone}
+        maxFontSizeMultiplier={1.2}
+        className="shrink"
+      >
         {text}
       </Text>
     </View>

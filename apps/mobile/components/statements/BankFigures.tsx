@@ -17,7 +17,7 @@ export function BankFigures() {
       {(overview) => (
         <>
           <ExpiryWarning overview={overview} />
-          <View className="flex-row gap-3">
+          <View className="flex-row flex-wrap gap-3">
             <FigureCard
               icon="time-outline"
               label={t('bank.overview.waiting')}

@@ -64,7 +64,7 @@ export function ExportPanel({ outgoing, onExported, onShowBatches }: ExportPanel
           </View>
         </Panel>
         <View className="gap-2 md:w-96">
-          <View className="grow flex-row gap-3">
+          <View className="grow flex-row flex-wrap gap-3">
             <FigureCard
               icon="hourglass-outline"
               label={t('payouts.operator.open')}

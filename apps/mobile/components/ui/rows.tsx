@@ -19,19 +19,33 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Stands before the chevron, such as a status chip. */
   trailing?: ReactNode;
+  /** Cuts each text to a line, for a row that does not scroll. */
+  short?: boolean;
   onPress?: () => unknown;
 }
 
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  short,
+  onPress,
+}: ListRowProps) {
   const box = 'min-h-14 flex-row items-center gap-3 px-4 py-2';
+  const lines = short ? 1 : undefined;
   const content = (
     <>
       {icon ? <RoundIcon name={icon} tone={tone} /> : leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <View style={textColumn(80)}>
-          <Text tone={tone === 'danger' ? 'danger' : 'ink'}>{title}</Text>
+          <Text tone={tone === 'danger' ? 'danger' : 'ink'} numberOfLines={lines}>
+            {title}
+          </Text>
           {subtitle ? (
-            <Text variant="small" tone="muted">
+            <Text variant="small" tone="muted" numberOfLines={lines}>
               {subtitle}
             </Text>
           ) : null}

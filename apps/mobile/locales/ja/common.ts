@@ -49,7 +49,7 @@ export const common: Translation<typeof en> = {
   },
   code: {
     label: '6桁のコード',
-    confirmTitle: '認証コードの入力',
+    confirmTitle: '確認コードの入力',
     sentTo: '{{email}} に6桁のコードを送信しました。有効期限は10分です。',
     resend: 'コードを再送信',
     resent: '新しいコードを送信しました',

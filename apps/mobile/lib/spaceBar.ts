@@ -1,0 +1,1 @@
+// On a phone, a keyboard's space bar presses every control by itself.
