@@ -48,14 +48,14 @@ export const brokenText = (page: Page): Promise<string[]> =>
       return false;
     }
 
-    // Longer words are addresses and numbers, which may have to break.
+    // Links, addresses and long numbers may have to break.
     const splitsWord = (node: Node) =>
-      [...(node.textContent ?? '').matchAll(/[\p{Script=Latin}\d¥.,@]+/gu)].some((word) => {
+      [...(node.textContent ?? '').matchAll(/[\p{Script=Latin}\d¥.,@/:-]+/gu)].some((word) => {
         const range = new Range();
         range.setStart(node, word.index);
         range.setEnd(node, word.index + word[0].length);
         const lines = new Set([...range.getClientRects()].map((line) => line.top));
-        return word[0].length <= 10 && lines.size > 1;
+        return /^[^@/:-]{1,10}$/u.test(word[0]) && lines.size > 1;
       });
 
     return shown.flatMap((box) => {

@@ -139,7 +139,11 @@ export function Field({
           className={`min-w-0 flex-1 py-3 web:scroll-mb-16 web:outline-none ${input.multiline ? 'min-h-28' : 'min-h-12'}`}
           style={[inputFont(language), input.style]}
         />
-        {suffix ? <Text tone="muted">{suffix}</Text> : null}
+        {suffix ? (
+          <Text tone="muted" maxFontSizeMultiplier={1.2} className="max-w-[45%]">
+            {suffix}
+          </Text>
+        ) : null}
       </View>
     </Labelled>
   );
