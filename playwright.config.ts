@@ -1,9 +1,10 @@
 import { defineConfig } from '@playwright/test';
+import { picturing } from './e2e/tour/pictures';
 import { findChromium } from './scripts/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: '**/*.spec.ts',
+  testMatch: picturing ? 'tour.spec.ts' : '**/*.spec.ts',
   forbidOnly: Boolean(process.env.CI),
   // A test that passes on a second try is still reported, as flaky.
   retries: process.env.CI ? 2 : 0,

@@ -1,12 +1,11 @@
 import { accountCalls, notificationCalls } from '@marketplace/contract';
-import { expect, freshEmail, jpeg, screenshot, test } from './support';
+import { expect, freshEmail, jpeg, test } from './support';
 
 test('Acceptance 1, Language: a Japanese device starts in Japanese, and Settings switches to Vietnamese', async ({
   open,
 }) => {
   const page = await open('/', { language: null, locale: 'ja-JP' });
   await expect(page.getByRole('radio', { name: '日本語' })).toBeChecked();
-  await screenshot(page, 'language-picker-ja');
   await page.getByRole('button', { name: '続ける' }).click();
   await expect(page.getByRole('tab')).toContainText([
     'ホーム',
@@ -17,7 +16,6 @@ test('Acceptance 1, Language: a Japanese device starts in Japanese, and Settings
   ]);
 
   await page.getByRole('tab', { name: 'マイページ' }).click();
-  await screenshot(page, 'account-guest-ja');
   await page.getByRole('button', { name: '設定', exact: true }).click();
   await page.getByRole('radio', { name: 'Tiếng Việt' }).click();
   await expect(page.getByRole('heading', { name: 'Cài đặt' })).toBeVisible();
@@ -47,13 +45,11 @@ test('a guest signs in by code and lands back where they were', async ({ shop, o
   const page = await open('/account');
   await page.getByRole('button', { name: 'Sign in or join' }).click();
   await page.getByLabel('Email address').fill(email);
-  await screenshot(page, 'sign-in-en');
   await page.getByRole('button', { name: 'Send code' }).click();
   const code = await shop.code(email);
 
   await page.getByLabel('6-digit code').fill(code === '000000' ? '000001' : '000000');
   await expect(page.getByRole('alert')).toHaveText(/wrong or has expired/);
-  await screenshot(page, 'sign-in-code-en');
   await page.getByRole('button', { name: `Use ${code}` }).click();
   await expect(page).toHaveURL('/account');
   await expect(page.getByText(email)).toBeVisible();
@@ -86,7 +82,6 @@ test('the profile, the language and the mail toggles are saved to the account', 
   await page.getByRole('checkbox', { name: 'Vietnamese' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('alert')).toHaveText(/Enter a Japanese number/);
-  await screenshot(page, 'profile-error-en');
   await page.getByLabel('Phone number').fill('０８０－１１１１－２２２２');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
@@ -126,7 +121,6 @@ test('an account is deleted with a fresh code, and the device forgets it', async
   await page.getByRole('button', { name: 'Delete account' }).click();
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await page.getByLabel('6-digit code').fill(await shop.code(buyer.user.email));
-  await screenshot(page, 'delete-account-code-en');
   await page.getByRole('button', { name: 'Delete for good' }).click();
 
   await expect(page.getByText('Your account has been deleted')).toBeVisible();

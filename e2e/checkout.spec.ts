@@ -5,7 +5,7 @@ import {
   orderCalls,
   type Listing,
 } from '@marketplace/contract';
-import { expect, screenshot, test, type Shop } from './support';
+import { expect, test, type Shop } from './support';
 import { button } from './support/selling';
 import { placeAndOpenPayment } from './support/steps';
 
@@ -91,7 +91,6 @@ test('a first-time buyer adds an address by its postal code, and types the phone
   await page.getByLabel('Area and street number').fill('北一条西2-1');
   await button(page, 'Save address').click();
   await expect(page.getByRole('alert')).toContainText('This is required.');
-  await screenshot(page, 'address-form-en');
   await page.getByLabel('Phone for the carrier').fill('080-9876-5432');
   await button(page, 'Save address').click();
 
@@ -124,7 +123,6 @@ test('the address book changes its default and deletes, and checkout can pick an
   await expect(page.getByRole('button', { name: /^Edit/ }).first()).toHaveAccessibleName(
     'Edit: Office',
   );
-  await screenshot(page, 'addresses-en');
   await button(page, 'Edit: Office').click();
   await page.getByLabel('Recipient’s name').fill('Shop');
   await button(page, 'Save address').click();
@@ -150,7 +148,6 @@ test('Acceptance 9, Offline: Checkout opens with Place order disabled and the me
   await button(page, 'Buy now').click();
   await expect(button(page, 'Place order')).toBeDisabled();
   await expect(button(page, 'Place order').locator('..')).toContainText("You're offline");
-  await screenshot(page, 'checkout-offline-en');
 
   await page.context().setOffline(false);
   await expect(button(page, 'Place order')).toBeEnabled();
@@ -168,7 +165,6 @@ test('a changed price, too little stock and a paused listing each say so, and or
   await edit({ priceJpy: 2000 });
   await button(page, 'Place order').click();
   await expect(page.getByText('The total has changed from ¥6,500 to ¥8,500')).toBeVisible();
-  await screenshot(page, 'checkout-total-changed-en');
 
   await edit({ stock: 3 });
   await button(page, 'Place order').click();

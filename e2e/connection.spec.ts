@@ -1,12 +1,11 @@
 import { accountCalls, DAY, orderCalls } from '@marketplace/contract';
 import type { Page } from '@playwright/test';
-import { expect, screenshot, test, type Shop } from './support';
+import { expect, test, type Shop } from './support';
 
 const banner = (page: Page) => page.getByText('No connection. Showing saved pages.');
 
 async function signInAgain(page: Page, shop: Shop, email: string) {
   await expect(page.getByRole('heading', { name: 'Sign in again' })).toHaveCount(1);
-  await screenshot(page, 'session-expired-en');
   await page.getByRole('button', { name: 'Send code' }).click();
   await page.getByLabel('6-digit code').fill(await shop.code(email));
   await expect(page.getByLabel('6-digit code')).toBeHidden();
@@ -23,7 +22,6 @@ test('offline, the banner shows and saving waits; both recover without a restart
   await expect(banner(page)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
   await expect(page.getByText("You're offline")).toBeVisible();
-  await screenshot(page, 'offline-en');
 
   await page.context().setOffline(false);
   await expect(banner(page)).toBeHidden();

@@ -1,5 +1,5 @@
-import { languages, reviewCalls } from '@marketplace/contract';
-import { expect, jpeg, screenshot, test } from './support';
+import { reviewCalls } from '@marketplace/contract';
+import { expect, jpeg, test } from './support';
 
 test('Acceptance 8, Dispute: a "not received" dispute reaches the queue, and Refund refunds the order', async ({
   shop,
@@ -14,7 +14,6 @@ test('Acceptance 8, Dispute: a "not received" dispute reaches the queue, and Ref
   await page.getByRole('button', { name: 'Choose photos' }).click();
   await (await chooser).setFiles(await jpeg());
   await expect(page.getByRole('button', { name: /Remove/ })).toBeVisible();
-  await screenshot(page, 'dispute-form-en');
   await page.getByRole('button', { name: 'Open dispute' }).click();
   await expect(page.getByText('Under review')).toBeVisible();
   const disputePath = new URL(page.url()).pathname;
@@ -26,14 +25,11 @@ test('Acceptance 8, Dispute: a "not received" dispute reaches the queue, and Ref
   await sellersPage.getByRole('button', { name: 'Câu có sẵn' }).click();
   await sellersPage.getByRole('button', { name: 'Mình đồng ý hoàn tiền.' }).click();
   await expect(sellersPage.getByText(/^Người bán · /)).toBeVisible();
-  await screenshot(sellersPage, 'dispute-vi');
 
   const desk = await open('/console/disputes', { as: await shop.user('operator') });
-  await screenshot(desk, 'dispute-queue-en');
   await desk.getByRole('button', { name: order.titleSnapshot }).last().click();
   await expect(desk.getByText('I agree to a refund.')).toBeVisible();
   await desk.setViewportSize({ width: 1280, height: 900 });
-  await screenshot(desk, 'dispute-case-wide-en');
   await desk.getByRole('button', { name: 'Refund the buyer' }).click();
   const dialog = desk.getByRole('dialog');
   await dialog.getByRole('radio', { name: 'The seller agreed to a refund' }).click();
@@ -57,18 +53,15 @@ test('a Japanese buyer and a Vietnamese seller talk in phrases, until one blocks
   });
   await expect(buyersPage.getByText('アプリ外での支払いは保護されません')).toBeVisible();
   await buyersPage.getByRole('button', { name: '定型文' }).click();
-  await screenshot(buyersPage, 'phrases-ja');
   await buyersPage.getByRole('button', { name: '賞味期限はいつですか？' }).click();
   await expect(buyersPage.getByText(/^購入者 · /)).toBeVisible();
 
   const sellersPage = await open('/messages', { as: seller, language: 'vi' });
   await expect(sellersPage.getByText('1 mới')).toBeVisible();
-  await screenshot(sellersPage, 'conversations-vi');
   await sellersPage.getByRole('button', { name: /Hạn sử dụng đến khi nào/ }).click();
   await sellersPage.getByLabel('Viết tin nhắn').fill('<b>2027-12-01</b>');
   await sellersPage.getByRole('button', { name: 'Gửi', exact: true }).click();
   await expect(buyersPage.getByText('<b>2027-12-01</b>')).toBeVisible();
-  await screenshot(buyersPage, 'conversation-ja');
 
   await sellersPage.getByRole('button', { name: 'Chặn' }).click();
   await sellersPage.getByRole('dialog').getByRole('button', { name: 'Chặn' }).click();
@@ -79,12 +72,6 @@ test('a Japanese buyer and a Vietnamese seller talk in phrases, until one blocks
 
 test('a buyer reviews a completed order, once', async ({ shop, open }) => {
   const { buyer, seller, order } = await shop.sale('completed');
-  for (const language of languages) {
-    await screenshot(
-      await open(`/orders/${order.id}/review`, { as: buyer, language }),
-      `review-${language}`,
-    );
-  }
   const page = await open(`/orders/${order.id}`, { as: buyer, language: 'en' });
   await page.getByRole('button', { name: 'Leave review' }).click();
   await page.getByLabel('Comment').fill('Well packed');

@@ -1,5 +1,5 @@
 import { DAY, listingCalls } from '@marketplace/contract';
-import { expect, screenshot, test } from './support';
+import { expect, test } from './support';
 import {
   button,
   expectUploadsDone,
@@ -22,7 +22,6 @@ test('a draft survives failed uploads and a restart, and waits while offline', a
   await button(page, 'Next').click();
   await button(page, 'Publish').click();
   await expect(button(page, 'Retry photo 2')).toBeVisible();
-  await screenshot(page, 'sell-upload-failed');
 
   await page.unroute('**/api/media');
   await button(page, 'Retry photo 1').click();

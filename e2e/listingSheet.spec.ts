@@ -1,7 +1,7 @@
 import { listingCalls, sheetCalls } from '@marketplace/contract';
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { expect, jpeg, screenshot, test } from './support';
+import { expect, jpeg, test } from './support';
 
 type File = { name: string; mimeType: string; buffer: Buffer };
 
@@ -53,7 +53,6 @@ test('a business goes from a sheet to published listings', async ({ shop, open }
   await expect(page.getByText('holiday.jpg')).toBeVisible();
   await page.getByRole('button', { name: 'Publish 2 listings' }).waitFor();
   await expect(page.getByText('3 of 3 attached')).toBeVisible();
-  await screenshot(page, 'sheet-photos');
 
   await page.getByRole('button', { name: 'Publish 2 listings' }).click();
   await expect(page.getByText('2 listings published')).toBeVisible();
@@ -87,7 +86,6 @@ test('an export is edited, dropped on the page, previewed and applied in a wide 
   await expect(page.getByText('1 published listing would change')).toBeVisible();
   await expect(page.getByText('¥1,800')).toBeVisible();
   expect(await current()).toMatchObject({ priceJpy: 1500, stock: 5 });
-  await screenshot(page, 'sheet-preview-wide');
 
   await page.getByRole('button', { name: 'Apply the changes' }).click();
   await expect(page.getByText('1 listing updated')).toBeVisible();

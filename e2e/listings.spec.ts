@@ -1,5 +1,5 @@
 import { listingCalls, reportCalls, sellerCalls, type Listing } from '@marketplace/contract';
-import { expect, screenshot, test, type Actor, type Shop } from './support';
+import { expect, test, type Actor, type Shop } from './support';
 import { button, field } from './support/selling';
 
 const current = (shop: Shop, { id }: Listing) => shop.api(listingCalls.get, { params: { id } });
@@ -132,7 +132,6 @@ test('a Japanese reader sees the original, the seller’s translation, food fact
   await expect.poll(width).toBeGreaterThan(600);
   await button(page, '次の写真').click();
   await expect(page.getByRole('dialog').getByText('写真 2/2')).toBeVisible();
-  await screenshot(page, 'listing-viewer');
 });
 
 test('an edit opened at stock 5 keeps a sale of 2, and a changed count is a conflict that shows 3', async ({
@@ -163,7 +162,6 @@ test('an edit opened at stock 5 keeps a sale of 2, and a changed count is a conf
   const { page, listing } = await editWhileTwoSell('Stock', '10');
   await expect(page.getByText('Stock is now 3')).toBeVisible();
   await expect(field(page, 'Stock')).toHaveValue('10');
-  await screenshot(page, 'sell-conflict');
   await button(page, 'Next').click();
   await button(page, 'Save changes').click();
   await expect(page).toHaveURL(`/listings/${listing.id}`);
@@ -239,7 +237,6 @@ test('My listings restocks, pauses, says why one is hidden and which order block
 
   await page.getByRole('tab', { name: /^Hidden/ }).click();
   await expect(page.getByText('Please show the label')).toBeVisible();
-  await screenshot(page, 'mine-hidden');
   await page.getByRole('tab', { name: /^Active/ }).click();
   await choose('Delete');
   await page

@@ -1,6 +1,6 @@
 import { listingCalls, reportCalls } from '@marketplace/contract';
 import type { Page } from '@playwright/test';
-import { expect, screenshot, test } from './support';
+import { expect, test } from './support';
 
 const confirm = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name }).click();
@@ -22,7 +22,6 @@ test('Acceptance 12, Reports: three users report a listing, which leaves Search 
       await page.getByRole('button', { name: 'Send report' }).click();
       await expect(page.getByRole('alert')).toHaveText(/required/);
       await page.getByRole('textbox', { name: 'Reason' }).fill('The photo is from another shop');
-      await screenshot(page, 'report-listing');
     }
     await page.getByRole('button', { name: 'Send report' }).click();
     await expect(page.getByText('Thank you for telling us')).toBeVisible();
@@ -32,14 +31,11 @@ test('Acceptance 12, Reports: three users report a listing, which leaves Search 
   await expect(searcher.getByText('No items match')).toBeVisible();
 
   const desk = await open('/console', { as: await shop.user('operator') });
-  await screenshot(desk, 'console-en');
   await desk.getByRole('button', { name: /^Reported listings/ }).click();
   const queued = desk.getByRole('button', { name: new RegExp(`${title}.*Reports: 3.*Hidden`) });
   await expect(queued).toBeVisible();
-  await screenshot(desk, 'queue-reports');
   await queued.click();
   await expect(desk.getByText('The photo is from another shop')).toBeVisible();
-  await screenshot(desk, 'case-report');
   await desk.getByRole('button', { name: 'Keep' }).click();
   await confirm(desk, 'Keep');
   await expect(desk).toHaveURL('/console/reports');
@@ -76,7 +72,6 @@ test('an operator looks a seller up, suspends them, and reads it in the log', as
   await desk.getByRole('searchbox').fill(seller.user.email);
   await desk.getByRole('searchbox').press('Enter');
   await expect(desk.getByText(`#${order.number}`)).toBeVisible();
-  await screenshot(desk, 'lookup');
 
   await desk.getByRole('button', { name: 'Suspend seller' }).click();
   await desk.getByRole('textbox', { name: 'Reason' }).fill('Sold counterfeits twice');
@@ -92,5 +87,4 @@ test('an operator looks a seller up, suspends them, and reads it in the log', as
       name: `Suspended a seller ${seller.user.displayName} · Sold counterfeits twice`,
     }),
   ).toBeVisible();
-  await screenshot(desk, 'operator-log');
 });

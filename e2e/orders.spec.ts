@@ -1,6 +1,6 @@
 import { DAY, listingCalls, orderCalls, type NewOrder } from '@marketplace/contract';
 import type { Page } from '@playwright/test';
-import { expect, screenshot, test, type Shop } from './support';
+import { expect, test, type Shop } from './support';
 import { button } from './support/selling';
 
 const permissions = ['clipboard-read', 'clipboard-write'];
@@ -35,7 +35,6 @@ test('Acceptance 6, Convenience-store expiry: unpaid for 3 days, it is cancelled
   await expect(page.getByText(/Payment is due by .* Japan time/)).toBeVisible();
   await button(page, 'Show the clerk in Japanese').click();
   await expect(page.getByRole('dialog')).toContainText(/受付番号\d{6}電話番号\d{11}金額2,000円/);
-  await screenshot(page, 'clerk-card-en');
   await button(page, 'Close').click();
   expect(await listing()).toMatchObject({ status: 'sold_out', stock: 0 });
 
@@ -58,7 +57,6 @@ test('Acceptance 7, Shipping and completion: tracking, Confirm receipt, then Lea
   await sales.getByLabel('Tracking number', { exact: true }).fill('4444-1375-8704');
   await button(sales, 'Mark as shipped').click();
   await expect(sales.getByRole('alert')).toContainText('not a tracking number of that carrier');
-  await screenshot(sales, 'ship-en');
   await sales.getByLabel('Tracking number', { exact: true }).fill('４４４４－１３７５－８７０３');
   await button(sales, 'Mark as shipped').click();
   await expect(sales.getByText('Waiting for the buyer to confirm receipt')).toBeVisible();
@@ -81,7 +79,6 @@ test('a declined card is retried by PayPay within the countdown', async ({ shop,
   await expect(page.getByRole('timer')).toContainText(/2\d:\d\d/);
   await button(await openPayment(page), 'Simulate a decline').click();
   await expect(page.getByText('The payment did not go through')).toBeVisible();
-  await screenshot(page, 'order-declined-en');
 
   await page.getByRole('radio', { name: 'PayPay' }).click();
   const payment = await openPayment(page);

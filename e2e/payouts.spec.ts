@@ -1,7 +1,7 @@
 import { DAY, orderCalls, payoutCalls } from '@marketplace/contract';
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { expect, screenshot, test, type Actor, type Shop } from './support';
+import { expect, test, type Actor, type Shop } from './support';
 import { button, field } from './support/selling';
 
 const WIDE = { viewport: { width: 1280, height: 800 } };
@@ -39,12 +39,10 @@ test('from a Yucho account to a payout, with one failure on the way', async ({ s
   await button(page, /Payout account/).click();
   await fillYucho(page, '阮 文 安');
   await expect(page.getByText('Kanji cannot be used')).toBeVisible();
-  await screenshot(page, 'payout-account-error');
   await fillYucho(page, 'ぐえん ゔぁん あん');
   await expect(page.getByText('四〇八 (408)')).toBeVisible();
   await expect(page.getByText('1234567', { exact: true })).toBeVisible();
   await expect(page.getByText('ｸﾞｴﾝ ｳﾞｱﾝ ｱﾝ', { exact: true })).toBeVisible();
-  await screenshot(page, 'payout-account-review');
   await withCode(shop, seller, page, 'Save this account');
   await expect(page.getByText('•••4567', { exact: true })).toBeVisible();
 
@@ -52,7 +50,6 @@ test('from a Yucho account to a payout, with one failure on the way', async ({ s
   const desk = await open('/console/payouts', { as: operator, ...WIDE });
   const line = desk.getByRole('group', { name: seller.user.displayName });
   await expect(line).toContainText('Verified as Nguyễn Thị Lan');
-  await screenshot(desk, 'operator-payouts-wide');
   const exportFile = () =>
     downloaded(desk, () =>
       withCode(shop, operator, desk, 'Export bank file', 'Freeze and download'),
@@ -63,7 +60,6 @@ test('from a Yucho account to a payout, with one failure on the way', async ({ s
   await button(desk, 'Download again').click();
   await expect(desk.getByText('uploading it again pays everyone twice')).toBeVisible();
   expect(await downloaded(desk, () => withCode(shop, operator, desk, 'Continue'))).toEqual(file);
-  await screenshot(desk, 'operator-batch-wide');
 
   await line.getByRole('button', { name: 'Failed…' }).click();
   await desk.getByRole('radio', { name: 'The holder’s name differs' }).click();
@@ -72,7 +68,6 @@ test('from a Yucho account to a payout, with one failure on the way', async ({ s
 
   await page.goto('/earnings');
   await expect(page.getByText('Enter it exactly as your passbook spells it')).toBeVisible();
-  await screenshot(page, 'earnings-failed');
   await button(page, /Correct the account/).click();
   await fillYucho(page, 'Nguyễn Thị Lan');
   await withCode(shop, seller, page, 'Save this account');
@@ -89,7 +84,6 @@ test('from a Yucho account to a payout, with one failure on the way', async ({ s
   await page.goto('/earnings');
   await page.getByRole('tab', { name: 'History' }).click();
   await expect(button(page, /Failed.*went back to your balance/)).toBeVisible();
-  await screenshot(page, 'earnings-history');
   await button(page, /¥1,850.*Sent/).click();
   const statement = await downloaded(page, () => button(page, /^Download the statement/).click());
   expect(String(statement)).toMatch(/Total,+2000,150,1850/);
@@ -118,11 +112,9 @@ test('a konbini refund goes to a bank found by search, and Finance shows it wait
   await button(page, 'Branch: Choose').click();
   await page.getByRole('searchbox').fill('shinjuku');
   await expect(page.getByRole('radio').first()).toContainText('新宿');
-  await screenshot(page, 'branch-search');
   await page.getByRole('radio').first().click();
   await field(page, 'Account number').fill('0012345');
   await field(page, 'Holder’s name').fill('サトウ ハナコ');
-  await screenshot(page, 'refund-other-bank');
   await button(page, 'Check the details').click();
   await withCode(shop, buyer, page, 'Save this account');
   await expect(page.getByText('On its way')).toBeVisible();
@@ -135,24 +127,20 @@ test('a konbini refund goes to a bank found by search, and Finance shows it wait
   await button(desk, 'Record a movement').click();
   await field(desk, 'Amount').fill('4,000');
   await field(desk, 'Note for the log').fill('January’s card sales');
-  await screenshot(desk, 'operator-movement');
   await button(desk, 'Save').click();
   await expect(desk.getByRole('dialog')).toBeHidden();
   expect(await bankJpy()).toBe(before + 4000);
-  await screenshot(desk, 'operator-finance-wide');
   await waiting.click();
   await button(desk, 'Pause outgoing money').click();
   await field(desk, 'Reason').fill('Checking the books');
   await button(desk, 'Confirm').click();
   await expect(button(desk, 'Export bank file')).toBeDisabled();
   await desk.setViewportSize({ width: 390, height: 844 });
-  await screenshot(desk, 'operator-payouts-paused');
   await button(desk, 'Resume outgoing money').click();
   await desk.getByRole('dialog').getByRole('button', { name: 'Resume outgoing money' }).click();
   await withCode(shop, operator, desk, 'Export bank file', 'Freeze and download');
   const line = desk.getByRole('group', { name: buyer.user.displayName });
   await expect(line).toContainText('Awaiting result');
-  await screenshot(desk, 'operator-batch');
   await line.getByRole('button', { name: 'Mark sent' }).click();
   await expect(line.getByRole('button', { name: 'Bounced…' })).toBeVisible();
   await page.reload();

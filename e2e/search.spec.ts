@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, screenshot, test } from './support';
+import { expect, test } from './support';
 
 const field = (page: Page) => page.getByRole('searchbox');
 const card = (page: Page, title: string) => page.getByRole('link', { name: title });
@@ -59,7 +59,6 @@ test('filters narrow, show as chips, and are reset when nothing matches', async 
   await page.getByLabel('Maximum price').fill('');
   await page.getByRole('button', { name: 'Apply' }).click();
   await expect(page.getByText('No items match')).toBeVisible();
-  await screenshot(page, 'search-no-match');
 
   await page.getByRole('button', { name: 'Remove filter: From ¥2,500' }).click();
   await expect(flutes).toHaveText([/Sáo trúc cũ/]);
@@ -160,7 +159,6 @@ test("an operator's addition finds a listing already published", async ({ shop, 
   await page.getByLabel('Japanese').fill('チェーハム、トレ');
   await add.click();
   await expect(page.getByText('チェーハム, トレ')).toBeVisible();
-  await screenshot(page, 'operator-glossary');
 
   await expect(card(await open('/search?q=チェーハム'), 'Tré Bình Định')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { accountCalls, languages, reviewCalls, sellerCalls } from '@marketplace/contract';
 import type { Page } from '@playwright/test';
-import { expect, freshEmail, screenshot, test } from './support';
+import { expect, freshEmail, test } from './support';
 import { button, field } from './support/selling';
 import {
   approve,
@@ -31,48 +31,40 @@ test('an individual goes from a new account, through one rejection, to a publish
   const page = await open('/sell');
   await signIn(page, shop, freshEmail('individual'));
   await expect(page.getByText(/Some residence statuses/)).toBeVisible();
-  await screenshot(page, 'verification-1-kind');
   await button(page, 'Next').click();
 
   await field(page, 'Date of birth').fill('2020/1/1');
   await button(page, 'Next').click();
   await expect(page.getByRole('alert')).toHaveText([/required/, /18 or older/]);
   await giveDetails(page, 'Trần Văn Minh');
-  await screenshot(page, 'verification-2-details');
   await button(page, 'Next').click();
 
   await page.getByRole('radio', { name: 'My Number card' }).click();
   await expect(page.getByText('Front again, at an angle')).toBeVisible();
   await expect(page.getByText('Back', { exact: true })).toHaveCount(0);
-  await screenshot(page, 'verification-3-id');
   await photographId(page);
   await button(page, 'Next').click();
   await choosePhoto(page);
   await expect(page.getByRole('button', { name: 'Submit for review' })).toBeEnabled();
-  await screenshot(page, 'verification-4-selfie');
 
   await page.context().setOffline(true);
   await expect(page.getByRole('button', { name: 'Submit for review' })).toBeDisabled();
   await expect(page.getByText("You're offline", { exact: true })).toBeVisible();
   await page.context().setOffline(false);
   await submitApplication(page);
-  await screenshot(page, 'verification-5-pending');
 
   const desk = await open('/console', { as: await shop.user('operator') });
   await openNewestCase(desk, /Individual/);
   await expect(desk.getByText('Trần Văn Minh')).toBeVisible();
-  await screenshot(desk, 'case-identity-phone');
   await desk.getByRole('button', { name: 'Selfie' }).click();
   await button(desk, 'Close').click();
   await button(desk, 'Reject').click();
   await desk.getByRole('radio', { name: /The selfie is unclear/ }).click();
-  await screenshot(desk, 'case-identity-reject');
   await desk.getByRole('dialog').getByRole('button', { name: 'Reject' }).click();
   await expect(desk).toHaveURL('/console/verifications');
 
   await page.reload();
   await expect(page.getByText(/The selfie is unclear/)).toBeVisible();
-  await screenshot(page, 'verification-6-rejected');
   await button(page, 'Fix and resubmit').click();
   await button(page, 'Next').click();
   await expect(page.getByLabel('Legal name')).toHaveValue('Trần Văn Minh');
@@ -119,7 +111,6 @@ test('a business goes from a new account to a listing with an approved badge', a
   await field(page, 'Returns terms').fill('未開封なら到着後8日以内');
   await button(page, 'Next').click();
   await expect(page.getByRole('alert')).toHaveText(/could be a My Number/);
-  await screenshot(page, 'verification-business');
 
   // A restart keeps what was typed, but for the twelve digits.
   await page.reload();
@@ -140,10 +131,8 @@ test('a business goes from a new account to a listing with an approved badge', a
     as: await shop.user('operator'),
     viewport: { width: 1280, height: 800 },
   });
-  await screenshot(desk, 'wide-console');
   await openNewestCase(desk, /Business/);
   await expect(desk.getByText('7000012050002')).toBeVisible();
-  await screenshot(desk, 'wide-case-identity');
   await approve(desk);
 
   await page.reload();
@@ -153,7 +142,6 @@ test('a business goes from a new account to a listing with an approved badge', a
   await button(page, 'Publish').click();
   await expect(page.getByRole('checkbox', { name: /Cà phê Buôn Ma Thuột/ })).toBeChecked();
   const listingLink = `/listings/${new URL(page.url()).searchParams.get('listingId')}`;
-  await screenshot(page, 'import-1-listings');
   await button(page, 'Next').click();
   await field(page, 'Importer’s name').fill('サイゴン商事');
   await field(page, 'Customs permit number').fill('123 4567 8900');
@@ -162,7 +150,6 @@ test('a business goes from a new account to a listing with an approved badge', a
   await expect(page.getByRole('button', { name: 'Remove photo 1' })).toHaveCount(1);
   await button(page, 'Ask for the badge').click();
   await expect(page.getByText('This is required.')).toBeVisible();
-  await screenshot(page, 'import-2-papers');
   await field(page, 'Food import notification number').fill('24001234560');
   await button(page, 'Ask for the badge').click();
   await expect(page.getByText('Your papers are with an operator')).toBeVisible();
@@ -174,7 +161,6 @@ test('a business goes from a new account to a listing with an approved badge', a
 
   await openNewestCase(desk, /Official import/);
   await expect(desk.getByText('12345678900')).toBeVisible();
-  await screenshot(desk, 'wide-case-import');
   await approve(desk);
 
   await guest.reload();
@@ -204,7 +190,6 @@ test('a business edits its disclosure, and anyone reads it on its page', async (
   for (const language of languages) {
     const page = await open(link, { language });
     await expect(page.getByText('Bình gốm Bát Tràng')).toBeVisible();
-    await screenshot(page, `seller-${language}`);
     await page.getByRole('tab').nth(1).click();
     await expect(page.getByText('Đóng gói cẩn thận')).toBeVisible();
     await page.getByRole('tab').nth(2).click();
@@ -233,6 +218,5 @@ test('a seller reads a preset rejection in their own language', async ({ shop, o
     await operator.api(sellerCalls.reject, { params: { id }, body: { reason: 'details_differ' } });
     const page = await open('/verification', { as: user });
     await expect(page.getByText(reason)).toBeVisible();
-    await screenshot(page, `verification-rejected-${language}`);
   }
 });

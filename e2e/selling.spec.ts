@@ -1,5 +1,5 @@
 import { listingCalls, orderCalls } from '@marketplace/contract';
-import { expect, jpeg, screenshot, test } from './support';
+import { expect, jpeg, test } from './support';
 import {
   button,
   choosePhotos,
@@ -55,7 +55,6 @@ test('Acceptance 4, Price validation: ¥100 shows an error and blocks progress',
   await button(page, 'Next').click();
   await expect(page.getByText('The price must be from ¥300 to ¥9,999,999.')).toBeVisible();
   await expect(button(page, 'Publish')).toHaveCount(0);
-  await screenshot(page, 'sell-price-error');
 
   await field(page, 'Price').fill('1e3');
   await expect(page.getByText('Enter a whole number, such as 2500.')).toBeVisible();
@@ -119,7 +118,6 @@ test('the camera takes several shots in a row, and any photo can be the cover', 
   await expect(page.getByText('1 of 10 taken')).toBeVisible();
   await button(page, 'Shutter').click();
   await expect(page.getByText('2 of 10 taken')).toBeVisible();
-  await screenshot(page, 'sell-camera');
   await button(page, 'Done').click();
   await expectUploadsDone(page);
 
@@ -160,7 +158,6 @@ test('a file that is no usable photo gets a clear error, and the rest of the dra
     /Photo 4: The photo is damaged/,
     /Photo 5: A photo may have at most 30 MB/,
   ]);
-  await screenshot(page, 'sell-bad-photos');
 
   await choosePhotos(page, [
     { name: 'list.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF') },

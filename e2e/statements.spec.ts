@@ -9,7 +9,7 @@ import {
 } from '@marketplace/contract';
 import type { Page } from '@playwright/test';
 import { randomInt } from 'node:crypto';
-import { expect, screenshot, test } from './support';
+import { expect, test } from './support';
 import type { Shop } from './support/Shop';
 
 const WIDE = { width: 1280, height: 800 };
@@ -71,7 +71,6 @@ test('a credit with a mistyped reference is assigned from suspense', async ({ sh
   await expect(likeliest).toContainText(`Order ${order.number}`);
   await expect(likeliest).toContainText('Similar reference');
   await likeliest.click();
-  await screenshot(desk, 'suspense-assign-en');
   await desk.getByRole('button', { name: 'Assign to this order' }).click();
   await expect(desk.getByText('Paid in full')).toBeVisible();
 
@@ -87,7 +86,6 @@ test('an unreadable file is refused by row, and the sample imports and is undone
   const desk = await open('/console/statements', { as: await shop.user('operator') });
   await upload(desk, await statementOf(shop, ['ﾚ', 100], ['ﾚ', '35.5']));
   await expect(desk.getByText('Row 3: “35.5” is not an amount in yen.')).toBeVisible();
-  await screenshot(desk, 'statements-refused-en');
 
   const download = desk.waitForEvent('download');
   await desk.getByRole('button', { name: 'Download a sample statement' }).click();
@@ -118,7 +116,6 @@ test('a chargeback is recorded, and the marketplace bears it', async ({ shop, op
   await desk.getByRole('button', { name: 'Decide who bears it' }).click();
   await desk.getByRole('radio', { name: /^The marketplace bears it/ }).click();
   await desk.getByLabel('Reason').fill('A stolen card; the seller shipped in good faith.');
-  await screenshot(desk, 'reversal-decide-en');
   await desk.getByRole('button', { name: 'Confirm' }).click();
   await expect(desk.getByText('No reversal is waiting')).toBeVisible();
   await desk.getByRole('tab', { name: 'Decided' }).click();
@@ -153,10 +150,8 @@ test('the three screens show their cases in each language, narrow and wide', asy
         language,
       });
       await expect(desk.getByText(amount).first()).toBeVisible();
-      await screenshot(desk, `${name}-${language}`);
       await desk.setViewportSize(WIDE);
       await expect(desk.getByText(amount).first()).toBeInViewport();
-      if (language === 'en') await screenshot(desk, `${name}-wide`);
       await desk.close();
     }
   }

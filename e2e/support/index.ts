@@ -1,5 +1,4 @@
 export { expect } from '@playwright/test';
 export { test } from './fixtures';
 export { jpeg } from './photos';
-export { screenshot } from './screenshot';
 export { freshEmail, type Actor, type Shop } from './Shop';
