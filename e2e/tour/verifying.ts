@@ -50,7 +50,7 @@ export const verifying: Chapter = async ({ shop, visit, newcomer, words }) => {
 
   const { id } = found((await as.api(sellerCalls.myVerification)).verification ?? undefined);
   const operator = await shop.user('operator');
-  await operator.api(sellerCalls.reject, { params: { id }, body: { reason: 'unreadable' } });
+  await operator.api(sellerCalls.reject, { params: { id }, body: { reason: 'id_unreadable' } });
   await applicant.go('/verification');
   await applicant.see('verification-rejected');
 };

@@ -11,14 +11,14 @@ export function LineSummary({ line }: { line: StatementLine }) {
   return (
     <View className="flex-row gap-3">
       <View className="flex-1">
-        <Text selectable weight="semibold">
+        <Text selectable weight="semibold" maxFontSizeMultiplier={1.5}>
           {line.text || t('bank.noPayer')}
         </Text>
-        <Text variant="small" tone="muted">
+        <Text variant="small" tone="muted" maxFontSizeMultiplier={1.5}>
           {format.day(line.day)} · {t('bank.row', { row: line.row })}
         </Text>
       </View>
-      <Text variant="heading" tone={isCorrection ? 'danger' : 'ink'}>
+      <Text variant="heading" tone={isCorrection ? 'danger' : 'ink'} maxFontSizeMultiplier={1.5}>
         {format.yen(isCorrection ? -line.amountJpy : line.amountJpy)}
       </Text>
     </View>

@@ -52,8 +52,8 @@ export function PressablePanel({ role = 'button', className, ...props }: Pressab
 /** The pale red band that heads a section. `children` stand at its end. */
 export function SectionBand({ title, children }: { title: string; children?: ReactNode }) {
   return (
-    <View className="min-h-10 flex-row items-center gap-2 bg-brand-soft px-4">
-      <Text role="heading" variant="label" tone="danger" className="flex-1 py-2">
+    <View className="min-h-10 flex-row flex-wrap content-center items-center gap-x-2 bg-brand-soft px-4">
+      <Text role="heading" variant="label" tone="danger" className="py-2" style={textColumn(100)}>
         {title}
       </Text>
       {children}
