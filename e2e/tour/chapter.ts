@@ -26,6 +26,6 @@ export function createTour(shop: Shop, open: Open, language: Language) {
 
 type VisitOptions = OpenOptions & { onLaptop?: boolean };
 
-export type Tour = ReturnType<typeof createTour>;
+type Tour = ReturnType<typeof createTour>;
 
 export type Chapter = (tour: Tour) => Promise<void>;
