@@ -1,6 +1,7 @@
 import type { BankAccount, Payment } from '@marketplace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button, CopyRow, Divider, Notice, Panel, Text } from '@/components/ui';
 import { useJapaneseLabel } from '@/hooks/orders/useJapaneseLabel';
 import { useFormat } from '@/hooks/useFormat';
@@ -18,7 +19,7 @@ export function BankInstructions({ account, referenceCode, payment }: BankInstru
   const format = useFormat();
   const navigation = useNavigation();
   const withJapanese = useJapaneseLabel();
-  const label = (field: 'bank' | 'branch' | 'number' | 'holder') =>
+  const label = (field: 'bank' | 'branch' | 'type' | 'number' | 'holder') =>
     withJapanese(t(`payments.bank.${field}`), japanese.bank[field]);
   const { receivedJpy, missingJpy } = payment;
   return (
@@ -47,10 +48,13 @@ export function BankInstructions({ account, referenceCode, payment }: BankInstru
         value={`${account.branch} (${account.branchCode})`}
         copyText={account.branch}
       />
-      <CopyRow
-        label={`${label('number')} · ${t(`common.accountType.${account.type}`)}`}
-        value={account.number}
-      />
+      <View>
+        <Text variant="small" tone="muted">
+          {label('type')}
+        </Text>
+        <Text variant="heading">{t(`common.accountType.${account.type}`)}</Text>
+      </View>
+      <CopyRow label={label('number')} value={account.number} />
       <CopyRow
         label={label('holder')}
         value={account.holderKana.normalize('NFKC')}

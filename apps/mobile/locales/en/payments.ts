@@ -44,6 +44,7 @@ export const payments = {
     bank: 'Bank',
     branch: 'Branch',
     number: 'Account number',
+    type: 'Account type',
     holder: 'Account holder',
     reference: 'Reference code',
     whereTitle: 'Type the reference before your name',

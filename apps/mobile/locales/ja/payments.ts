@@ -47,6 +47,7 @@ export const payments: Translation<typeof en> = {
     bank: '銀行名',
     branch: '支店名',
     number: '口座番号',
+    type: '口座種別',
     holder: '口座名義',
     reference: '照合番号',
     whereTitle: 'お名前の前に照合番号を入力してください',

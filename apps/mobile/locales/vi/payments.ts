@@ -47,6 +47,7 @@ export const payments: Translation<typeof en> = {
     bank: 'Ngân hàng',
     branch: 'Chi nhánh',
     number: 'Số tài khoản',
+    type: 'Loại tài khoản',
     holder: 'Chủ tài khoản',
     reference: 'Mã tham chiếu',
     whereTitle: 'Nhập mã tham chiếu trước tên của bạn',
