@@ -1,4 +1,5 @@
 import {
+  favouriteCalls,
   refusals,
   serviceCalls,
   type Answer,
@@ -83,5 +84,6 @@ export const fakeApi = {
     routes = [];
     received = [];
     fakeApi.answer(serviceCalls.health, { status: 'ok', mode: 'production' });
+    fakeApi.answer(favouriteCalls.ids, { listingIds: [] });
   },
 };
