@@ -20,7 +20,7 @@ function useBatches(run: (record: (batch: BatchOutcome) => void) => Promise<void
         setOutcome((sum) => ({ done: sum.done + done, failures: [...sum.failures, ...failures] })),
       ),
     onSuccess: () => haptics.success(),
-    onSettled: () => invalidate(),
+    onSettled: () => void invalidate(),
   });
   return { action, outcome, clear: () => setOutcome(NOTHING) };
 }

@@ -42,7 +42,8 @@ export function useNamedPhotos(wanted: SheetProgress['photos']) {
       }
       await Promise.all(Array.from({ length: UPLOADS_AT_ONCE }, work));
     },
-    onSettled: () => invalidate(),
+    // Not awaited: a slow answer for another screen must not keep this one busy.
+    onSettled: () => void invalidate(),
   });
 
   function add(photos: NamedPhoto[]) {
