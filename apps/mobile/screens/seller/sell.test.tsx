@@ -201,7 +201,8 @@ test('a sold-out listing says so, reads blank allergens as not stated, and enlar
   fakeApi.answer(listingCalls.get, listing);
   await renderApp(`/listings/${listing.id}`, { user: null, language: 'ja' });
   expect(await screen.findByText('この商品は売り切れです。')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: '売り切れ' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: '購入手続きへ' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'ほかの商品を見る' })).toBeEnabled();
   expect(screen.getByText('記載なし')).toBeOnTheScreen();
   await press('拡大：写真 1/2');
   expect(await screen.findByRole('button', { name: '次の写真' })).toBeEnabled();
