@@ -71,6 +71,15 @@ test('10,000 rows are taken', async () => {
   expect([drafts.length, errors.length, drafts.at(-1).productCode]).toEqual([10_000, 0, 'P9999']);
 }, 120_000);
 
+test("a trader's own grouping beside our category is left out, and named", async () => {
+  const { drafts, errors, ignoredColumns } = await send(
+    await shop.business(),
+    'Tên hàng,Nhóm hàng,Danh mục,Tình trạng,Giá bán,Phí ship,SL,Gửi từ\nLạc rang,Kệ 3,Nông sản,Mới,900,0,5,Osaka',
+  );
+  expect({ errors, ignoredColumns }).toEqual({ errors: [], ignoredColumns: ['Nhóm hàng'] });
+  expect(drafts).toMatchObject([{ category: 'agriculture', stock: 5 }]);
+});
+
 test("a price list under a trader's own headings is read, and searched by code or title", async () => {
   const seller = await shop.business();
   const { errors, ignoredColumns } = await send(

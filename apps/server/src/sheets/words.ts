@@ -149,13 +149,19 @@ const otherHeadings: Partial<Record<SheetColumn, string[]>> = {
   productCode: ['SKU', 'mã hàng', 'mã SP', '品番', '商品番号', '商品管理番号'],
   title: ['name', 'product name', 'tên sản phẩm', 'tên hàng', 'タイトル', '品名'],
   description: ['mô tả sản phẩm', '説明', '商品の説明'],
-  category: ['カテゴリ', '分類', '商品分類', 'nhóm hàng', 'loại hàng', 'ngành hàng'],
+  category: ['カテゴリ'],
   condition: ['状態'],
   priceJpy: ['giá bán', '販売価格', '値段'],
   shippingFeeJpy: ['shipping', 'phí ship', 'phí gửi hàng'],
-  stock: ['quantity', 'số lượng', 'SL', '在庫', '数量'],
+  stock: ['quantity', 'số lượng', '在庫', '数量'],
   shipFromPrefecture: ['prefecture', 'gửi từ', '発送元の地域', '都道府県'],
   photoUrls: ['photo', 'images', 'hình ảnh', '画像'],
+};
+
+/** A trader may keep one of these for their own use, beside our column of that meaning. */
+const looseHeadings: typeof otherHeadings = {
+  category: ['分類', '商品分類', 'nhóm hàng', 'loại hàng', 'ngành hàng'],
+  stock: ['SL'],
   bestBefore: ['HSD', 'hạn dùng', 'expiry date'],
 };
 
@@ -164,16 +170,29 @@ const HEADING_NOTES = /(?:yen|jpy|円|税込み?|必須|任意|required|optional
 
 const headingKey = (text: string) => wordKey(text.slice(0, 80)).replace(HEADING_NOTES, '');
 
-const columnsByHeading = new Map(
-  sheetColumns.flatMap((column) =>
-    [column, ...Object.values(sheetHeadings[column]), ...(otherHeadings[column] ?? [])].map(
-      (heading) => [headingKey(heading), column],
+const columnsBy = (headingsOf: (column: SheetColumn) => string[]) =>
+  new Map(
+    sheetColumns.flatMap((column) =>
+      headingsOf(column).map((heading) => [headingKey(heading), column]),
     ),
-  ),
-);
+  );
+
+const sureColumns = columnsBy((column) => [
+  column,
+  ...Object.values(sheetHeadings[column]),
+  ...(otherHeadings[column] ?? []),
+]);
+const looseColumns = columnsBy((column) => looseHeadings[column] ?? []);
 
 export const readHeading = (text: string): SheetColumn | undefined =>
-  columnsByHeading.get(headingKey(text));
+  sureColumns.get(headingKey(text)) ?? looseColumns.get(headingKey(text));
+
+export function readHeadings(headings: string[]): (SheetColumn | undefined)[] {
+  const sure = headings.map((heading) => sureColumns.get(headingKey(heading)));
+  return headings
+    .map(readHeading)
+    .map((column, index) => sure[index] ?? (sure.includes(column) ? undefined : column));
+}
 
 const TOTALS = ['total', 'grand total', 'tổng', 'tổng cộng', 'cộng', '合計', '総計', '計'].map(
   wordKey,

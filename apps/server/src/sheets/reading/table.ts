@@ -3,7 +3,7 @@ import { CsvError } from 'csv-parse';
 import { decodeText } from '../../platform/decodeText';
 import { delimitedRows } from '../../platform/delimitedRows';
 import { refuse } from '../../platform/errors';
-import { meansTotal, readHeading } from '../words';
+import { meansTotal, readHeading, readHeadings } from '../words';
 import type { Cell } from './cells';
 import { isWorkbook, readWorkbook } from './workbook';
 
@@ -24,7 +24,7 @@ export const isBlank = (cell: Cell | undefined): boolean => String(cell ?? '').t
 
 function asHeadings(cells: Cell[]): Table | undefined {
   const headings = cells.slice(0, MAX_COLUMNS).map((cell) => String(cell).trim());
-  const columns = headings.map(readHeading);
+  const columns = readHeadings(headings);
   const known = columns.filter((column) => column !== undefined);
   if (known.length < 2 || !known.some((column) => NAMING_COLUMNS.includes(column))) return;
   const repeated = columns.findIndex((column, index) => column && columns.indexOf(column) < index);
