@@ -45,8 +45,9 @@ const withoutOverflow = ({ columns }: Table, cells: Cell[]) => [
 /** A price list often ends with its sums, which are no product. */
 function endsInTotals({ columns, rows }: Table): boolean {
   const cells = rows.at(-1)?.cells ?? [];
-  const first = cells.find((cell) => !isBlank(cell)) ?? '';
-  return meansTotal(String(first)) && isBlank(cells[columns.indexOf('category')]);
+  return (
+    cells.some((cell) => meansTotal(String(cell))) && isBlank(cells[columns.indexOf('category')])
+  );
 }
 
 async function findTable(rows: Rows): Promise<Table | undefined> {
