@@ -1,9 +1,17 @@
+// An area's index names its exports. With `export *` the app would build every schema as it starts.
 export * from './accounts';
 export * from './addresses';
-export * from './allCalls';
+export { allCalls } from './allCalls';
 export * from './common';
 export * from './disputes';
-export * from './errors';
+export {
+  fieldErrors,
+  isErrorCode,
+  refusalBody,
+  refusals,
+  type ErrorCode,
+  type RefusalBody,
+} from './errors';
 export * from './favourites';
 export * from './listings';
 export * from './media';

@@ -1,3 +1,9 @@
-export * from './calls';
-export * from './format';
-export * from './refusals';
+export {
+  addressCalls,
+  addressInput,
+  addressSnapshot,
+  type Address,
+  type AddressSnapshot,
+} from './calls';
+export { addressLines } from './format';
+export { addressRefusals } from './refusals';

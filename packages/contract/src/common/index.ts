@@ -1,12 +1,46 @@
-export * from './call';
-export * from './calls';
-export * from './fields';
-export * from './languages';
-export * from './prefectures';
-export * from './reason';
-export * from './records';
-export * from './refusals';
-export * from './time';
-export * from './typedDay';
-export * from './typedInput';
-export * from './yen';
+export { defineCall, pathOf, type Answer, type Call, type Received, type Sent } from './call';
+export { serviceCalls } from './calls';
+export {
+  countCharacters,
+  email,
+  flag,
+  id,
+  idParams,
+  instant,
+  line,
+  MAX_PAGE_SIZE,
+  pageOf,
+  pageQuery,
+  paragraphs,
+  phone,
+  postalCode,
+  typed,
+  wholeNumber,
+  type PageQuery,
+} from './fields';
+export { language, languages, languageTraits, type Language } from './languages';
+export { prefectureCode, prefectureName, prefectures } from './prefectures';
+export { decisionReason, REASON_LENGTH } from './reason';
+export { keysOf, recordOf } from './records';
+export { commonRefusals, type Refusals } from './refusals';
+export {
+  DAY,
+  formatDay,
+  formatDayAndTime,
+  formatDeadline,
+  HOUR,
+  japanDay,
+  later,
+  MINUTE,
+  SECOND,
+  startOfJapanDay,
+} from './time';
+export { readDay, typedDay } from './typedDay';
+export {
+  readAmount,
+  readPhone,
+  readPostalCode,
+  withoutAccents,
+  withoutSeparators,
+} from './typedInput';
+export { formatCount, formatYen } from './yen';

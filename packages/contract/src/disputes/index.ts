@@ -1,2 +1,10 @@
-export * from './calls';
-export * from './refusals';
+export {
+  disputeCalls,
+  disputeGrounds,
+  disputeReasons,
+  disputeStatuses,
+  newDispute,
+  type Dispute,
+  type QueuedDispute,
+} from './calls';
+export { disputeRefusals } from './refusals';

@@ -1,1 +1,1 @@
-export * from './calls';
+export { favouriteCalls, MAX_FAVOURITES } from './calls';

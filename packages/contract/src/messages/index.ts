@@ -1,3 +1,13 @@
-export * from './calls';
-export * from './refusals';
-export * from './phrases';
+export {
+  MAX_MESSAGE_PHOTOS,
+  message,
+  MESSAGE_LENGTH,
+  messageCalls,
+  messagePhotos,
+  type Conversation,
+  type ListedConversation,
+  type Message,
+  type NewMessage,
+} from './calls';
+export { messageRefusals } from './refusals';
+export { conversationKinds, phrasesOnOffer, type ConversationKind, type Phrase } from './phrases';

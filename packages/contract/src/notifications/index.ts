@@ -1,1 +1,7 @@
-export * from './calls';
+export {
+  MAX_UNREAD_COUNT,
+  notificationCalls,
+  optionalTopics,
+  type NoticeTopic,
+  type Notification,
+} from './calls';

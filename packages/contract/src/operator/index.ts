@@ -1,1 +1,9 @@
-export * from './calls';
+export {
+  operatorCalls,
+  type FoundListing,
+  type FoundOrder,
+  type FoundUser,
+  type LogEntry,
+  type LookupResult,
+  type Queues,
+} from './calls';

@@ -1,6 +1,29 @@
-export * from './amounts';
-export * from './calls';
-export * from './order';
-export * from './orderTable';
-export * from './refusals';
-export * from './tracking';
+export { FEE_PERCENT, orderAmounts } from './amounts';
+export { newOrder, orderCalls, type NewOrder } from './calls';
+export {
+  listingSnapshot,
+  order,
+  orderSummary,
+  type DeadlineKind,
+  type ListingSnapshot,
+  type Order,
+  type OrderAction,
+  type OrderSummary,
+} from './order';
+export {
+  finalStatuses,
+  INSPECTION_WINDOW,
+  orderReminders,
+  orderRoles,
+  orderStatuses,
+  orderTable,
+  SHIPPING_WINDOW,
+  type OrderActor,
+  type OrderEffect,
+  type OrderMove,
+  type OrderRole,
+  type OrderStatus,
+  type OrderTableRow,
+} from './orderTable';
+export { orderRefusals } from './refusals';
+export { carriers, shipment, trackingUrl, type Carrier, type Shipment } from './tracking';

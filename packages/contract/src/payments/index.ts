@@ -1,3 +1,32 @@
-export * from './calls';
-export * from './methods';
-export * from './payment';
+export { paymentCalls, type MethodBar } from './calls';
+export {
+  exceedsLimit,
+  isOnline,
+  konbiniChains,
+  LONGEST_ONLINE_WINDOW,
+  onlineMethods,
+  paymentBrands,
+  paymentMethod,
+  paymentMethods,
+  paymentTerms,
+  type KonbiniChain,
+  type OnlineMethod,
+  type PaymentMethod,
+} from './methods';
+export {
+  awaitingAccount,
+  bankAccount,
+  bankAccountTypes,
+  konbiniSlip,
+  payment,
+  refund,
+  refundReasons,
+  refundRoutes,
+  refundStatuses,
+  waitsForAccount,
+  type BankAccount,
+  type KonbiniSlip,
+  type Payment,
+  type Refund,
+  type RefundStatus,
+} from './payment';

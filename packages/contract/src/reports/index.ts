@@ -1,2 +1,10 @@
-export * from './calls';
-export * from './refusals';
+export {
+  reportCalls,
+  reportOutcomes,
+  reportReasons,
+  REPORTS_TO_HIDE,
+  type ReportCase,
+  type ReportOutcome,
+  type ReportQueueItem,
+} from './calls';
+export { reportRefusals } from './refusals';

@@ -1,2 +1,9 @@
-export * from './calls';
-export * from './refusals';
+export {
+  MAX_STARS,
+  newReview,
+  REVIEW_LENGTH,
+  reviewCalls,
+  type NewReview,
+  type Review,
+} from './calls';
+export { reviewRefusals } from './refusals';

@@ -1,8 +1,40 @@
-export * from './age';
-export * from './calls';
-export * from './disclosure';
-export * from './explanation';
-export * from './importPapers';
-export * from './refusals';
-export * from './registrationNo';
-export * from './verification';
+export { isOldEnoughToSell } from './age';
+export { sellerCalls, type SellerPage, type VerificationQueueItem } from './calls';
+export { disclosure, disclosureInput, type Disclosure } from './disclosure';
+export {
+  approvalReasons,
+  explanation,
+  explanationText,
+  isPreset,
+  type Explanation,
+} from './explanation';
+export {
+  importLimits,
+  importPapersInput,
+  importRejections,
+  listingContent,
+  needsFoodNotification,
+  type ImportCase,
+  type ImportListing,
+  type ImportPapers,
+  type ImportPapersInput,
+  type ListingContent,
+} from './importPapers';
+export { sellerRefusals } from './refusals';
+export { registrationNo } from './registrationNo';
+export {
+  businessDetails,
+  decisionStatuses,
+  idDocuments,
+  identityPhotos,
+  personalDetails,
+  photosToRetake,
+  SEALED_IDENTITY_YEARS,
+  verificationRejections,
+  type Application,
+  type IdDocument,
+  type IdentityPhoto,
+  type Verification,
+  type VerificationCase,
+  type VerificationRejection,
+} from './verification';

@@ -1,1 +1,1 @@
-export * from './calls';
+export { PARCELS_IN_ONE_FILE, shippingCalls, type Parcel } from './calls';
