@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, PressablePanel, Text } from '@/components/ui';
+import { textColumn } from '@/constants/scalable';
 import { useFormat } from '@/hooks/useFormat';
 
 export function EarningOrderRow({ order }: { order: EarningOrder }) {
@@ -12,9 +13,9 @@ export function EarningOrderRow({ order }: { order: EarningOrder }) {
   return (
     <PressablePanel
       onPress={() => navigation.navigate('Order', { id: order.id })}
-      className="flex-row items-center gap-3 p-3.5"
+      className="flex-row flex-wrap items-center justify-end gap-x-3 p-3.5"
     >
-      <View className="flex-1">
+      <View style={textColumn(120)}>
         <Text numberOfLines={2}>{order.titleSnapshot}</Text>
         <Text variant="small" tone="muted">
           {[

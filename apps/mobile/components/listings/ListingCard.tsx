@@ -31,7 +31,7 @@ function Cover({ listing }: { listing: Card }) {
         </View>
       )}
       {listing.officialImport && (
-        <View className="absolute left-2 right-11 top-2.5">
+        <View className="absolute left-1.5 right-10 top-2.5">
           <StatusChip overPhoto tone="gold" label={t('browse.card.officialImport')} />
         </View>
       )}
@@ -72,7 +72,7 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Car
             <Text variant="heading" weight="bold" tone="brand">
               {format.yen(listing.priceJpy)}
             </Text>
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
               {facts.filter(Boolean).join(' · ')}
             </Text>
           </View>

@@ -64,7 +64,7 @@ export function StatusChip({
 }) {
   return (
     <View
-      className="max-w-full flex-row items-center gap-1 self-start rounded-panel px-2.5 py-0.5"
+      className="max-w-full flex-row items-center gap-1 self-start rounded-panel px-2 py-0.5"
       style={{ backgroundColor: tints[tone] }}
     >
       {icon && <Icon name={icon} size={13} tone={tone} />}

@@ -47,7 +47,7 @@ function TabRow<Value extends string>({
             <Text
               variant="label"
               tone={selected ? 'brand' : 'muted'}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.25}
               className="text-center"
             >
               {option.label}
