@@ -6,7 +6,7 @@ export const browsing: Chapter = async ({ shop, visit, demo, words }) => {
   const listing = await importedCoffee(shop);
   const buyer = await visit('/search', { as: await demo('buyer') });
   const search = buyer.find(common.search, 'searchbox');
-  await search.fill('ca');
+  await search.fill('ca ph');
   await buyer.page
     .getByText(/cà phê/i)
     .filter({ visible: true })
