@@ -1,6 +1,7 @@
 import type { Review } from '@marketplace/contract';
 import { View } from 'react-native';
 import { Avatar, Panel, Text } from '@/components/ui';
+import { textColumn } from '@/constants/scalable';
 import { useFormat } from '@/hooks/useFormat';
 import { usePersonName } from '@/hooks/usePersonName';
 import { Stars } from './Stars';
@@ -14,9 +15,9 @@ export function ReviewCard({
   const nameOf = usePersonName();
   return (
     <Panel>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-3">
         <Avatar person={reviewer} />
-        <View className="flex-1 gap-0.5">
+        <View className="gap-0.5" style={textColumn(100)}>
           <Text variant="label">{nameOf(reviewer)}</Text>
           <Stars stars={stars} />
         </View>
