@@ -1,3 +1,4 @@
+import type { Suggestion } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, Panel, Text } from '@/components/ui';
@@ -8,25 +9,38 @@ interface SuggestionsProps {
   onChoose: (text: string) => void;
 }
 
+/** Apart from the row of the typed text, so that a key does not draw these again. */
+function SuggestionRows({
+  suggestions,
+  onChoose,
+}: SuggestionsProps & { suggestions: Suggestion[] }) {
+  return suggestions.map(({ text, translations }, place) => (
+    <SearchRow
+      // A row whose text changes is cheaper than a new row.
+      key={place}
+      icon="search-outline"
+      text={text}
+      details={translations}
+      onPress={() => onChoose(text)}
+    />
+  ));
+}
+
 export function Suggestions({ typed, onChoose }: SuggestionsProps & { typed: string }) {
   const { t } = useTranslation();
   const suggestions = useSuggestions(typed);
-  const asTyped = suggestions.some(({ text }) => text === typed)
-    ? []
-    : [{ text: typed, translations: [] }];
   return (
     <Panel padded={false} className="py-2">
       <View role="list" aria-label={t('browse.search.suggestions')}>
-        {[...asTyped, ...suggestions].map(({ text, translations }, place) => (
+        {!suggestions.some(({ text }) => text === typed) && (
           <SearchRow
-            // A row whose text changes is cheaper than a new row.
-            key={place}
             icon="search-outline"
-            text={text}
-            details={translations}
-            onPress={() => onChoose(text)}
+            text={typed}
+            details={[]}
+            onPress={() => onChoose(typed)}
           />
-        ))}
+        )}
+        <SuggestionRows suggestions={suggestions} onChoose={onChoose} />
       </View>
     </Panel>
   );

@@ -3,7 +3,8 @@ import { useDeferredValue, useEffect, useState } from 'react';
 import { useCall } from '../useCall';
 import { useLanguage } from '../useLanguage';
 
-const TYPING_PAUSE = 120;
+/** Longer than the time between two keys, so that steady typing sends no request for each. */
+const TYPING_PAUSE = 250;
 
 /** Only reads the text: writing to a field would break off Telex or Japanese composition. */
 export function useSuggestions(text: string): Suggestion[] {
