@@ -36,6 +36,7 @@ test("only this account's allowed answers are stored, and they return after a re
   queryClient.clear();
   stop = storeCache(user.id);
   await waitFor(() => expect(queryClient.getQueryData([user.id, 'order'])).toBe('kept'));
+  expect(await answer(user.id, 'order', 'fresh')).toBe('fresh');
 });
 
 test('the store is bounded in answers, pages and size', async () => {

@@ -52,7 +52,11 @@ function keptAnswers(accountId: string): DehydratedState {
 export async function restoreCache(accountId: string): Promise<void> {
   await AsyncStorage.getItem(accountStorageKey(accountId, 'cache'))
     .then((stored) => {
-      if (stored && currentAccountId() === accountId) hydrate(queryClient, JSON.parse(stored));
+      if (!stored || currentAccountId() !== accountId) return;
+      const saved: DehydratedState = JSON.parse(stored);
+      // However recent, a stored answer only stands in until the server has been asked.
+      for (const { state } of saved.queries) state.isInvalidated = true;
+      hydrate(queryClient, saved);
     })
     .catch(() => undefined);
 }
