@@ -225,7 +225,8 @@ test('My listings restocks, pauses, says why one is hidden and which order block
   await expect(page.getByRole('link', { name: listing.title })).toContainText('Paused');
   const guest = await open(`/listings/${listing.id}`);
   await expect(guest.getByText(/The seller has paused this listing/)).toBeVisible();
-  await expect(button(guest, 'Paused')).toBeDisabled();
+  await expect(button(guest, 'Browse other goods')).toBeVisible();
+  await expect(button(guest, 'Buy now')).toHaveCount(0);
   await choose('Resume');
   await expect(page.getByRole('link', { name: listing.title })).toContainText('Active');
 

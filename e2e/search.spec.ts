@@ -117,7 +117,12 @@ test('a category loads endlessly, keeps its place, and sorts by price', async ({
     .allTextContents();
   expect(titles).toEqual([...titles].sort().reverse());
   expect(titles.length).toBeLessThan(40);
-  await oldest.click();
+  // Tapped while the list still moves, so that its last scroll event comes once it is covered.
+  await oldest.evaluate(async (link: HTMLElement) => {
+    link.scrollIntoView({ block: 'end' });
+    await new Promise((resolve) => setTimeout(resolve, 40));
+    link.click();
+  });
   await expect(page).toHaveURL(/listings\//);
   await expect(oldest).toHaveCount(0);
   await page.goBack();

@@ -7,19 +7,20 @@ import type { LongListProps } from './LongList';
  */
 export function LongList<Item>({ numColumns = 1, renderItem, ...props }: LongListProps<Item>) {
   return (
-    <FlatList
-      {...props}
-      key={numColumns}
-      numColumns={numColumns}
-      renderItem={(cell) => (
-        <View style={{ width: `${100 / numColumns}%` }}>{renderItem(cell)}</View>
-      )}
-      initialNumToRender={numColumns > 1 ? 2 : 8}
-      maxToRenderPerBatch={4}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      className="keeps-layout block"
-    />
+    <View className="keeps-layout flex-1">
+      <FlatList
+        {...props}
+        key={numColumns}
+        numColumns={numColumns}
+        renderItem={(cell) => (
+          <View style={{ width: `${100 / numColumns}%` }}>{renderItem(cell)}</View>
+        )}
+        initialNumToRender={numColumns > 1 ? 2 : 8}
+        maxToRenderPerBatch={4}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </View>
   );
 }
