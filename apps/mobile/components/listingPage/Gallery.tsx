@@ -6,13 +6,14 @@ import { Image, Text } from '@/components/ui';
 import { columnWidths } from '@/constants/theme';
 import { serverUrl, thumbnailUrl } from '@/lib/api';
 
-const TALLEST = 440;
+/** Of the window's height, which leaves room for the title and price on a small phone. */
+const TALLEST = 0.46;
 
 export function Gallery({ urls }: { urls: string[] }) {
   const { t } = useTranslation();
-  const windowWidth = useWindowDimensions().width;
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const [width, setWidth] = useState(Math.min(windowWidth, columnWidths.column));
-  const size = { width, height: Math.min(width, TALLEST) };
+  const size = { width, height: Math.min(width, Math.round(windowHeight * TALLEST)) };
   const pager = useRef<ScrollView>(null);
   const [index, setIndex] = useState(0);
   const [zoomed, setZoomed] = useState(false);

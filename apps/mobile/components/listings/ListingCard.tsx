@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Image, StatusChip, Text } from '@/components/ui';
+import { colors } from '@/constants/theme';
 import { useShippingText } from '@/hooks/listings/useShippingText';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -14,14 +15,16 @@ import { FavouriteButton } from './FavouriteButton';
 function Cover({ listing }: { listing: Card }) {
   const { t } = useTranslation();
   const [cover] = listing.photoUrls;
+  const placeholder = listing.coverThumbhash ? coverPlaceholder(listing.coverThumbhash) : {};
   return (
     <View>
       <Image
         alt=""
         recyclingKey={listing.id}
         source={cover && thumbnailUrl(cover)}
-        {...(listing.coverThumbhash && coverPlaceholder(listing.coverThumbhash))}
-        className="aspect-square w-full bg-fill"
+        {...placeholder}
+        // Not by class: on the web, expo-image would take a style beside one for class names too.
+        style={[{ width: '100%', aspectRatio: 1, backgroundColor: colors.fill }, placeholder.style]}
       />
       {listing.status !== 'active' && (
         <View className="absolute inset-0 items-center justify-center bg-surface/60">
