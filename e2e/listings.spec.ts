@@ -153,6 +153,7 @@ test('an edit opened at stock 5 keeps a sale of 2, and a changed count is a conf
   }
 
   const titled = await editWhileTwoSell('Title', 'Bình gốm men rạn');
+  await expect(titled.page).toHaveURL(`/listings/${titled.listing.id}`);
   await expect(titled.page.getByText('3', { exact: true })).toBeVisible();
   expect(await current(shop, titled.listing)).toMatchObject({
     title: 'Bình gốm men rạn',

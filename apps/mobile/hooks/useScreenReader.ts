@@ -1,7 +1,7 @@
 import { SECOND } from '@marketplace/contract';
 import { useEffect, useRef } from 'react';
 import type { HostInstance } from 'react-native';
-import { announce, readFrom } from '@/lib/screenReader';
+import { announce, focusedControl, readFrom } from '@/lib/screenReader';
 
 // After the first paint, which moving the focus would hold up.
 const FOCUS_DELAY = 0.3 * SECOND;
@@ -18,7 +18,12 @@ export function useReadingStart<Start extends HostInstance>(page: string | false
   const start = useRef<Start>(null);
   useEffect(() => {
     if (!page) return;
-    const timer = setTimeout(() => start.current && readFrom(start.current), FOCUS_DELAY);
+    const before = focusedControl();
+    const timer = setTimeout(() => {
+      // Someone who has already gone to a control of the new page stays there.
+      const moved = (focusedControl() ?? before) !== before;
+      if (start.current && !moved) readFrom(start.current);
+    }, FOCUS_DELAY);
     return () => clearTimeout(timer);
   }, [page]);
   return start;

@@ -10,3 +10,6 @@ export const readFrom = (view: HostInstance): void =>
 
 /** Answers a function that gives the focus back. A phone does that itself as a modal closes. */
 export const rememberFocus = (): (() => void) => () => undefined;
+
+/** A phone does not tell where a screen reader's focus is. */
+export const focusedControl = (): unknown => undefined;

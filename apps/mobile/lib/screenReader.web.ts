@@ -13,3 +13,6 @@ export function rememberFocus(): () => void {
     if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
   };
 }
+
+export const focusedControl = (): unknown =>
+  document.activeElement === document.body ? undefined : document.activeElement;
