@@ -1,4 +1,11 @@
-import { MINUTE, refusalBody, type Answer, type Call, type Sent } from '@marketplace/contract';
+import {
+  MINUTE,
+  pathOf,
+  refusalBody,
+  type Answer,
+  type Call,
+  type Sent,
+} from '@marketplace/contract';
 import { onlineManager } from '@tanstack/react-query';
 import { isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { appendFile } from '@/lib/files/formFile';
@@ -92,9 +99,7 @@ export async function send(call: Call, input: AnyInput = {}): Promise<unknown> {
   try {
     const response = await http.request({
       method: call.method,
-      url: call.path.replace(/:(\w+)/g, (_, name) =>
-        encodeURIComponent(String(input.params?.[name])),
-      ),
+      url: pathOf(call, input.params),
       params: input.query,
       signal: input.signal,
       ...(call.download && { responseType: 'arraybuffer', timeout: FILE_TIMEOUT }),
