@@ -27,7 +27,7 @@ import { offeredMethods } from '../payments/providers';
 import { newReferenceCode } from '../payments/referenceCode';
 import { newId } from '../platform/columns';
 import type { Context, Transaction, Viewer } from '../platform/context';
-import { prepared, preparedForFields, sideBySide } from '../platform/database';
+import { heardLater, prepared, preparedForFields, sideBySide } from '../platform/database';
 import { refuse, refuseField } from '../platform/errors';
 import { unpaidLimitsOf } from './unpaidLimits';
 
@@ -136,12 +136,14 @@ export async function placeOrder(
   const { listingId, quantity, paymentMethod } = input;
   // The buyer's lock, which is taken first, makes twin requests and the counting of unpaid orders
   // take turns.
-  const [buyer, original, addresses, limits] = await Promise.all([
+  const ofBuyer = Promise.all([
     lockUser(tx, buyerId),
     findByKey(tx, buyerId, idempotencyKey),
     addressesOf(tx, buyerId),
     unpaidLimitsOf(tx, buyerId),
   ]);
+  const lockedListing = heardLater(lockListing(tx, listingId));
+  const [buyer, original, addresses, limits] = await ofBuyer;
   if (original) return loadOrder(tx, original.id);
 
   if (!buyer.phone) refuseField('phone', 'phone_required');
@@ -151,7 +153,7 @@ export async function placeOrder(
     addresses.find(({ id }) => id === input.addressId) ?? refuseField('addressId', 'not_found');
   limits.requireRoom();
 
-  const listing = await lockListing(tx, listingId);
+  const listing = await lockedListing;
   if (listing.sellerId === buyerId) refuse('own_listing');
   requireOnSale(tx, listing, input);
   const bar = limits.barFrom(paymentMethod, listing.id, input.expectedTotalJpy);

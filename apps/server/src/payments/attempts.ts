@@ -3,7 +3,7 @@ import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { loadUser } from '../accounts/users';
 import { newId } from '../platform/columns';
 import { type Context, transact, type Transaction } from '../platform/context';
-import { lookUp, only, preparedForFields, preparedWrite } from '../platform/database';
+import { lookUp, only, preparedWrite } from '../platform/database';
 import { refuseField } from '../platform/errors';
 import { defineJob, schedule, scheduleEach, unschedule } from '../platform/jobs';
 import type { KnownPayment } from '../platform/paymentProvider';
@@ -83,10 +83,15 @@ export async function findAttemptByPage(
   return (await db.select().from(attempts).where(eq(attempts.pageToken, pageToken)))[0];
 }
 
-const recordStart = preparedForFields(attempts, (db, fields) =>
+const recordStart = preparedWrite((db) =>
   db
     .update(attempts)
-    .set(fields)
+    .set({
+      reference: sql`${placeholder('reference')}`,
+      handle: sql`${placeholder('handle')}`,
+      url: sql`${placeholder('url')}`,
+      konbini: sql`${placeholder('konbini')}`,
+    })
     .where(and(byId, isNull(attempts.reference))),
 );
 
@@ -107,14 +112,15 @@ export async function startAttempt(context: Context, attempt: AttemptRow): Promi
     returnUrl,
     phone: phone ?? '',
   });
-  return transact(context, async (tx) => {
-    const [, , started] = await Promise.all([
-      recordStart(tx, { reference, handle, url, konbini }, { id }),
-      schedule(tx, followAttemptJob, { key: id, dueAt: later(tx.now, pauseBetweenAsks(method)) }),
-      selectAttempt(tx, { id }),
-    ]);
-    return only(started);
+  await transact(context, async (tx) => {
+    await recordStart(tx, { id, reference, handle, url, konbini });
+    await schedule(tx, followAttemptJob, {
+      key: id,
+      dueAt: later(tx.now, pauseBetweenAsks(method)),
+    });
   });
+  // Read again, since another request may have started it first.
+  return only(await selectAttempt(context, { id }));
 }
 
 const updateState = preparedWrite((db) =>

@@ -96,3 +96,45 @@ test.runIf(onPostgres)('look-ups go on after their connection is lost', async ()
   await database.db.execute(sql`select pg_terminate_backend(${before!.pid})`);
   await vi.waitFor(async () => expect(await backend(outside)).not.toEqual([before]), 30_000);
 });
+
+const quotient = lookUp((db) =>
+  db.select({ value: sql`12 / ${placeholder('by')}::int` }).from(sql`(select) one`),
+);
+
+test('a look-up that fails leaves those of other requests their own answers', async () => {
+  const outcomes = await Promise.all(
+    [1, 0, 2, 'x', 3].map((by) =>
+      quotient(outside, { by }).then(
+        ([row]) => row?.value,
+        (error) => databaseError(error).code,
+      ),
+    ),
+  );
+  expect(outcomes).toEqual([12, '22012', 6, '22P02', 4]);
+});
+
+test('a statement whose first try failed can be used again', async () => {
+  const fresh = lookUp((db) =>
+    db.select({ value: sql`6 / ${placeholder('by')}::int` }).from(sql`(select) one`),
+  );
+  await expect(fresh(outside, { by: 0 })).rejects.toThrow();
+  expect(await fresh(outside, { by: 2 })).toEqual([{ value: 3 }]);
+  expect(await fresh(outside, { by: 3 })).toEqual([{ value: 2 }]);
+});
+
+test('a write that fails only at its commit is not reported as done', async () => {
+  await database.db.execute('create table late (n int unique deferrable initially deferred)');
+  const twice = sql`insert into late values (1), (1)`;
+  const alone = await database.db.execute(twice).catch(databaseError);
+  const within = await database.transaction((db) => db.execute(twice)).catch(databaseError);
+  expect([alone, within]).toMatchObject([{ code: '23505' }, { code: '23505' }]);
+});
+
+test.runIf(onPostgres)('a failure that the work ignores still fails the transaction', async () => {
+  const work = database.transaction(async (db) => {
+    await write(on(db), { name: 'ignored', value: '1' });
+    await db.execute(sql`select 1 / 0`).catch(() => {});
+  });
+  await expect(work).rejects.toThrow('A failed statement was ignored');
+  expect(await read(outside, { name: 'ignored' })).toEqual([]);
+});

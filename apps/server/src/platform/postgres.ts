@@ -1,6 +1,5 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Socket } from 'node:net';
 import pg from 'pg';
 import {
   type Database,
@@ -10,6 +9,7 @@ import {
   heardLater,
   migrationsFolder,
 } from './database';
+import { gatherStatements, type Send } from './gatheredStatements';
 
 /** With the one for look-ups, a process has 20 connections. */
 const POOL_SIZE = 19;
@@ -19,31 +19,29 @@ const ALREADY_FAILED = '25P02';
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 3;
 
-// Named, so that it is gathered with the statement after it.
 const BEGIN = { name: 'begin', text: 'begin' };
+const COMMIT = { name: 'commit', text: 'commit' };
 
-/** Sends all statements of one turn of the event loop together: a write costs more than a query. */
-class GatheringSocket extends Socket {
-  override cork() {
-    if (this.writableCorked) return;
-    super.cork();
-    setImmediate(() => super.uncork());
-  }
-
-  override uncork() {}
+interface Connection {
+  send: Send;
+  db: Db;
 }
+
+// Of a client, Drizzle's statements use nothing but `query`.
+const drizzleOver = (query: Send): Db =>
+  drizzle({ client: { query } as unknown as pg.Client, ...drizzleOptions });
 
 /** One connection that is opened when needed, and again after it is lost or falls silent. */
 function sharedConnection(config: pg.ClientConfig) {
   let current: { client: pg.Client; db: Db } | undefined;
 
   function open() {
-    const client = new pg.Client({ ...config, query_timeout: PATIENCE });
+    const client = new pg.Client(config);
     const forget = () => {
       if (current?.client === client) current = undefined;
     };
     client.on('error', forget).on('end', forget).connect().catch(forget);
-    return { client, db: drizzle(client, drizzleOptions) };
+    return { client, db: drizzleOver(gatherStatements(client, PATIENCE)) };
   }
 
   return { db: () => (current ??= open()).db, close: () => current?.client.end() };
@@ -56,8 +54,6 @@ export async function openPostgres(url: string): Promise<Database> {
     // Compiling a query costs more than any of ours takes to run.
     options: '-c jit=off',
     connectionTimeoutMillis: PATIENCE,
-    pipeline: true,
-    stream: () => new GatheringSocket(),
   };
   const pool = new pg.Pool({ ...config, max: POOL_SIZE });
   // A lost connection fails the query that uses it, and the pool then replaces it.
@@ -73,23 +69,50 @@ export async function openPostgres(url: string): Promise<Database> {
   }
 
   // One Drizzle instance for each connection lets transactions reuse prepared statements.
-  const instances = new WeakMap<pg.PoolClient, Db>();
+  const connections = new WeakMap<pg.PoolClient, Connection>();
   const underWay = new WeakMap<Db, Promise<unknown>[]>();
 
-  async function commitOrThrow<T>(client: pg.PoolClient, db: Db, work: (db: Db) => Promise<T>) {
-    const statements = [heardLater(client.query(BEGIN))];
+  function connectionOf(client: pg.PoolClient): Connection {
+    const known = connections.get(client);
+    if (known) return known;
+    const send = gatherStatements(client);
+    const connection = { send, db: drizzleOver(send) };
+    connections.set(client, connection);
+    return connection;
+  }
+
+  const sendAlone: Send = async (statement, values) => {
+    const client = await pool.connect();
+    let failed = true;
+    try {
+      const answer = await connectionOf(client).send(statement, values);
+      failed = false;
+      return answer;
+    } finally {
+      client.release(failed);
+    }
+  };
+
+  async function commitOrThrow<T>({ send, db }: Connection, work: (db: Db) => Promise<T>) {
+    const statements: Promise<unknown>[] = [heardLater(send(BEGIN))];
     underWay.set(db, statements);
-    const result = work(db).finally(() => underWay.delete(db));
-    await result.catch(() => {});
-    const errors = (await Promise.allSettled([...statements, result])).flatMap(
+    const committed = (async () => {
+      const result = await work(db).finally(() => underWay.delete(db));
+      // The commit travels with the last writes. One that could not be sent has failed by the next
+      // tick, and one that fails in PostgreSQL turns the commit into a rollback.
+      await Promise.race([Promise.all(statements), new Promise(process.nextTick)]);
+      const { tag } = await send(COMMIT);
+      if (tag !== 'COMMIT') throw new Error('A failed statement was ignored in a transaction');
+      return result;
+    })();
+    await committed.catch(() => {});
+    const errors = (await Promise.allSettled([...statements, committed])).flatMap(
       (outcome): unknown[] => (outcome.status === 'rejected' ? [outcome.reason] : []),
     );
     // Whatever is sent after a failed statement only echoes it.
     if (errors.length > 0)
       throw errors.find((error) => databaseError(error).code !== ALREADY_FAILED) ?? errors[0];
-    const { command } = await client.query('commit');
-    if (command !== 'COMMIT') throw new Error('A failed statement was ignored in a transaction');
-    return result;
+    return committed;
   }
 
   async function transaction<T>(
@@ -97,13 +120,12 @@ export async function openPostgres(url: string): Promise<Database> {
     triesLeft = DEADLOCK_TRIES,
   ): Promise<T> {
     const client = await pool.connect();
-    const db = instances.get(client) ?? drizzle(client, drizzleOptions);
-    instances.set(client, db);
+    const connection = connectionOf(client);
     let broken = false;
     try {
-      return await commitOrThrow(client, db, work);
+      return await commitOrThrow(connection, work);
     } catch (error) {
-      await client.query('rollback').catch(() => (broken = true));
+      await connection.send({ text: 'rollback' }).catch(() => (broken = true));
       if (databaseError(error).code !== DEADLOCK || triesLeft === 1) throw error;
     } finally {
       client.release(broken);
@@ -113,7 +135,7 @@ export async function openPostgres(url: string): Promise<Database> {
 
   const shared = sharedConnection(config);
   return {
-    db: drizzle(pool, drizzleOptions),
+    db: drizzleOver(sendAlone),
     lookUps: shared.db,
     transaction,
     underWay: (db) => underWay.get(db),
