@@ -1,4 +1,5 @@
 import { and, eq, lt, max, sql } from 'drizzle-orm';
+import { setImmediate } from 'node:timers/promises';
 import { requireFreshCode } from '../accounts/emailCodes';
 import { logDecision } from '../decisions/decisions';
 import { sellerBalances } from '../ledger/tables';
@@ -14,7 +15,7 @@ import { comingBankingDays, lastCutOff } from './calendar';
 import { failPayout } from './results';
 import { batches, transfers } from './tables';
 import { schedulePayouts } from './weeklyRun';
-import { MAX_FILE_JPY, type Remitter, writeZenginFile } from './zenginFile';
+import { type FileLine, MAX_FILE_JPY, type Remitter, writeZenginFile } from './zenginFile';
 
 const MAX_LINES = 50_000;
 
@@ -109,11 +110,16 @@ async function batchFile(context: Context, id: string, repeated: boolean) {
     .from(transfers)
     .where(eq(transfers.batchId, id))
     .orderBy(transfers.line);
-  const lines = rows.map(({ account, amountJpy }, index) => ({
-    account: openAccount(context, account) ?? refuse('batch_file_erased'),
-    amountJpy,
-    reference: batch.number * 100_000 + index + 1,
-  }));
+  const lines: FileLine[] = [];
+  for (const chunk of inChunks(rows)) {
+    for (const { account, amountJpy } of chunk)
+      lines.push({
+        account: openAccount(context, account) ?? refuse('batch_file_erased'),
+        amountJpy,
+        reference: batch.number * 100_000 + lines.length + 1,
+      });
+    await setImmediate();
+  }
   return {
     batch,
     repeated,

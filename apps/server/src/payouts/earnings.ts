@@ -7,7 +7,7 @@ import { isAdjustment, postings } from '../ledger/tables';
 import { sumOf } from '../ledger/totals';
 import { isOpen, orders } from '../orders/tables';
 import type { Context, Viewer } from '../platform/context';
-import { type Db, only } from '../platform/database';
+import { type Db, only, prepared } from '../platform/database';
 import { refuse } from '../platform/errors';
 import { readCursor, toPage } from '../platform/paging';
 import { maskedAccount } from './bankAccounts';
@@ -136,6 +136,7 @@ async function findPayouts(context: Context, where: SQL | undefined, limit: numb
     ...payout,
     ...rest,
     amountJpy: transfer.amountJpy,
+    salesJpy: transfer.amountJpy - payout.adjustmentJpy + payout.feeJpy,
     failure: transfer.failure,
     status: payoutStatusOf(transfer.status),
     bankAccount: maskedAccount(
@@ -154,6 +155,20 @@ export async function listPayouts(context: Context, sellerId: string, { page, li
 export async function loadOwnPayout(context: Context, viewer: Viewer, payoutId: string) {
   const own = and(eq(transfers.id, payoutId), eq(transfers.payeeId, viewer.id));
   return (await findPayouts(context, own, 1))[0] ?? refuse('not_found');
+}
+
+const selectOrderIds = prepared((db) => {
+  const { payoutId, orderId } = payoutOrders;
+  // As one value: a large seller's week has thousands.
+  return db
+    .select({ orderIds: sql<string[]>`coalesce(json_agg(${orderId} order by ${orderId}), '[]')` })
+    .from(payoutOrders)
+    .where(eq(payoutId, sql.placeholder('payoutId')));
+});
+
+export async function readPayout(context: Context, viewer: Viewer, payoutId: string) {
+  const payout = await loadOwnPayout(context, viewer, payoutId);
+  return { ...payout, ...only(await selectOrderIds(context, { payoutId })) };
 }
 
 export async function listPayoutOrders(

@@ -8,12 +8,9 @@ import { csvFile } from '../platform/csvFile';
 import { loadOwnPayout } from './earnings';
 import { payoutOrders } from './tables';
 
-/** One payout with all its orders, and their sums. */
-export async function readPayout(context: Context, viewer: Viewer, payoutId: string) {
-  const payout = await loadOwnPayout(context, viewer, payoutId);
-  const sales = await context.db
+const salesIn = ({ db }: Context, payoutId: string) =>
+  db
     .select({
-      id: orders.id,
       number: orders.number,
       createdAt: orders.createdAt,
       completedAt: orders.completedAt,
@@ -31,19 +28,15 @@ export async function readPayout(context: Context, viewer: Viewer, payoutId: str
     .innerJoin(listings, eq(listings.id, orders.listingId))
     .where(eq(payoutOrders.payoutId, payoutId))
     .orderBy(payoutOrders.orderId);
-  return {
-    ...payout,
-    sales,
-    orderIds: sales.map(({ id }) => id),
-    salesJpy: sales.reduce((sum, { totalJpy }) => sum + totalJpy, 0),
-    feeJpy: sales.reduce((sum, { feeJpy }) => sum + feeJpy, 0),
-  };
-}
 
-export function payoutStatement(
-  payout: Awaited<ReturnType<typeof readPayout>>,
+export async function payoutStatement(
+  context: Context,
+  viewer: Viewer,
+  payoutId: string,
   language: Language,
 ) {
+  const payout = await loadOwnPayout(context, viewer, payoutId);
+  const sales = await salesIn(context, payoutId);
   const words = wording[language].printing;
   const details = [
     ...[words.orderedOn, words.completedOn, sheetHeadings.productCode[language], words.item],
@@ -52,7 +45,7 @@ export function payoutStatement(
   const blanks = details.map(() => null);
   return csvFile(`payout-${payout.transferDay ?? japanDay(payout.cutOff)}`, [
     [words.number, ...details, words.total, words.fee, words.payout],
-    ...payout.sales.map((sale) => [
+    ...sales.map((sale) => [
       sale.number,
       japanDay(sale.createdAt),
       sale.completedAt && japanDay(sale.completedAt),

@@ -13,10 +13,11 @@ import {
   listNextOrders,
   listPayoutOrders,
   listPayouts,
+  readPayout,
 } from './earnings';
 import { markBatchSent, markFailed, markSent } from './marking';
 import { payoutAccountOf, setDepartedAccount, setPayoutAccount } from './payoutAccounts';
-import { payoutStatement, readPayout } from './payoutStatement';
+import { payoutStatement } from './payoutStatement';
 import {
   decideRefundAccount,
   listApprovals,
@@ -42,11 +43,8 @@ const userRoutes = [
   ),
   route(calls.list, (context, { viewer, query }) => listPayouts(context, viewer.id, query)),
   route(calls.get, (context, { viewer, params }) => readPayout(context, viewer, params.id)),
-  route(calls.statement, async (context, { viewer, params, query }) =>
-    payoutStatement(
-      await readPayout(context, viewer, params.id),
-      query.language ?? viewer.language,
-    ),
+  route(calls.statement, (context, { viewer, params, query }) =>
+    payoutStatement(context, viewer, params.id, query.language ?? viewer.language),
   ),
   route(calls.orders, (context, { viewer, params, query }) =>
     listPayoutOrders(context, viewer, params.id, query),

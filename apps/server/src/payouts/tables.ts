@@ -105,6 +105,7 @@ export const payouts = pgTable('payouts', {
   cutOff: moment().notNull(),
   adjustmentJpy: yen().notNull(),
   orderCount: integer().notNull(),
+  feeJpy: yen().notNull(),
 });
 
 /** Outlives a failure, unlike `orders.payoutId`, so a failed payout still shows its orders. */

@@ -45,7 +45,12 @@ export function payoutWait(seller: Payability, amountJpy: number): PayoutWait | 
 
 async function salesBySeller(tx: Transaction, sellerIds: string[], when: ReturnType<typeof lt>) {
   const rows = await tx.db
-    .select({ sellerId: orders.sellerId, sumJpy: sumOf(orders.payoutJpy), orderCount: count() })
+    .select({
+      sellerId: orders.sellerId,
+      sumJpy: sumOf(orders.payoutJpy),
+      feeJpy: sumOf(orders.feeJpy),
+      orderCount: count(),
+    })
     .from(orders)
     .where(and(inArray(orders.sellerId, sellerIds), awaitsPayout, when))
     .groupBy(orders.sellerId);
@@ -71,8 +76,15 @@ export async function schedulePayouts(tx: Transaction, sellerIds: string[], cutO
   const due = sellers.flatMap(({ sellerId, balanceJpy, ...seller }) => {
     const amountJpy = Math.min(balanceJpy - (laterSales.get(sellerId)?.sumJpy ?? 0), MAX_FILE_JPY);
     if (payoutWait(seller, amountJpy)) return [];
-    const { sumJpy = 0, orderCount = 0 } = sales.get(sellerId) ?? {};
-    return { id: newId(), sellerId, amountJpy, orderCount, adjustmentJpy: amountJpy - sumJpy };
+    const { sumJpy = 0, feeJpy = 0, orderCount = 0 } = sales.get(sellerId) ?? {};
+    return {
+      id: newId(),
+      sellerId,
+      amountJpy,
+      feeJpy,
+      orderCount,
+      adjustmentJpy: amountJpy - sumJpy,
+    };
   });
   if (due.length === 0) return;
 

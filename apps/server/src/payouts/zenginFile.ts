@@ -34,7 +34,15 @@ function digits(value: string | number, width: number): string {
 
 const text = (value: string, width: number) => cutToWidth(value, width).padEnd(width);
 
-const officeName = (kana: string) => text(toBankSpelling(kana).replace(/[^0-9A-Zｱ-ﾟ -]/g, ''), 15);
+/** Thousands of lines name the same few banks and branches, and the bank list has few enough. */
+const officeNames = new Map<string, string>();
+
+function officeName(kana: string): string {
+  const name =
+    officeNames.get(kana) ?? text(toBankSpelling(kana).replace(/[^0-9A-Zｱ-ﾟ -]/g, ''), 15);
+  officeNames.set(kana, name);
+  return name;
+}
 
 const office = (account: FileAccount) =>
   digits(account.bankCode, 4) +

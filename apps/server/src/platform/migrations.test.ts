@@ -5,6 +5,7 @@ import { migrationsFolder } from './database';
 
 const migrations = readMigrationFiles({ migrationsFolder }).map(({ sql }) => sql.join(''));
 const IN_FIRST_RELEASE = 2;
+const IN_SECOND_RELEASE = 6;
 
 test('a departed seller who was still owed money in 0.1.0 can be written to afterwards', async () => {
   const db = await PGlite.create();
@@ -26,4 +27,25 @@ test('a departed seller who was still owed money in 0.1.0 can be written to afte
     { display_name: 'gone', account: 'sealed account', contact: 'sealed email' },
     { display_name: 'here', account: 'sealed account', contact: null },
   ]);
+});
+
+test('a payout of 0.2.0 gets the sum of its own orders’ fees', async () => {
+  const db = await PGlite.create();
+  onTestFinished(() => db.close());
+  await db.exec(migrations.slice(0, IN_SECOND_RELEASE).join(';'));
+  await db.exec(`
+    set session_replication_role = replica;
+    insert into payouts select md5(n::text)::uuid, now(), 0, n from generate_series(0, 2) n;
+    insert into orders (id, buyer_id, seller_id, listing_id, idempotency_key, title_snapshot,
+      listing_snapshot, unit_price_jpy, quantity, shipping_fee_jpy, total_jpy, fee_jpy, payout_jpy,
+      payment_method, payment_deadline, status, status_at, timeline, created_at)
+    select id, id, id, id, '', '', '{}', 10 * fee, 1, 0, 10 * fee, fee, 9 * fee,
+      'card', now(), 'completed', now(), '[]', now()
+    from unnest('{30, 400, 5000}'::int[]) fee, lateral (select md5(fee::text)::uuid id) named;
+    insert into payout_orders select md5(case fee_jpy when 30 then '1' else '2' end)::uuid, id from orders`);
+
+  await db.exec(migrations.slice(IN_SECOND_RELEASE).join(';'));
+
+  const { rows } = await db.query('select fee_jpy from payouts order by order_count');
+  expect(rows).toEqual([{ fee_jpy: 0 }, { fee_jpy: 30 }, { fee_jpy: 5400 }]);
 });
