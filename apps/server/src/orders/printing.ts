@@ -29,7 +29,21 @@ th+*,td+*{text-align:right;white-space:nowrap}tfoot{font-size:13pt;font-weight:7
 
 type Fact = [name: string, ...lines: string[]];
 
-function goodsTable(order: OrderRow, language: Language) {
+/** What both papers show of an order. */
+type Printed = Pick<
+  OrderRow,
+  | 'number'
+  | 'createdAt'
+  | 'titleSnapshot'
+  | 'addressSnapshot'
+  | 'unitPriceJpy'
+  | 'quantity'
+  | 'shippingFeeJpy'
+  | 'totalJpy'
+> &
+  Pick<OrderRow['listingSnapshot'], 'sellerDisclosure'>;
+
+function goodsTable(order: Printed, language: Language) {
   const words = wording[language].printing;
   const yen = (amountJpy: number) => formatYen(amountJpy, language);
   return html`<table>
@@ -63,8 +77,7 @@ function goodsTable(order: OrderRow, language: Language) {
 }
 
 /** A business is named as in its legal disclosure; an individual only by their display name. */
-function sellerLines({ listingSnapshot }: OrderRow, seller: UserRow) {
-  const business = listingSnapshot.sellerDisclosure;
+function sellerLines({ sellerDisclosure: business }: Printed, seller: UserRow) {
   if (business) return [business.name, business.address, business.phone];
   return [asPerson(seller).displayName];
 }
@@ -72,7 +85,10 @@ function sellerLines({ listingSnapshot }: OrderRow, seller: UserRow) {
 type Paper = { title: string; facts: Fact[]; note: string };
 type PaperOf = (order: OrderRow, language: Language) => Paper;
 
-const slipOf: PaperOf = ({ addressSnapshot: to }, language) => {
+const slipOf = (
+  { addressSnapshot: to }: Pick<OrderRow, 'addressSnapshot'>,
+  language: Language,
+): Paper => {
   const words = wording[language].printing;
   return {
     title: words.packingSlip,
@@ -94,9 +110,8 @@ const receiptOf: PaperOf = (order, language) => {
   };
 };
 
-function sheet(paperOf: PaperOf, order: OrderRow, seller: UserRow, language: Language) {
+function sheet({ title, facts, note }: Paper, order: Printed, seller: UserRow, language: Language) {
   const words = wording[language].printing;
-  const { title, facts, note } = paperOf(order, language);
   const allFacts: Fact[] = [
     [words.number, String(order.number)],
     [words.orderedOn, formatDay(order.createdAt, language)],
@@ -146,8 +161,10 @@ const printable =
     // A slip goes into the parcel, so it is the buyer who reads either paper.
     const language = query.language ?? (await loadUser(context, order.buyerId)).language;
     const seller = await loadUser(context, order.sellerId);
-    return pageToPrint(`${paperOf(order, language).title} ${order.number}`, language, [
-      sheet(paperOf, order, seller, language),
+    const paper = paperOf(order, language);
+    const { sellerDisclosure } = order.listingSnapshot;
+    return pageToPrint(`${paper.title} ${order.number}`, language, [
+      sheet(paper, { ...order, sellerDisclosure }, seller, language),
     ]);
   };
 
@@ -157,10 +174,12 @@ export const receipt = printable('print_receipt', receiptOf);
 /** One page of paper for each of a seller's orders. */
 export const packingSlips = (
   seller: UserRow,
-  sales: { order: OrderRow; buyersLanguage: Language }[],
+  sales: (Printed & { buyersLanguage: Language })[],
 ): Download =>
   pageToPrint(
     wording[seller.language].printing.packingSlip,
     seller.language,
-    sales.map(({ order, buyersLanguage }) => sheet(slipOf, order, seller, buyersLanguage)),
+    sales.map((sale) =>
+      sheet(slipOf(sale, sale.buyersLanguage), sale, seller, sale.buyersLanguage),
+    ),
   );

@@ -62,7 +62,8 @@ const deadlineKinds: Partial<Record<OrderStatus, DeadlineKind>> = {
   delivered: 'release_at',
 };
 
-export const shipBy = (order: Timed): Date => later(order.statusAt, SHIPPING_WINDOW);
+export const shipBy = (order: Pick<Timed, 'statusAt'>): Date =>
+  later(order.statusAt, SHIPPING_WINDOW);
 
 export function nextDeadline(order: Timed, now: Date): { kind: DeadlineKind; at: Date } | null {
   if (order.status === 'paid' && now < shipBy(order)) return { kind: 'ship_by', at: shipBy(order) };

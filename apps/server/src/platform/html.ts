@@ -10,13 +10,13 @@ type Content = Html | string | number | null | undefined | false | Content[];
 
 function render(content: Content): string {
   if (content instanceof Html) return content.markup;
-  if (Array.isArray(content)) return content.map(render).join('');
+  if (Array.isArray(content)) return content.reduce<string>((all, part) => all + render(part), '');
   if (content === null || content === undefined || content === false) return '';
   return String(content).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
 export const html = (markup: TemplateStringsArray, ...contents: Content[]): Html =>
-  new Html(String.raw({ raw: markup }, ...contents.map(render)));
+  new Html(markup.reduce((all, part, at) => all + render(contents[at - 1]) + part));
 
 const STYLE = `
 *{box-sizing:border-box}

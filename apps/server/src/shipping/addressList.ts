@@ -19,16 +19,16 @@ export async function addressList(context: Context, sellerId: string, language: 
       ...[words.number, words.shipTo, words.postalCode, words.address, words.building, words.phone],
       ...[sheetHeadings.productCode[language], words.item, words.quantity],
     ],
-    ...sales.map(({ order: { addressSnapshot: to, ...order }, productCode }) => [
-      order.number,
+    ...sales.map(({ addressSnapshot: to, number, productCode, titleSnapshot, quantity }) => [
+      number,
       to && to.name,
       to && to.postalCode.replace(/\d{4}$/, '-$&'),
       to && prefectureName(to.prefecture, 'ja') + to.city + to.line1,
       to?.line2 ?? null,
       to && to.phone.replace(/(\d{4})(\d{4})$/, '-$1-$2'),
       productCode,
-      order.titleSnapshot,
-      order.quantity,
+      titleSnapshot,
+      quantity,
     ]),
   ]);
 }

@@ -1,9 +1,9 @@
-import type { PageQuery } from '@marketplace/contract';
-import { and, desc, eq, gt, isNotNull } from 'drizzle-orm';
+import type { ListingSnapshot, PageQuery } from '@marketplace/contract';
+import { and, desc, eq, gt, isNotNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { users } from '../accounts/tables';
 import { listings } from '../listings/tables';
-import { orders } from '../orders/tables';
+import { isOpen, orders } from '../orders/tables';
 import { shipBy } from '../orders/timing';
 import type { Context } from '../platform/context';
 import { readCursor, toPage } from '../platform/paging';
@@ -12,15 +12,35 @@ import { readCursor, toPage } from '../platform/paging';
 const salesOf = (sellerId: string, sellersTurn: boolean) =>
   and(eq(orders.sellerId, sellerId), eq(orders.sellersTurn, sellersTurn));
 
-const unshipped = (sellerId: string) => and(salesOf(sellerId, true), eq(orders.status, 'paid'));
+const isUnshipped = eq(orders.status, 'paid');
+
+// Not the whole row: a file reads hundreds of orders, and most of each is its listing's text.
+const parcelColumns = {
+  id: orders.id,
+  number: orders.number,
+  titleSnapshot: orders.titleSnapshot,
+  addressSnapshot: orders.addressSnapshot,
+  unitPriceJpy: orders.unitPriceJpy,
+  quantity: orders.quantity,
+  shippingFeeJpy: orders.shippingFeeJpy,
+  totalJpy: orders.totalJpy,
+  createdAt: orders.createdAt,
+  statusAt: orders.statusAt,
+  coverUrl: sql<string | null>`${orders.listingSnapshot} #>> '{photoUrls,0}'`,
+  sellerDisclosure: sql<
+    ListingSnapshot['sellerDisclosure']
+  >`${orders.listingSnapshot} -> 'sellerDisclosure'`,
+  productCode: listings.productCode,
+  buyersLanguage: users.language,
+};
 
 export const unshippedSales = ({ db }: Context, sellerId: string, limit: number, after = 0) =>
   db
-    .select({ order: orders, productCode: listings.productCode, buyersLanguage: users.language })
+    .select(parcelColumns)
     .from(orders)
     .innerJoin(listings, eq(listings.id, orders.listingId))
     .innerJoin(users, eq(users.id, orders.buyerId))
-    .where(and(unshipped(sellerId), gt(orders.number, after)))
+    .where(and(salesOf(sellerId, true), isUnshipped, gt(orders.number, after)))
     .orderBy(orders.number)
     .limit(limit);
 
@@ -28,7 +48,8 @@ export async function listParcels(context: Context, sellerId: string, { page, li
   const { db, clock } = context;
   const [sales, count, [latest]] = await Promise.all([
     unshippedSales(context, sellerId, limit + 1, readCursor(z.int(), page)),
-    db.$count(orders, unshipped(sellerId)),
+    // The index of open orders holds their status, so this reads no order.
+    db.$count(orders, and(eq(orders.sellerId, sellerId), isOpen, isUnshipped)),
     db
       .select({ carrier: orders.carrier })
       .from(orders)
@@ -36,10 +57,8 @@ export async function listParcels(context: Context, sellerId: string, { page, li
       .orderBy(desc(orders.number))
       .limit(1),
   ]);
-  const parcels = sales.map(({ order, productCode }) => ({
+  const parcels = sales.map((order) => ({
     ...order,
-    productCode,
-    coverUrl: order.listingSnapshot.photoUrls[0] ?? null,
     shipBy: shipBy(order),
     late: shipBy(order) <= clock.now(),
   }));
