@@ -8,11 +8,12 @@ import { heavyWork } from '../platform/heavyWork';
 import { limitRate, type RateLimit } from '../platform/rateLimit';
 import { type Module, route } from '../platform/route';
 import { discardDrafts, progressOf, publishDrafts } from './drafts';
+import { rowsToExport } from './exportRows';
 import { importSheet } from './importSheet';
 import { attachNamedPhoto } from './namedPhotos';
 import { readSheet } from './reading/readSheet';
 import { applyUpdates } from './updates';
-import { rowsToExport, writeSheet } from './writeSheet';
+import { writeSheet } from './writeSheet';
 
 const sheetFiles: RateLimit = { name: 'sheets', most: 200, window: HOUR };
 

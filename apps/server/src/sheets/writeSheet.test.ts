@@ -1,4 +1,5 @@
 import { sheetCalls } from '@marketplace/contract';
+import { parse } from 'csv-parse/sync';
 import { describe, expect, test } from 'vitest';
 import { exported, HEADINGS, row, send } from '../testing/sheets';
 import { publish, useShop } from '../testing/shop';
@@ -56,4 +57,14 @@ test('a title that begins with = is text in a CSV export', async () => {
   const seller = await shop.business();
   await publish(seller, { title: '=1+1' });
   expect(String(await exported(seller, { format: 'csv' }))).toContain("\r\n,'=1+1,");
+});
+
+test('more listings than a sheet holds are exported in parts, each once and in order', async () => {
+  const seller = await shop.business();
+  const codes = Array.from({ length: 10_001 }, (_, index) => `P${index}`);
+  for (const some of [codes.slice(0, -1), codes.slice(-1)])
+    await send(seller, [HEADINGS, ...some.map((code) => row(code))].join('\n'));
+  const codesIn = async (part: number) =>
+    parse(await exported(seller, { format: 'csv', part }), { from: 2 }).map(([code]) => code);
+  expect([await codesIn(1), await codesIn(2)]).toEqual([codes.slice(0, -1), codes.slice(-1)]);
 });

@@ -1,62 +1,40 @@
 import {
   type Language,
+  MINUTE,
   type SheetColumn,
   sheetColumns,
   type SheetFormat,
   sheetHeadings,
-  sheetLimits,
 } from '@marketplace/contract';
-import { and, eq, isNull } from 'drizzle-orm';
-import writeXlsxFile, { type Cell as WorkbookCell } from 'write-excel-file/node';
-import { listings } from '../listings/tables';
+import Tinypool from 'tinypool';
+import type { Cell as WorkbookCell, Sheet } from 'write-excel-file/node';
 import { wording } from '../locales';
-import type { Context } from '../platform/context';
 import { csvFile } from '../platform/csvFile';
 import { guardApostrophe } from '../platform/formulas';
 import type { Download } from '../platform/route';
 import { guideRows, isRequired } from './guide';
-import { photoCell, slotsOf } from './namedPhotos';
 import type { Cell } from './reading/cells';
-import { cellsOf, valuesOf } from './values';
 
 const NUMBER_COLUMNS: SheetColumn[] = ['priceJpy', 'shippingFeeJpy', 'stock', 'version'];
 /** Rows formatted as text in advance, so that a code such as 0012 is kept as it is typed. */
 const PREPARED_ROWS = 500;
 
-export async function rowsToExport(
-  context: Context,
-  sellerId: string,
-  part: number,
-  language: Language,
-): Promise<Cell[][]> {
-  const rows = await context.db
-    .select()
-    .from(listings)
-    .where(and(eq(listings.sellerId, sellerId), isNull(listings.deletedAt)))
-    .orderBy(listings.id)
-    .limit(sheetLimits.rows)
-    .offset((part - 1) * sheetLimits.rows);
-  const slots = await slotsOf(
-    context,
-    rows.map(({ id }) => id),
-  );
-  return rows.map((listing) => {
-    const values = valuesOf(listing);
-    values.photoUrls = photoCell(listing, slots.get(listing.id));
-    const cells = cellsOf(values, language);
-    return sheetColumns.map((column) => cells[column] ?? '');
-  });
-}
+// The library takes a second for a full sheet, in which its thread does nothing else.
+const workbookWriter = new Tinypool({
+  filename: new URL('./workbookWorker.js', import.meta.url).href,
+  execArgv: [],
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: MINUTE,
+});
 
-function workbookCell(cell: Cell): WorkbookCell {
+function workbookValue(cell: Cell) {
   if (typeof cell === 'number') return cell;
   // A workbook spells control characters as _x000D_, so text that looks so must be spelt too.
-  return cell
-    ? { value: guardApostrophe(cell).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'), format: '@' }
-    : null;
+  return cell ? guardApostrophe(cell).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_') : null;
 }
 
-function asWorkbook(rows: Cell[][], language: Language) {
+async function asWorkbook(rows: Cell[][], language: Language) {
   const headings = sheetColumns.map((column): WorkbookCell => ({
     value: sheetHeadings[column][language],
     fontWeight: 'bold',
@@ -64,17 +42,15 @@ function asWorkbook(rows: Cell[][], language: Language) {
       ? { backgroundColor: '#C62828', textColor: '#FFFFFF' }
       : { backgroundColor: '#F3F2F2' }),
   }));
-  const blank = sheetColumns.map((column): WorkbookCell =>
-    NUMBER_COLUMNS.includes(column) ? null : { type: String, format: '@' },
-  );
+  const blank = sheetColumns.map((column) => (NUMBER_COLUMNS.includes(column) ? null : ''));
   const body =
     rows.length > 0
-      ? rows.map((row) => row.map(workbookCell))
+      ? rows.map((row) => row.map(workbookValue))
       : Array.from({ length: PREPARED_ROWS }, () => blank);
-  return writeXlsxFile([
+  const sheets: Sheet<never>[] = [
     {
       sheet: wording[language].sheets.tabs.listings,
-      data: [headings, ...body],
+      data: [headings],
       stickyRowsCount: 1,
       columns: sheetColumns.map((column) => ({
         width: /^(title|description)/.test(column) ? 40 : 22,
@@ -85,7 +61,9 @@ function asWorkbook(rows: Cell[][], language: Language) {
       data: guideRows(language),
       columns: [{ width: 28 }, { width: 12 }, { width: 100 }],
     },
-  ]).toBuffer();
+  ];
+  const bytes: Uint8Array = await workbookWriter.run({ sheets, rows: body });
+  return Buffer.from(bytes);
 }
 
 export async function writeSheet(
