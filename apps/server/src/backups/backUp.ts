@@ -35,7 +35,8 @@ async function copyDatabase({ database, db }: Context, place: DatabasePlace, fol
       `--snapshot=${snapshot}`,
       '--no-owner',
       '--no-privileges',
-      '--compress=6',
+      // Twice as fast as gzip's usual level, and a fifth larger.
+      '--compress=3',
       `--file=${dump}`,
     ]);
     return listPhotos(tx);

@@ -126,6 +126,7 @@ test.each([
   `update orders set status = 'refunded' where status = 'shipped'`,
   `update orders set timeline = timeline - 1 where status = 'shipped'`,
   `update orders set payout_id = null`,
+  `update payouts set fee_jpy = fee_jpy + 1`,
   `update orders set seller_id = buyer_id where status = 'completed'`,
   `update refunds set amount_jpy = amount_jpy + 1`,
   `update refunds set status = 'sent'`,

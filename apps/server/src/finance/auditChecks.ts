@@ -197,7 +197,7 @@ const transferChecks: AuditCheck[] = [
       left join payout_orders item on item.payout_id = t.id left join orders o on o.id = item.order_id
       where t.kind = 'payout' group by t.id, p.id
       having t.amount_jpy is distinct from ${total('o.payout_jpy')} + p.adjustment_jpy
-        or count(o.id) <> p.order_count
+        or count(o.id) <> p.order_count or ${total('o.fee_jpy')} <> p.fee_jpy
         or bool_or(o.status <> 'completed' or o.seller_id <> t.payee_id
           or (o.payout_id is not distinct from t.id) = (t.status = 'failed'))
           filter (where o.id is not null)
