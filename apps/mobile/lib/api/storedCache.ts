@@ -49,7 +49,7 @@ function keptAnswers(accountId: string): DehydratedState {
 }
 
 /** The cache is a convenience: a full or unreadable store only means fetching again. */
-export async function restoreCache(accountId: string): Promise<void> {
+async function readStore(accountId: string): Promise<void> {
   await AsyncStorage.getItem(accountStorageKey(accountId, 'cache'))
     .then((stored) => {
       if (!stored || currentAccountId() !== accountId) return;
@@ -61,16 +61,24 @@ export async function restoreCache(accountId: string): Promise<void> {
     .catch(() => undefined);
 }
 
+let restored: { accountId: string; done: Promise<void> } | undefined;
+
+/** Reads the store once, though both the start of the app and `storeCache` ask. */
+export function restoreCache(accountId: string): Promise<void> {
+  if (restored?.accountId !== accountId) restored = { accountId, done: readStore(accountId) };
+  return restored.done;
+}
+
 /** Restores an account's answers and stores them as they change, until stopped. */
 export function storeCache(accountId: string): () => void {
   const key = accountStorageKey(accountId, 'cache');
   const isCurrent = () => currentAccountId() === accountId;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const restored = restoreCache(accountId);
+  const reading = restoreCache(accountId);
 
   async function write() {
-    await restored;
+    await reading;
     timer = undefined;
     if (isCurrent()) await AsyncStorage.setItem(key, JSON.stringify(keptAnswers(accountId)));
   }
@@ -89,6 +97,7 @@ export function storeCache(accountId: string): () => void {
   return () => {
     unsubscribe();
     clearTimeout(timer);
+    restored = undefined;
     if (isCurrent()) return;
     queryClient.removeQueries({ queryKey: [accountId] });
     if (accountId !== GUEST) void AsyncStorage.removeItem(key);
