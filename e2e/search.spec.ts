@@ -38,6 +38,32 @@ test('a Japanese buyer goes from Home to goods titled in Vietnamese', async ({ s
   await expect(page).toHaveURL(/listings\//);
 });
 
+test('keys and Enter that come faster than the screen is drawn are all heard', async ({
+  shop,
+  open,
+}) => {
+  await shop.publish(await shop.user('individual'), { title: 'Mành tre Bắc Ninh' });
+  const page = await open('/search');
+  await field(page).click();
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+  const text = 'manh tre bac ninh';
+  const press = (key: string) =>
+    devTools.send('Input.dispatchKeyEvent', {
+      type: 'keyDown',
+      key,
+      text: key === 'Enter' ? '\r' : key,
+    });
+  await Promise.all([...text, 'Enter'].map(press));
+  await expect(card(page, 'Mành tre Bắc Ninh')).toBeVisible();
+  await expect(field(page)).toHaveValue(text);
+
+  await page.getByRole('button', { name: 'Clear', exact: true }).click();
+  await expect(field(page)).toHaveValue('');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await expect(page.getByRole('button', { name: text, exact: true })).toBeVisible();
+});
+
 test('filters narrow, show as chips, and are reset when nothing matches', async ({
   shop,
   open,

@@ -9,7 +9,7 @@ import { useStore } from '@/lib/store';
 interface SearchHeaderProps {
   text: string;
   onChangeText: (text: string) => void;
-  onSubmit: () => void;
+  onSubmit: (text: string) => void;
   /** Given while the field is being edited, when it takes the filter button's place. */
   onCancel?: () => void;
   filterCount: number;
@@ -38,7 +38,7 @@ export function SearchHeader(props: SearchHeaderProps) {
         value={text}
         onChangeText={onChangeText}
         onFocus={() => onChangeText(text)}
-        onSubmitEditing={onSubmit}
+        onSubmit={onSubmit}
         className="flex-1"
       />
       {onCancel ? (

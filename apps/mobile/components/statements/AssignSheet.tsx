@@ -61,7 +61,7 @@ export function AssignSheet({ line, onClose }: { line: StatementLine; onClose: (
               setTyped(text);
               if (!text) setQ('');
             }}
-            onSubmitEditing={() => setQ(typed)}
+            onSubmit={setQ}
           />
         </View>
       }

@@ -1,5 +1,5 @@
 import { countCharacters } from '@marketplace/contract';
-import { useId, useState, type ReactNode, type Ref } from 'react';
+import { useId, useState, type ComponentType, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { inputFont } from '@/constants/fonts';
@@ -8,6 +8,7 @@ import { useErrorText } from '@/hooks/useErrorText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useAnnouncement } from '@/hooks/useScreenReader';
 import { Icon } from './Icon';
+import type { QuickInputProps } from './QuickInput';
 import { Text } from './Text';
 
 interface ErrorTextProps {
@@ -86,6 +87,7 @@ export interface FieldProps extends LabelledProps, Omit<TextInputProps, 'maxLeng
   /** `filled` is the grey, red-underlined field of the sign-in. */
   variant?: 'boxed' | 'filled';
   ref?: Ref<TextInput>;
+  Input?: ComponentType<QuickInputProps>;
 }
 
 export function Field({
@@ -98,6 +100,7 @@ export function Field({
   prefix,
   suffix,
   variant = 'boxed',
+  Input = TextInput,
   onFocus,
   onBlur,
   ...input
@@ -121,7 +124,7 @@ export function Field({
     <Labelled {...{ label, optional, hint, error, className, noteId }} corner={counter}>
       <View className={`flex-row items-center gap-2 px-3.5 ${box}`}>
         {prefix ? <Text tone="muted">{prefix}</Text> : null}
-        <TextInput
+        <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={error || hint ? noteId : undefined}

@@ -1,21 +1,21 @@
-import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View } from 'react-native';
 import { inputFont } from '@/constants/fonts';
 import { tones } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
+import { QuickInput, type QuickInputProps } from './QuickInput';
 
-interface SearchBoxProps extends TextInputProps {
+interface SearchBoxProps extends Omit<QuickInputProps, 'onSubmitEditing'> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  ref?: Ref<TextInput>;
+  onSubmit?: (text: string) => void;
 }
 
 /** The pill-shaped search field. */
-export function SearchBox({ label, className = '', ...input }: SearchBoxProps) {
+export function SearchBox({ label, onSubmit, className = '', ...input }: SearchBoxProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   return (
@@ -23,7 +23,7 @@ export function SearchBox({ label, className = '', ...input }: SearchBoxProps) {
       className={`flex-row items-center gap-2 rounded-full border border-line bg-surface pl-4 ${input.value ? '' : 'pr-4'} ${className}`}
     >
       <Icon name="search-outline" tone="muted" />
-      <TextInput
+      <QuickInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
@@ -32,6 +32,7 @@ export function SearchBox({ label, className = '', ...input }: SearchBoxProps) {
         autoCapitalize="none"
         autoCorrect={false}
         {...input}
+        onSubmitEditing={({ nativeEvent }) => onSubmit?.(nativeEvent.text)}
         className="min-h-11 min-w-0 flex-1 web:text-ellipsis web:outline-none"
         style={inputFont(language)}
       />

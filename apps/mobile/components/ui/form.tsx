@@ -8,6 +8,7 @@ import {
 } from 'react-hook-form';
 import { Button, type ButtonProps } from './Button';
 import { ErrorText, Field, type FieldProps } from './Field';
+import { QuickInput } from './QuickInput';
 import { TypedFields } from './unsaved';
 
 interface InForm<Values extends FieldValues, Checked> {
@@ -28,6 +29,7 @@ export function FormField<Values extends FieldValues, Checked>({
   return (
     <Field
       ref={ref}
+      Input={QuickInput}
       value={String(value ?? '')}
       onChangeText={(text) => {
         onChange(text);

@@ -1,5 +1,5 @@
 import { MINUTE, searchCalls, searchText, type Suggestion } from '@marketplace/contract';
-import { useDeferredValue, useEffect, useState } from 'react';
+import { startTransition, useDeferredValue, useEffect, useState } from 'react';
 import { useCall } from '../useCall';
 import { useLanguage } from '../useLanguage';
 
@@ -11,7 +11,7 @@ export function useSuggestions(text: string): Suggestion[] {
   const language = useLanguage();
   const [q, setQ] = useState(text);
   useEffect(() => {
-    const timer = setTimeout(() => setQ(text), TYPING_PAUSE);
+    const timer = setTimeout(() => startTransition(() => setQ(text)), TYPING_PAUSE);
     return () => clearTimeout(timer);
   }, [text]);
 

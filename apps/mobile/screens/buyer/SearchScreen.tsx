@@ -1,6 +1,6 @@
 import type { ListingSort } from '@marketplace/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { FilterSheet } from '@/components/search/FilterSheet';
@@ -20,8 +20,7 @@ export default function SearchScreen({ route }: StaticScreenProps<SearchLink>) {
   const filterCount = useFilterLabels()(search.filters).length;
   const editing = typed !== undefined;
   const hasResults = search.query !== '' || filterCount > 0;
-  // A key shows in the field before the suggestions follow.
-  const newText = useDeferredValue(typed === search.query ? '' : typed?.trim());
+  const newText = typed === search.query ? '' : typed?.trim();
   const runText = (query: string) => run({ ...search, query });
 
   return (
@@ -29,7 +28,7 @@ export default function SearchScreen({ route }: StaticScreenProps<SearchLink>) {
       <SearchHeader
         text={typed ?? search.query}
         onChangeText={setTyped}
-        onSubmit={() => runText(typed ?? search.query)}
+        onSubmit={runText}
         onCancel={editing ? cancel : undefined}
         filterCount={filterCount}
         onOpenFilters={() => setFiltering(true)}

@@ -45,7 +45,7 @@ test('Search sends the text and the filters, and says what else it searched for'
   await renderApp('/search', { user: null });
   const field = await screen.findByRole('searchbox');
   fireEvent.changeText(field, 'coffee');
-  fireEvent(field, 'submitEditing');
+  fireEvent(field, 'submitEditing', { nativeEvent: { text: 'coffee' } });
   expect(await screen.findByText('Includes other languages: cà phê')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('button', { name: 'Filters' }));
@@ -59,7 +59,7 @@ test('a search that is too long is explained, and kept as typed', async () => {
   await renderApp('/search', { user: null });
   const field = await screen.findByRole('searchbox');
   fireEvent.changeText(field, 'a'.repeat(201));
-  fireEvent(field, 'submitEditing');
+  fireEvent(field, 'submitEditing', { nativeEvent: { text: 'a'.repeat(201) } });
   expect(await screen.findByText('This is too long.')).toBeOnTheScreen();
   expect(field).toHaveDisplayValue('a'.repeat(201));
 });

@@ -16,7 +16,7 @@ function LookupBox({ q }: { q: string }) {
       label={t('operator.lookup.label')}
       value={text}
       onChangeText={setText}
-      onSubmitEditing={() => navigation.navigate('OperatorLookup', { q: text.trim() })}
+      onSubmit={(q) => navigation.navigate('OperatorLookup', { q: q.trim() })}
     />
   );
 }
