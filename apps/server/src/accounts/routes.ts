@@ -13,15 +13,11 @@ const signInsFromAddress: RateLimit = { name: 'sign_ins_from_address', most: 600
 
 async function replaceAvatar(tx: Transaction, user: UserRow, url: string | null) {
   const holder = `user:${user.id}`;
-  if (user.avatarUrl) await releasePhotos(tx, holder, [user.avatarUrl]);
+  if (user.avatarUrl) await releasePhotos(tx, [{ holder, urls: [user.avatarUrl] }]);
   if (url)
-    await attachPhotos(tx, {
-      holder,
-      field: 'avatarUrl',
-      ownerId: user.id,
-      purpose: 'avatar',
-      urls: [url],
-    });
+    await attachPhotos(tx, { field: 'avatarUrl', ownerId: user.id, purpose: 'avatar' }, [
+      { holder, urls: [url] },
+    ]);
 }
 
 export const accountsModule: Module = {

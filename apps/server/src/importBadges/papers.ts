@@ -52,13 +52,9 @@ export async function addPapers(
 ): Promise<ImportPapersRow> {
   if (input.permitDate > japanDay(tx.now)) refuseField('permitDate', 'date_in_future');
   const id = newId();
-  await attachPhotos(tx, {
-    holder: `import:${id}`,
-    field: 'photoUrls',
-    ownerId: sellerId,
-    purpose: 'import',
-    urls: input.photoUrls,
-  });
+  await attachPhotos(tx, { field: 'photoUrls', ownerId: sellerId, purpose: 'import' }, [
+    { holder: `import:${id}`, urls: input.photoUrls },
+  ]);
   return only(
     await tx.db
       .insert(importPapers)

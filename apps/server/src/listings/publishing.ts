@@ -8,13 +8,13 @@ import {
 import { and, eq, isNull } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
 import type { UserRow } from '../accounts/tables';
-import { attachPhotos, releasePhotos } from '../media/photoUse';
 import { newId } from '../platform/columns';
 import type { Transaction } from '../platform/context';
 import { only } from '../platform/database';
 import { refuse, refuseField } from '../platform/errors';
 import { indexListings } from '../search/searchIndex';
 import { isPastBestBefore, watchBestBefore } from './bestBefore';
+import { replacePhotos } from './listingPhotos';
 import { changeListing, type ListingChanges, putOnSale } from './listings';
 import { type ListingRow, listings } from './tables';
 
@@ -51,27 +51,6 @@ async function checkFields(
   if (holder && holder.id !== id) refuseField('productCode', 'product_code_taken');
 }
 
-/** Answers the cover's thumbhash. */
-async function attachListingPhotos(tx: Transaction, id: string, ownerId: string, urls: string[]) {
-  const [cover = null] = await attachPhotos(tx, {
-    holder: `listing:${id}`,
-    field: 'photoUrls',
-    ownerId,
-    purpose: 'listing',
-    urls,
-  });
-  return cover;
-}
-
-async function releaseListingPhotos(tx: Transaction, listing: ListingRow, kept: string[]) {
-  if (listing.everOrdered) return;
-  await releasePhotos(
-    tx,
-    `listing:${listing.id}`,
-    listing.photoUrls.filter((url) => !kept.includes(url)),
-  );
-}
-
 /** `seller` must be locked, so that two requests with one key take turns. */
 export async function publishListing(
   tx: Transaction,
@@ -93,6 +72,7 @@ export async function publishListing(
     refuseField('foodFacts.bestBefore', 'best_before_passed');
 
   const { officialImport, language = seller.language, ...fields } = input;
+  const [coverThumbhash] = await replacePhotos(tx, seller.id, [{ id, urls: input.photoUrls }]);
   const rows = await tx.db
     .insert(listings)
     .values({
@@ -101,7 +81,7 @@ export async function publishListing(
       sellerId: seller.id,
       sellerType,
       language,
-      coverThumbhash: await attachListingPhotos(tx, id, seller.id, input.photoUrls),
+      coverThumbhash,
       importStatus: officialImport ? 'needs_papers' : 'none',
       idempotencyKey,
       createdAt: tx.now,
@@ -160,8 +140,8 @@ export async function editListing(
     contentVersion: listing.contentVersion + Number(contentChanged),
   };
   if (fields.photoUrls) {
-    changes.coverThumbhash = await attachListingPhotos(tx, listing.id, seller.id, fields.photoUrls);
-    await releaseListingPhotos(tx, listing, fields.photoUrls);
+    const change = { id: listing.id, listing, urls: fields.photoUrls };
+    [changes.coverThumbhash] = await replacePhotos(tx, seller.id, [change]);
   }
   let edited = await changeListing(tx, listing.id, changes);
   if (edited.draft && draft === false) {
@@ -178,5 +158,5 @@ export async function editListing(
 /** The caller has checked that no order on it is open. */
 export async function deleteListing(tx: Transaction, listing: ListingRow): Promise<void> {
   await changeListing(tx, listing.id, { deletedAt: tx.now });
-  await releaseListingPhotos(tx, listing, []);
+  await replacePhotos(tx, listing.sellerId, [{ id: listing.id, listing, urls: [] }]);
 }

@@ -6,10 +6,11 @@ import {
   type PhotoSize,
   photoSizes,
 } from '@marketplace/contract';
-import { eq, inArray, lte } from 'drizzle-orm';
+import { eq, inArray, lte, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { logDecision } from '../decisions/decisions';
 import type { Context, Viewer } from '../platform/context';
+import { lookUp } from '../platform/database';
 import { refuse } from '../platform/errors';
 import { recurring } from '../platform/jobs';
 import type { Download } from '../platform/route';
@@ -67,14 +68,22 @@ export async function storePhoto(
   return photoUrl(id);
 }
 
+const selectAccess = lookUp((db) => {
+  const { id, ownerId, purpose, viewerIds, eraseAt } = media;
+  return db
+    .select({ ownerId, purpose, viewerIds, eraseAt })
+    .from(media)
+    .where(eq(id, sql.placeholder('id')));
+});
+
 export async function readPhoto(
   context: Context,
   id: string,
   size: PhotoSize,
   findViewer: () => Promise<Viewer | null>,
 ): Promise<Download> {
-  const { db, files, vault, clock } = context;
-  const [photo] = await db.select().from(media).where(eq(media.id, id));
+  const { files, vault, clock } = context;
+  const [photo] = await selectAccess(context, { id });
   if (!photo || (photo.eraseAt && photo.eraseAt <= clock.now())) refuse('not_found');
   if (isPublic(photo.purpose)) {
     return {

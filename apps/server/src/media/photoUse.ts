@@ -3,60 +3,72 @@ import { and, eq, gt, inArray, isNull, or, sql } from 'drizzle-orm';
 import type { Transaction } from '../platform/context';
 import { refuseField } from '../platform/errors';
 import { schedule } from '../platform/jobs';
-import { photoIdOf, photoSweeper, UNUSED_PHOTO_LIFE } from './photoFiles';
+import { photoIdOf, photoSweeper, photoUrl, UNUSED_PHOTO_LIFE } from './photoFiles';
 import { media } from './tables';
 
+/** A record, such as `listing:<id>`, and photos that it uses. */
 interface Use {
-  /** The record that uses the photos, such as `listing:<id>`. */
   holder: string;
+  urls: readonly string[];
+}
+
+interface Terms {
   /** The request field to blame for a photo that cannot be used. */
   field: string;
   ownerId: string;
   purpose: MediaPurpose;
-  urls: readonly string[];
   /** Others who may see a private photo from now on. */
   viewerIds?: string[];
 }
 
-const idsOf = (urls: readonly string[]) => urls.flatMap((url) => photoIdOf(url) ?? []);
+/** One row for each photo, so that a size chart on thousands of listings is rewritten once. */
+function byPhoto(uses: Use[]) {
+  const pairs = uses.flatMap(({ holder, urls }) =>
+    urls.map((url) => ({ holder, photo_id: photoIdOf(url) })),
+  );
+  return sql`(select photo_id, array_agg(holder) as named
+    from jsonb_to_recordset(${JSON.stringify(pairs)}::text::jsonb) pair (photo_id uuid, holder text)
+    group by photo_id) used`;
+}
 
-/** Keeps photos for a record, refusing any but its author's own of the right purpose. Answers their thumbhashes. */
-export async function attachPhotos(tx: Transaction, use: Use): Promise<(string | null)[]> {
-  if (use.urls.length === 0) return [];
+const isUsed = eq(media.id, sql`used.photo_id`);
+
+/** Keeps photos for records, refusing any but their author's own of the right purpose. Answers each URL's thumbhash. */
+export async function attachPhotos(
+  tx: Transaction,
+  { field, ownerId, purpose, viewerIds }: Terms,
+  uses: Use[],
+): Promise<Map<string, string | null>> {
+  const urls = [...new Set(uses.flatMap((use) => use.urls))];
+  if (urls.length === 0) return new Map();
   const rows = await tx.db
     .update(media)
     .set({
-      holders: sql`array_append(array_remove(${media.holders}, ${use.holder}), ${use.holder})`,
+      holders: sql`array(select unnest(${media.holders}) union select unnest(used.named))`,
       viewerIds:
-        use.viewerIds &&
-        sql`${media.viewerIds} || ${sql.param(use.viewerIds, media.viewerIds)}::uuid[]`,
+        viewerIds && sql`${media.viewerIds} || ${sql.param(viewerIds, media.viewerIds)}::uuid[]`,
       eraseAt: null,
     })
+    .from(byPhoto(uses))
     .where(
       and(
-        inArray(media.id, idsOf(use.urls)),
-        eq(media.ownerId, use.ownerId),
-        eq(media.purpose, use.purpose),
+        isUsed,
+        eq(media.ownerId, ownerId),
+        eq(media.purpose, purpose),
         or(isNull(media.eraseAt), gt(media.eraseAt, tx.now)),
       ),
     )
     .returning({ id: media.id, thumbhash: media.thumbhash });
-  const thumbhashes = new Map<string | undefined, string | null>(
-    rows.map(({ id, thumbhash }) => [id, thumbhash]),
-  );
-  const unusable = use.urls.filter((url) => !thumbhashes.has(photoIdOf(url)));
-  if (unusable.length > 0) refuseField(use.field, 'photo_not_usable', { urls: unusable });
-  return use.urls.map((url) => thumbhashes.get(photoIdOf(url)) ?? null);
+  const thumbhashes = new Map(rows.map(({ id, thumbhash }) => [photoUrl(id), thumbhash]));
+  const unusable = urls.filter((url) => !thumbhashes.has(url));
+  if (unusable.length > 0) refuseField(field, 'photo_not_usable', { urls: unusable });
+  return thumbhashes;
 }
 
-/** Says that a record no longer uses these photos. Those that no other uses are erased in time. */
-export async function releasePhotos(
-  tx: Transaction,
-  holder: string,
-  urls: readonly string[],
-): Promise<void> {
-  if (urls.length === 0) return;
-  const others = sql`array_remove(${media.holders}, ${holder})`;
+/** Says that records no longer use these photos. Those that no other uses are erased in time. */
+export async function releasePhotos(tx: Transaction, uses: Use[]): Promise<void> {
+  if (uses.every(({ urls }) => urls.length === 0)) return;
+  const others = sql`array(select unnest(${media.holders}) except select unnest(used.named))`;
   const eraseAt = later(tx.now, UNUSED_PHOTO_LIFE).toISOString();
   await tx.db
     .update(media)
@@ -64,7 +76,8 @@ export async function releasePhotos(
       holders: others,
       eraseAt: sql`case when ${others} = '{}' then ${eraseAt}::timestamptz end`,
     })
-    .where(and(inArray(media.id, idsOf(urls)), isNull(media.eraseAt)));
+    .from(byPhoto(uses))
+    .where(and(isUsed, isNull(media.eraseAt)));
 }
 
 /** Stops serving a user's photos of these purposes at once, and erases their files. */

@@ -29,14 +29,11 @@ export async function appendMessage(
 ): Promise<MessageRow> {
   const { id, buyerId, sellerId, buyerUnread, sellerUnread } = conversation;
   const { authorId, authorRole, photoUrls } = writing;
-  await attachPhotos(tx, {
-    holder: `conversation:${id}`,
-    field: 'photoUrls',
-    ownerId: authorId,
-    purpose: 'dispute',
-    urls: photoUrls,
-    viewerIds: [buyerId, sellerId],
-  });
+  await attachPhotos(
+    tx,
+    { field: 'photoUrls', ownerId: authorId, purpose: 'dispute', viewerIds: [buyerId, sellerId] },
+    [{ holder: `conversation:${id}`, urls: photoUrls }],
+  );
   const message = only(
     await tx.db
       .insert(messages)

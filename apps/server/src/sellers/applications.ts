@@ -28,7 +28,7 @@ export function applicationsOf({ db }: Context, userId: string, limit: number) {
 
 async function givePhotosUp(tx: Transaction, rejected: VerificationRow) {
   const urls = identityPhotos.flatMap((photo) => rejected[photo] ?? []);
-  await releasePhotos(tx, `verification:${rejected.id}`, urls);
+  await releasePhotos(tx, [{ holder: `verification:${rejected.id}`, urls }]);
   await tx.db.update(verifications).set(NO_PHOTOS).where(eq(verifications.id, rejected.id));
 }
 
@@ -48,13 +48,9 @@ export async function submitApplication(
 
   const id = newId();
   for (const field of identityPhotos) {
-    await attachPhotos(tx, {
-      holder: `verification:${id}`,
-      field,
-      ownerId: user.id,
-      purpose: 'identity',
-      urls: [application[field]],
-    });
+    await attachPhotos(tx, { field, ownerId: user.id, purpose: 'identity' }, [
+      { holder: `verification:${id}`, urls: [application[field]] },
+    ]);
   }
   if (last?.status === 'rejected') await givePhotosUp(tx, last);
   if (!verified) await updateUser(tx, user.id, { verificationStatus: 'pending' });

@@ -1,8 +1,8 @@
 import type { BatchOutcome, SheetProgress } from '@marketplace/contract';
 import { and, count, eq, gt, min, sql } from 'drizzle-orm';
 import { isPastBestBefore, watchBestBefore } from '../listings/bestBefore';
+import { replacePhotos } from '../listings/listingPhotos';
 import { putOnSale } from '../listings/listings';
-import { deleteListing } from '../listings/publishing';
 import { listings } from '../listings/tables';
 import { countIn, talliesOf } from '../listings/tallies';
 import type { Context, Transaction } from '../platform/context';
@@ -61,11 +61,15 @@ export async function publishDrafts(
 }
 
 export async function discardDrafts(tx: Transaction, sellerId: string): Promise<void> {
-  const withPhotos = await tx.db
-    .select()
-    .from(listings)
-    .where(and(draftsOf(sellerId), hasPhoto))
-    .for('no key update');
-  for (const draft of withPhotos) await deleteListing(tx, draft);
-  await tx.db.update(listings).set({ deletedAt: tx.now }).where(draftsOf(sellerId));
+  const { id, photoUrls, everOrdered } = listings;
+  const discarded = await tx.db
+    .update(listings)
+    .set({ deletedAt: tx.now })
+    .where(draftsOf(sellerId))
+    .returning({ id, photoUrls, everOrdered });
+  await replacePhotos(
+    tx,
+    sellerId,
+    discarded.map((listing) => ({ id: listing.id, listing, urls: [] })),
+  );
 }

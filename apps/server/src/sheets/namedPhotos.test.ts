@@ -1,7 +1,7 @@
-import { DAY, searchCalls, sheetCalls } from '@marketplace/contract';
+import { DAY, mediaCalls, searchCalls, sheetCalls } from '@marketplace/contract';
 import { expect, test } from 'vitest';
 import { attach, get, HEADINGS, row, send, sendRows } from '../testing/sheets';
-import { upload, useShop } from '../testing/shop';
+import { publish, upload, useShop } from '../testing/shop';
 
 const shop = useShop();
 
@@ -103,4 +103,40 @@ test('photos numbered after a product code join it in order, unless another prod
   expect((await attach(seller, 'B-2.jpg')).unmatched).toEqual(['B-2.jpg']);
   const progress = await seller.call(sheetCalls.progress);
   expect(progress.photos.filter(({ attached }) => !attached)).toEqual([]);
+});
+
+test('a photo that many drafts share is kept until the last listing lets go of it', async () => {
+  const seller = await shop.business();
+  const [chart, alsoOnSale, replaced] = [
+    await upload(seller),
+    await upload(seller),
+    await upload(seller),
+  ];
+  await publish(seller, { photoUrls: [alsoOnSale] });
+  const withPhotos = (...urls: string[]) =>
+    send(
+      seller,
+      [
+        `${HEADINGS},photos`,
+        ...Array.from({ length: 600 }, (_, n) => `${row(`P${n}`)},${urls.join('; ')}`),
+      ].join('\n'),
+    );
+  async function servedAMonthLater() {
+    await shop.advance(31 * DAY);
+    const fetches = [chart, alsoOnSale, replaced].map((url) =>
+      shop.guest.send(mediaCalls.download, { params: { id: url.split('/').at(-1)! } }),
+    );
+    return (await Promise.all(fetches)).map(({ statusCode }) => statusCode === 200);
+  }
+
+  await withPhotos(replaced, chart);
+  const { drafts } = await withPhotos(chart, alsoOnSale);
+  expect(drafts.at(-1)).toMatchObject({
+    photoUrls: [chart, alsoOnSale],
+    coverThumbhash: expect.any(String),
+  });
+  expect(await servedAMonthLater()).toEqual([true, true, false]);
+
+  await seller.call(sheetCalls.discardDrafts);
+  expect(await servedAMonthLater()).toEqual([false, true, false]);
 });

@@ -1,6 +1,7 @@
 import type { ListingFields } from '@marketplace/contract';
 import { inArray, sql } from 'drizzle-orm';
 import type { UserRow } from '../accounts/tables';
+import { replacePhotos } from '../listings/listingPhotos';
 import type { ListingChanges } from '../listings/listings';
 import { changesContent, editListing } from '../listings/publishing';
 import { type ListingRow, listings } from '../listings/tables';
@@ -28,7 +29,7 @@ export type DraftChange = { slots?: Slot[] } & (
   | { listing: ListingRow; fields: Partial<ListingFields> }
 );
 
-type StoredField = Exclude<keyof ListingFields, 'photoUrls' | 'officialImport'>;
+type StoredField = Exclude<keyof ListingFields, 'officialImport'>;
 
 /** Everything that a row may set, whether its draft is new or not. */
 function contentOf({ listing, fields }: DraftChange, seller: UserRow, now: Date) {
@@ -47,6 +48,7 @@ function contentOf({ listing, fields }: DraftChange, seller: UserRow, now: Date)
     shipFromPrefecture,
     description: merged.description ?? '',
     language: merged.language ?? seller.language,
+    photoUrls: merged.photoUrls ?? [],
     translations: merged.translations ?? {},
     foodFacts: merged.foodFacts ?? null,
     productCode: merged.productCode ?? null,
@@ -59,11 +61,22 @@ function contentOf({ listing, fields }: DraftChange, seller: UserRow, now: Date)
 }
 
 async function writeTogether(
-  { db, now }: Transaction,
+  tx: Transaction,
   seller: UserRow,
   changes: (DraftChange & { id: string })[],
 ) {
-  const contents = changes.map((change) => ({ id: change.id, ...contentOf(change, seller, now) }));
+  const { db, now } = tx;
+  const rephotographed = changes.flatMap(({ id, listing, fields: { photoUrls: urls } }) =>
+    urls ? [{ id, listing, urls }] : [],
+  );
+  const covers = await replacePhotos(tx, seller.id, rephotographed);
+  const newCovers = new Map(rephotographed.map(({ id }, at) => [id, covers[at]]));
+  const contents = changes.map((change) => ({
+    id: change.id,
+    ...contentOf(change, seller, now),
+    coverThumbhash:
+      (change.fields.photoUrls ? newCovers.get(change.id) : change.listing?.coverThumbhash) ?? null,
+  }));
   const rewritten = Object.keys(contents[0] ?? {}).map(columnNamed);
   const asDraft = {
     sellerId: seller.id,
@@ -74,7 +87,7 @@ async function writeTogether(
   await insertRows(
     db,
     listings,
-    contents.map((content) => ({ ...content, ...asDraft, photoUrls: [] })),
+    contents.map((content) => ({ ...content, ...asDraft })),
     sql`on conflict (id) do update set ${sql.join(
       rewritten.map((name) => sql`${name} = excluded.${name}`),
       sql`, `,
@@ -94,26 +107,34 @@ async function writeTogether(
 const hasPapers = ({ importStatus }: ListingRow) =>
   importStatus !== 'none' && importStatus !== 'needs_papers';
 
+/** Unless its fields say otherwise, a draft's photos are those that its slots have so far. */
+function withNamedPhotos<Change extends DraftChange>(change: Change): Change {
+  const photoUrls = change.slots && urlsIn(change.slots);
+  if (!photoUrls || String(photoUrls) === String(change.listing?.photoUrls ?? [])) return change;
+  return { ...change, fields: { photoUrls, ...change.fields } };
+}
+
 /**
  * Writes drafts hundreds at a time: only their seller sees them, so nothing else has to follow.
- * Photos and import papers are known elsewhere, so those take an ordinary edit each.
+ * Import papers are known elsewhere, so a draft with those takes an ordinary edit.
  */
 export async function saveDrafts(
   tx: Transaction,
   seller: UserRow,
   rows: DraftChange[],
 ): Promise<ListingRow[]> {
-  const changes = rows.map((change) => ({ ...change, id: change.listing?.id ?? newId() }));
+  const changes = rows.map((change) => ({
+    ...withNamedPhotos(change),
+    id: change.listing?.id ?? newId(),
+  }));
   const saved = new Map<string, ListingRow>();
-  const edit = async (draft: ListingRow, fields: Partial<ListingFields>) =>
-    saved.set(
-      draft.id,
-      await editListing(tx, seller, draft, { ...fields, version: draft.version }),
-    );
-
   for (const { listing, fields } of changes) {
     if (listing && Object.keys(fields).length === 0) saved.set(listing.id, listing);
-    else if (listing && hasPapers(listing)) await edit(listing, fields);
+    else if (listing && hasPapers(listing))
+      saved.set(
+        listing.id,
+        await editListing(tx, seller, listing, { ...fields, version: listing.version }),
+      );
   }
   for (const chunk of inChunks(changes.filter(({ id }) => !saved.has(id)))) {
     for (const draft of await writeTogether(tx, seller, chunk)) saved.set(draft.id, draft);
@@ -121,9 +142,5 @@ export async function saveDrafts(
 
   const named = changes.flatMap(({ id, slots }) => (slots ? [{ id, slots }] : []));
   await saveSlots(tx, seller.id, named);
-  for (const { id, slots } of named) {
-    const [draft, photoUrls] = [saved.get(id), urlsIn(slots)];
-    if (draft && String(photoUrls) !== String(draft.photoUrls)) await edit(draft, { photoUrls });
-  }
   return changes.flatMap(({ id }) => saved.get(id) ?? []);
 }
