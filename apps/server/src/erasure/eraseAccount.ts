@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, not, sql } from 'drizzle-orm';
 import { sessions, users } from '../accounts/tables';
 import { lockUser } from '../accounts/users';
 import { addresses } from '../addresses/tables';
@@ -26,20 +26,13 @@ import { findOpenOrders } from './openOrders';
 
 /** Buyers' orders go on showing the photos of what they bought. */
 async function eraseUnsoldPhotos({ db, now }: Transaction, sellerId: string) {
-  const sold = db
-    .select({ holder: sql`'listing:' || ${listings.id}` })
-    .from(listings)
-    .where(and(eq(listings.sellerId, sellerId), listings.everOrdered));
+  // A holder's name ends in its id.
+  const shownByOrders = sql`exists (select from unnest(${media.holders}) holder
+    join ${listings} on ${listings.id} = right(holder, 36)::uuid where ${listings.everOrdered})`;
   await db
     .update(media)
     .set({ holders: [], eraseAt: now })
-    .where(
-      and(
-        eq(media.ownerId, sellerId),
-        eq(media.purpose, 'listing'),
-        sql`not ${media.holders} && array${sold}`,
-      ),
-    );
+    .where(and(eq(media.ownerId, sellerId), eq(media.purpose, 'listing'), not(shownByOrders)));
 }
 
 async function eraseRecords({ db, now }: Transaction, userId: string) {
@@ -79,14 +72,19 @@ const erasers = [
   eraseRecords,
 ];
 
+async function requireNoOpenOrders(tx: Transaction, userId: string) {
+  if ((await findOpenOrders(tx, userId)).length > 0) refuse('account_has_open_orders');
+}
+
 /** Erases who someone was, and leaves what others rely on: orders, ratings and the ledger. */
 export async function eraseAccount(tx: Transaction, viewer: Viewer): Promise<void> {
   const user = await lockUser(tx, viewer.id);
-  // The listings go first: that waits for any sale under way, which the check then sees.
+  await requireNoOpenOrders(tx, user.id);
+  // Removing the listings waits for any sale under way, which the second check then sees.
   await changeListings(tx, and(eq(listings.sellerId, user.id), isNull(listings.deletedAt)), {
     deletedAt: tx.now,
   });
-  if ((await findOpenOrders(tx, user.id)).length > 0) refuse('account_has_open_orders');
+  await requireNoOpenOrders(tx, user.id);
 
   const keepsEmail = await settleDeparture(tx, user);
   await sealIdentity(tx, user);

@@ -1,8 +1,8 @@
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../platform/context';
-import { only, prepared } from '../platform/database';
+import { inChunks, only, prepared } from '../platform/database';
 import { refuse } from '../platform/errors';
-import { indexListings } from '../search/searchIndex';
+import { indexListings, unindexOffSale } from '../search/searchIndex';
 import { type ListingRow, listings } from './tables';
 
 export type ListingChanges = Partial<typeof listings.$inferInsert>;
@@ -25,27 +25,35 @@ export async function lockOwnListing(
   return listing;
 }
 
-/** Every change but a sale goes through here, so that search is never behind. */
-export async function changeListings(
-  tx: Transaction,
-  which: SQL | undefined,
-  changes: ListingChanges,
-): Promise<ListingRow[]> {
-  const rows = await tx.db
+const update = ({ db, now }: Transaction, which: SQL | undefined, changes: ListingChanges) =>
+  db
     .update(listings)
-    .set({ ...changes, updatedAt: tx.now })
-    .where(which ?? sql`false`)
-    .returning();
-  await indexListings(tx, rows);
-  return rows;
-}
+    .set({ ...changes, updatedAt: now })
+    .where(which ?? sql`false`);
 
+/** Every change but a sale goes through this or `changeListings`, so that search is never behind. */
 export async function changeListing(
   tx: Transaction,
   id: string,
   changes: ListingChanges,
 ): Promise<ListingRow> {
-  return only(await changeListings(tx, eq(listings.id, id), changes));
+  const rows = await update(tx, eq(listings.id, id), changes).returning();
+  await indexListings(tx, rows);
+  return only(rows);
+}
+
+/** It may be all of a large seller's, so only those on sale are read, and a few at a time. */
+export async function changeListings(
+  tx: Transaction,
+  which: SQL | undefined,
+  changes: ListingChanges,
+): Promise<void> {
+  const { serial, status } = listings;
+  const changed = await update(tx, which, changes).returning({ serial, status });
+  for (const chunk of inChunks(await unindexOffSale(tx, changed))) {
+    const serials = chunk.map((listing) => listing.serial);
+    await indexListings(tx, await tx.db.select().from(listings).where(inArray(serial, serials)));
+  }
 }
 
 /** The drafts must be locked, and fit to publish. They join the shop as its newest listings. */

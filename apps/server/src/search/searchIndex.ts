@@ -39,14 +39,22 @@ export function indexRow(listing: Indexable): typeof searchIndex.$inferInsert {
   return { serial, priceJpy, category, recipe, tokens: [...tokens].map(token).join(' ') };
 }
 
-/** Call it in the transaction that changed the listings, so that no answer is ever stale. */
-export async function indexListings({ db }: Transaction, listings: Indexable[]): Promise<void> {
+/** Answers the others, which are on sale. */
+export async function unindexOffSale<Listing extends Pick<Indexable, 'serial' | 'status'>>(
+  { db }: Transaction,
+  listings: Listing[],
+): Promise<Listing[]> {
   const offSale = listings.filter(({ status }) => status !== 'active').map(({ serial }) => serial);
   for (const serials of inChunks(offSale)) {
     await db.delete(searchIndex).where(inArray(searchIndex.serial, serials));
   }
-  for (const onSale of inChunks(listings.filter(({ status }) => status === 'active'))) {
-    await db
+  return listings.filter(({ status }) => status === 'active');
+}
+
+/** Call it in the transaction that changed the listings, so that no answer is ever stale. */
+export async function indexListings(tx: Transaction, listings: Indexable[]): Promise<void> {
+  for (const onSale of inChunks(await unindexOffSale(tx, listings))) {
+    await tx.db
       .insert(searchIndex)
       .values(onSale.map(indexRow))
       .onConflictDoUpdate({
