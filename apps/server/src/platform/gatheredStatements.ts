@@ -2,14 +2,14 @@ import type pg from 'pg';
 import { prepareValue } from 'pg/lib/utils';
 
 /** As Drizzle gives it. One with a name is prepared once for each connection. */
-export interface Statement {
+interface Statement {
   text: string;
   name?: string;
   rowMode?: 'array';
   types?: pg.CustomTypesConfig;
 }
 
-export interface Answer {
+interface Answer {
   rows: unknown[];
   /** Such as `COMMIT`, or `UPDATE 2`. */
   tag: string;

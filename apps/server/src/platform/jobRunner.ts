@@ -7,7 +7,6 @@ import { prepared } from './database';
 import type { Lane, Worker } from './jobs';
 import { dueWork } from './tables';
 
-const BATCH = 8;
 const IDLE_PAUSE = 400;
 const LONGEST_RETRY_PAUSE = 10 * MINUTE;
 
@@ -15,35 +14,39 @@ const { placeholder } = sql;
 const lanes = dueWork.lane.enumValues;
 
 // A lease runs on the database's time: it measures a process's silence, which no sandbox clock moves.
-const claim = prepared((db) => {
-  const due = db
-    .select({ job: dueWork.job, key: dueWork.key })
-    .from(dueWork)
-    .where(
-      and(
-        eq(dueWork.lane, placeholder('lane')),
-        lte(dueWork.dueAt, placeholder('now')),
-        or(isNull(dueWork.leasedUntil), lt(dueWork.leasedUntil, sql`now()`)),
-      ),
-    )
-    .orderBy(dueWork.dueAt)
-    .limit(BATCH)
-    .for('update', { skipLocked: true });
-  const claimed = db.$with('claimed').as(due);
-  return db
-    .with(claimed)
-    .update(dueWork)
-    .set({ lease: sql`${placeholder('lease')}`, leasedUntil: sql`now() + interval '60 seconds'` })
-    .from(claimed)
-    .where(and(eq(dueWork.job, claimed.job), eq(dueWork.key, claimed.key)))
-    .returning({
-      job: dueWork.job,
-      key: dueWork.key,
-      payload: dueWork.payload,
-      dueAt: dueWork.dueAt,
-      failures: dueWork.failures,
-    });
-});
+const claiming = (most: number) =>
+  prepared((db) => {
+    const due = db
+      .select({ job: dueWork.job, key: dueWork.key })
+      .from(dueWork)
+      .where(
+        and(
+          eq(dueWork.lane, placeholder('lane')),
+          lte(dueWork.dueAt, placeholder('now')),
+          or(isNull(dueWork.leasedUntil), lt(dueWork.leasedUntil, sql`now()`)),
+        ),
+      )
+      .orderBy(dueWork.dueAt)
+      .limit(most)
+      .for('update', { skipLocked: true });
+    const claimed = db.$with('claimed').as(due);
+    return db
+      .with(claimed)
+      .update(dueWork)
+      .set({ lease: sql`${placeholder('lease')}`, leasedUntil: sql`now() + interval '60 seconds'` })
+      .from(claimed)
+      .where(and(eq(dueWork.job, claimed.job), eq(dueWork.key, claimed.key)))
+      .returning({
+        job: dueWork.job,
+        key: dueWork.key,
+        payload: dueWork.payload,
+        dueAt: dueWork.dueAt,
+        failures: dueWork.failures,
+      });
+  });
+
+/** A task may hold one of the pool's connections. A mail holds none, and a sale sends two. */
+const claims = { database: claiming(8), provider: claiming(8), mail: claiming(16) };
 
 const stillLeased = and(
   eq(dueWork.job, placeholder('job')),
@@ -86,7 +89,7 @@ export async function createJobRunner(context: Context, workers: Worker[]) {
     await db.insert(dueWork).values(task).onConflictDoNothing();
   }
 
-  async function runTask(task: Awaited<ReturnType<typeof claim>>[number], lease: string) {
+  async function runTask(task: Awaited<ReturnType<typeof claims.mail>>[number], lease: string) {
     const leased = { job: task.job, key: task.key, lease };
     try {
       const worker = byName.get(task.job);
@@ -109,7 +112,7 @@ export async function createJobRunner(context: Context, workers: Worker[]) {
 
   async function runBatch(lane: Lane): Promise<boolean> {
     const lease = randomUUID();
-    const tasks = await claim(context, { lane, lease, now: clock.now() });
+    const tasks = await claims[lane](context, { lane, lease, now: clock.now() });
     if (tasks.length === 0) return false;
     // So that mail leaves in the order in which it was written.
     tasks.sort((a, b) => a.dueAt.getTime() - b.dueAt.getTime() || (a.key < b.key ? -1 : 1));

@@ -1,9 +1,11 @@
 import { createTransport } from 'nodemailer';
+import pLimit from 'p-limit';
 import { newId } from './columns';
 import type { Mail, Mailer, Transaction } from './context';
 import { defineJob, schedule, worker } from './jobs';
 
 const TIME_LIMIT = 15_000;
+const CONNECTIONS = 8;
 
 // RFC 3463's codes for a bad recipient. Any other refusal may be the owner's to mend, so it waits.
 const NO_SUCH_MAILBOX = /\b5\d\d[ -]5\.1\.[1-3]\b/;
@@ -15,10 +17,13 @@ export function smtpMailer(url: string, from: string): Mailer {
     greetingTimeout: TIME_LIMIT,
     socketTimeout: TIME_LIMIT,
   });
+  const inTurn = pLimit(CONNECTIONS);
   return {
     async send({ to, subject, text }) {
       try {
-        await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+        await inTurn(() =>
+          transport.sendMail({ from, to: { name: '', address: to }, subject, text }),
+        );
       } catch (error) {
         if (!NO_SUCH_MAILBOX.test(String(error))) throw error;
       }
