@@ -3,16 +3,14 @@ import { and, desc, eq, gt, isNotNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { users } from '../accounts/tables';
 import { listings } from '../listings/tables';
-import { isOpen, orders } from '../orders/tables';
+import { orders } from '../orders/tables';
 import { shipBy } from '../orders/timing';
 import type { Context } from '../platform/context';
 import { readCursor, toPage } from '../platform/paging';
 
-/** `sellersTurn` follows from the status, and is named so that its index is used. */
-const salesOf = (sellerId: string, sellersTurn: boolean) =>
-  and(eq(orders.sellerId, sellerId), eq(orders.sellersTurn, sellersTurn));
-
-const isUnshipped = eq(orders.status, 'paid');
+/** The index of open orders has these in order, and counts them without reading one. */
+const unshipped = (sellerId: string) =>
+  and(eq(orders.sellerId, sellerId), eq(orders.status, 'paid'));
 
 // Not the whole row: a file reads hundreds of orders, and most of each is its listing's text.
 const parcelColumns = {
@@ -40,7 +38,7 @@ export const unshippedSales = ({ db }: Context, sellerId: string, limit: number,
     .from(orders)
     .innerJoin(listings, eq(listings.id, orders.listingId))
     .innerJoin(users, eq(users.id, orders.buyerId))
-    .where(and(salesOf(sellerId, true), isUnshipped, gt(orders.number, after)))
+    .where(and(unshipped(sellerId), gt(orders.number, after)))
     .orderBy(orders.number)
     .limit(limit);
 
@@ -48,12 +46,18 @@ export async function listParcels(context: Context, sellerId: string, { page, li
   const { db, clock } = context;
   const [sales, count, [latest]] = await Promise.all([
     unshippedSales(context, sellerId, limit + 1, readCursor(z.int(), page)),
-    // The index of open orders holds their status, so this reads no order.
-    db.$count(orders, and(eq(orders.sellerId, sellerId), isOpen, isUnshipped)),
+    db.$count(orders, unshipped(sellerId)),
     db
       .select({ carrier: orders.carrier })
       .from(orders)
-      .where(and(salesOf(sellerId, false), isNotNull(orders.carrier)))
+      // `sellersTurn` is named so that its index is used.
+      .where(
+        and(
+          eq(orders.sellerId, sellerId),
+          eq(orders.sellersTurn, false),
+          isNotNull(orders.carrier),
+        ),
+      )
       .orderBy(desc(orders.number))
       .limit(1),
   ]);
