@@ -9,12 +9,12 @@ interface PhotoChange {
   urls: string[];
 }
 
-/** Keeps each listing's new photos and lets go of its old. Answers each cover's thumbhash. */
+/** Keeps each listing's new photos and lets go of its old. Answers each cover's thumbhash, by id. */
 export async function replacePhotos(
   tx: Transaction,
   ownerId: string,
   changes: PhotoChange[],
-): Promise<(string | null)[]> {
+): Promise<Map<string, string | null>> {
   const holderOf = (id: string) => `listing:${id}`;
   const thumbhashes = await attachPhotos(
     tx,
@@ -32,5 +32,5 @@ export async function replacePhotos(
           : [],
     })),
   );
-  return changes.map(({ urls: [cover = ''] }) => thumbhashes.get(cover) ?? null);
+  return new Map(changes.map(({ id, urls: [cover = ''] }) => [id, thumbhashes.get(cover) ?? null]));
 }

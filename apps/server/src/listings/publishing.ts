@@ -72,7 +72,7 @@ export async function publishListing(
     refuseField('foodFacts.bestBefore', 'best_before_passed');
 
   const { officialImport, language = seller.language, ...fields } = input;
-  const [coverThumbhash] = await replacePhotos(tx, seller.id, [{ id, urls: input.photoUrls }]);
+  const covers = await replacePhotos(tx, seller.id, [{ id, urls: input.photoUrls }]);
   const rows = await tx.db
     .insert(listings)
     .values({
@@ -81,7 +81,7 @@ export async function publishListing(
       sellerId: seller.id,
       sellerType,
       language,
-      coverThumbhash,
+      coverThumbhash: covers.get(id),
       importStatus: officialImport ? 'needs_papers' : 'none',
       idempotencyKey,
       createdAt: tx.now,
@@ -141,7 +141,7 @@ export async function editListing(
   };
   if (fields.photoUrls) {
     const change = { id: listing.id, listing, urls: fields.photoUrls };
-    [changes.coverThumbhash] = await replacePhotos(tx, seller.id, [change]);
+    changes.coverThumbhash = (await replacePhotos(tx, seller.id, [change])).get(listing.id);
   }
   let edited = await changeListing(tx, listing.id, changes);
   if (edited.draft && draft === false) {

@@ -70,12 +70,11 @@ async function writeTogether(
     urls ? [{ id, listing, urls }] : [],
   );
   const covers = await replacePhotos(tx, seller.id, rephotographed);
-  const newCovers = new Map(rephotographed.map(({ id }, at) => [id, covers[at]]));
   const contents = changes.map((change) => ({
     id: change.id,
     ...contentOf(change, seller, now),
     coverThumbhash:
-      (change.fields.photoUrls ? newCovers.get(change.id) : change.listing?.coverThumbhash) ?? null,
+      (change.fields.photoUrls ? covers.get(change.id) : change.listing?.coverThumbhash) ?? null,
   }));
   const rewritten = Object.keys(contents[0] ?? {}).map(columnNamed);
   const asDraft = {
