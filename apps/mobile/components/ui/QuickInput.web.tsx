@@ -2,7 +2,7 @@ import { startTransition, useImperativeHandle, useLayoutEffect, useRef, useState
 import { TextInput } from 'react-native';
 import type { QuickInputProps } from './QuickInput';
 
-/** The browser keeps the text, and React hears of each key once it is painted. */
+/** The browser keeps the text, and React draws for each key once it is painted. */
 export function QuickInput({ value = '', onChangeText, ref, ...props }: QuickInputProps) {
   const field = useRef<TextInput & HTMLInputElement>(null);
   const [firstValue] = useState(value);

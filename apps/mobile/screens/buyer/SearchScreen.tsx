@@ -1,6 +1,6 @@
 import type { ListingSort } from '@marketplace/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { FilterSheet } from '@/components/search/FilterSheet';
@@ -20,7 +20,8 @@ export default function SearchScreen({ route }: StaticScreenProps<SearchLink>) {
   const filterCount = useFilterLabels()(search.filters).length;
   const editing = typed !== undefined;
   const hasResults = search.query !== '' || filterCount > 0;
-  const newText = typed === search.query ? '' : typed?.trim();
+  // On a phone the typed text is urgent state, and the suggestions must not hold it up.
+  const newText = useDeferredValue(typed === search.query ? '' : typed?.trim());
   const runText = (query: string) => run({ ...search, query });
 
   return (
