@@ -6,14 +6,20 @@ export function FadeIn({ fill, children }: { fill?: boolean; children: ReactNode
   const [opacity] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) =>
+    let mounted = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => {
+      // The native driver throws on a view that has gone while the phone was asked.
+      if (!mounted) return;
       Animated.timing(opacity, {
         toValue: 1,
         duration: reduced ? 0 : 250,
         useNativeDriver: Platform.OS !== 'web',
-      }).start(),
-    );
-    return () => opacity.stopAnimation();
+      }).start();
+    });
+    return () => {
+      mounted = false;
+      opacity.stopAnimation();
+    };
   }, [opacity]);
 
   return <Animated.View style={[{ opacity }, fill && { flex: 1 }]}>{children}</Animated.View>;

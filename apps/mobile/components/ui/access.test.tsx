@@ -96,6 +96,13 @@ test('with reduced motion nothing fades', async () => {
   await waitFor(() => expect(timing.mock.calls[0]?.[1].duration).toBe(0));
 });
 
+test('what is gone before the phone tells its motion setting never starts to fade', async () => {
+  const timing = jest.spyOn(Animated, 'timing').mockClear();
+  render(<FadeIn>{null}</FadeIn>).unmount();
+  await act(() => AccessibilityInfo.isReduceMotionEnabled());
+  expect(timing).not.toHaveBeenCalled();
+});
+
 test('a choice is felt, on Android by the call that obeys the phone’s setting', () => {
   render(<Checkbox label="Free" value={false} onChange={() => undefined} />, { wrapper });
   fireEvent.press(screen.getByRole('checkbox', { name: 'Free', checked: false }));
