@@ -21,23 +21,24 @@ export function asCard<Row extends Pick<ListingRow, 'importStatus' | 'translatio
   };
 }
 
-function asPublicListing(listing: ListingRow, seller: UserRow) {
-  const { reportCount, paused, hiddenReason, hiddenNote, importStatus, productCode, ...shown } =
-    asCard(listing);
-  const { importerName, importStatusAt: checkedAt } = listing;
-  const importCheck =
-    hasBadge(listing) && importerName && checkedAt ? { importerName, checkedAt } : null;
-  const returnsTerms = seller.disclosure?.returnsTerms ?? null;
-  return { importCheck, returnsTerms, seller: asSellerCard(seller), ...shown };
+/** As its seller or an operator sees it. */
+export function asOwnListing(listing: ListingRow, seller: UserRow) {
+  const { importerName, importStatusAt: checkedAt, hiddenReason, sellerSuspended } = listing;
+  return {
+    importCheck:
+      hasBadge(listing) && importerName && checkedAt ? { importerName, checkedAt } : null,
+    returnsTerms: seller.disclosure?.returnsTerms ?? null,
+    seller: asSellerCard(seller),
+    ...asCard(listing),
+    hiddenReason: hiddenReason ?? (sellerSuspended ? ('seller_suspended' as const) : null),
+  };
 }
 
-/** As its seller or an operator sees it. */
-export const asOwnListing = (listing: ListingRow, seller: UserRow) => ({
-  ...listing,
-  ...asPublicListing(listing, seller),
-  hiddenReason:
-    listing.hiddenReason ?? (listing.sellerSuspended ? ('seller_suspended' as const) : null),
-});
+function asPublicListing(listing: ListingRow, seller: UserRow) {
+  const { reportCount, paused, hiddenReason, hiddenNote, importStatus, productCode, ...shown } =
+    asOwnListing(listing, seller);
+  return shown;
+}
 
 const selectWithSeller = lookUp((db) =>
   db
