@@ -15,10 +15,14 @@ export async function loadUser(context: Context, id: string): Promise<UserRow> {
   return (await selectUser(context, { id }))[0] ?? refuse('not_found');
 }
 
+export async function lockUserEvenIfDeleted(tx: Transaction, id: string): Promise<UserRow> {
+  return (await selectUserLocked(tx, { id }))[0] ?? refuse('not_found');
+}
+
 /** Makes one account's writes take turns, also with its deletion. Lock a user before their listings. */
 export async function lockUser(tx: Transaction, id: string): Promise<UserRow> {
-  const [user] = await selectUserLocked(tx, { id });
-  return user && !user.deletedAt ? user : refuse('not_found');
+  const user = await lockUserEvenIfDeleted(tx, id);
+  return user.deletedAt ? refuse('not_found') : user;
 }
 
 export async function updateUser(

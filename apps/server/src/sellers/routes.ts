@@ -7,6 +7,7 @@ import { type Module, route } from '../platform/route';
 import { applicationsOf, asVerification, submitApplication } from './applications';
 import { identityExpiryWorker } from './departure';
 import { verifiedNames } from './identity';
+import { reinstatementWorker } from './reinstatement';
 import { approveApplication, rejectApplication, showVerificationCase } from './review';
 import { setSuspended } from './suspension';
 
@@ -56,5 +57,5 @@ export const sellersModule: Module = {
       transact(context, (tx) => setSuspended(tx, viewer, params.id, false, body)),
     ),
   ],
-  workers: [identityExpiryWorker],
+  workers: [identityExpiryWorker, reinstatementWorker],
 };

@@ -7,10 +7,12 @@ import {
   orderCalls,
   searchCalls,
   sellerCalls,
+  sheetCalls,
 } from '@marketplace/contract';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { apply, outcomesOf } from '../testing/sellers';
-import { placeOrder, publish, SHIPMENT, useShop } from '../testing/shop';
+import { HEADINGS, row, send } from '../testing/sheets';
+import { placeOrder, publish, SHIPMENT, upload, useShop } from '../testing/shop';
 
 const shop = useShop();
 let operator;
@@ -53,6 +55,37 @@ describe('suspension', () => {
     await expect(decide(operatorCalls.reinstate, seller)).rejects.toMatchObject({
       code: 'not_suspended',
     });
+  });
+
+  test("returns a large seller's listings in batches, which a new suspension stops", async () => {
+    const seller = await shop.business();
+    const photo = await upload(seller);
+    const rows = Array.from({ length: 250 }, (_, index) => `${row(`P${index}`)},${photo}`);
+    await send(seller, [`${HEADINGS},photos`, ...rows].join('\n'));
+    for (let page; page !== null;) {
+      page = (await seller.call(sheetCalls.publishDrafts, { body: { page } })).nextPage;
+    }
+    async function found() {
+      let count = 0;
+      for (let page; page !== null;) {
+        const query = { sellerId: seller.id, limit: 50, page };
+        const { items, nextPage } = await shop.guest.call(searchCalls.listings, { query });
+        count += items.length;
+        page = nextPage;
+      }
+      return count;
+    }
+
+    await suspend(seller);
+    await decide(operatorCalls.reinstate, seller);
+    expect(await found()).toBe(100);
+    await suspend(seller);
+    await shop.advance();
+    expect(await found()).toBe(0);
+
+    await decide(operatorCalls.reinstate, seller);
+    await shop.advance();
+    expect(await found()).toBe(250);
   });
 
   test('is decided once, and never for oneself', async () => {

@@ -1,7 +1,6 @@
 import { type Explanation, explanationText } from '@marketplace/contract';
 import { and, eq, isNull } from 'drizzle-orm';
-import { users } from '../accounts/tables';
-import { updateUser } from '../accounts/users';
+import { lockUserEvenIfDeleted, updateUser } from '../accounts/users';
 import { logDecision, refuseOwnCase } from '../decisions/decisions';
 import { changeListings } from '../listings/listings';
 import { listings } from '../listings/tables';
@@ -9,6 +8,13 @@ import { newId } from '../platform/columns';
 import type { Transaction, Viewer } from '../platform/context';
 import { refuse } from '../platform/errors';
 import { notifyReinstated, notifySuspended } from './notices';
+import { restoreListings } from './reinstatement';
+
+/** All at once, however many: none may be sold after the operator's decision. */
+const hideListings = (tx: Transaction, sellerId: string) =>
+  changeListings(tx, and(eq(listings.sellerId, sellerId), isNull(listings.deletedAt)), {
+    sellerSuspended: true,
+  });
 
 /** Suspends a seller or lifts it. One who has deleted the account may still be owed a payout. */
 export async function setSuspended(
@@ -19,19 +25,12 @@ export async function setSuspended(
   why: Explanation,
 ) {
   refuseOwnCase(operator, sellerId);
-  const [seller] = await tx.db
-    .select()
-    .from(users)
-    .where(eq(users.id, sellerId))
-    .for('no key update');
-  if (!seller) refuse('not_found');
+  const seller = await lockUserEvenIfDeleted(tx, sellerId);
   if (suspended === (seller.suspendedAt !== null))
     refuse(suspended ? 'already_suspended' : 'not_suspended');
 
   await updateUser(tx, sellerId, { suspendedAt: suspended ? tx.now : null });
-  await changeListings(tx, and(eq(listings.sellerId, sellerId), isNull(listings.deletedAt)), {
-    sellerSuspended: suspended,
-  });
+  await (suspended ? hideListings : restoreListings)(tx, sellerId);
   await logDecision(tx, {
     operatorId: operator.id,
     action: suspended ? 'suspend_seller' : 'reinstate_seller',

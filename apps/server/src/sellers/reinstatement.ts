@@ -1,0 +1,43 @@
+import { and, desc, eq, inArray, isNull, lt } from 'drizzle-orm';
+import { lockUserEvenIfDeleted } from '../accounts/users';
+import { changeListings } from '../listings/listings';
+import { listings } from '../listings/tables';
+import { transact, type Transaction } from '../platform/context';
+import { defineJob, schedule, worker } from '../platform/jobs';
+
+const BATCH = 100;
+
+/** Its key is the last listing done, so that an earlier lifting cannot move a later one's place. */
+const restoreMore = defineJob('sellers.restoreListings');
+
+/**
+ * Brings back a batch of a reinstated seller's listings, newest first, and leaves the others to due
+ * work: entering them all in search could take a minute. The seller must be locked.
+ */
+export async function restoreListings(tx: Transaction, sellerId: string, before?: string) {
+  const batch = await tx.db
+    .select({ id: listings.id })
+    .from(listings)
+    .where(
+      and(
+        eq(listings.sellerId, sellerId),
+        isNull(listings.deletedAt),
+        before ? lt(listings.id, before) : undefined,
+      ),
+    )
+    .orderBy(desc(listings.id))
+    .limit(BATCH);
+  const ids = batch.map(({ id }) => id);
+  await changeListings(tx, and(inArray(listings.id, ids), eq(listings.sellerSuspended, true)), {
+    sellerSuspended: false,
+  });
+  const key = ids[BATCH - 1];
+  if (key) await schedule(tx, restoreMore, { key, dueAt: tx.now, payload: sellerId });
+}
+
+export const reinstatementWorker = worker(restoreMore, (context, { key, payload }) =>
+  transact(context, async (tx) => {
+    const seller = await lockUserEvenIfDeleted(tx, String(payload));
+    if (!seller.suspendedAt) await restoreListings(tx, seller.id, key);
+  }),
+);
