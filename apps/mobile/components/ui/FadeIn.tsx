@@ -1,14 +1,14 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Animated, Platform } from 'react-native';
 
 /** Fades in over 250 ms when mounted. Give it a step's number as `key` to fade between steps. */
 export function FadeIn({ fill, children }: { fill?: boolean; children: ReactNode }) {
   const [opacity] = useState(() => new Animated.Value(0));
 
-  useEffect(() => {
+  // The native driver throws on a view that has gone. Only a layout effect is cleaned up with it.
+  useLayoutEffect(() => {
     let mounted = true;
     void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => {
-      // The native driver throws on a view that has gone while the phone was asked.
       if (!mounted) return;
       Animated.timing(opacity, {
         toValue: 1,

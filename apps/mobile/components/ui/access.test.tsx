@@ -1,7 +1,7 @@
 import { orderCalls } from '@marketplace/contract';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -96,10 +96,18 @@ test('with reduced motion nothing fades', async () => {
   await waitFor(() => expect(timing.mock.calls[0]?.[1].duration).toBe(0));
 });
 
-test('what is gone before the phone tells its motion setting never starts to fade', async () => {
+test('nothing fades if the phone tells its motion setting just after the view has gone', () => {
+  let answer;
+  jest
+    .mocked(AccessibilityInfo.isReduceMotionEnabled)
+    .mockReturnValueOnce({ then: (heard) => (answer = heard) });
+  function Next() {
+    // Before React has cleaned up the ordinary effects of what it removed.
+    useLayoutEffect(() => void answer(false), []);
+    return null;
+  }
   const timing = jest.spyOn(Animated, 'timing').mockClear();
-  render(<FadeIn>{null}</FadeIn>).unmount();
-  await act(() => AccessibilityInfo.isReduceMotionEnabled());
+  render(<FadeIn>{null}</FadeIn>).rerender(<Next />);
   expect(timing).not.toHaveBeenCalled();
 });
 
