@@ -1,11 +1,11 @@
-import { and, eq, isNull, not, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import { sessions, users } from '../accounts/tables';
 import { lockUser } from '../accounts/users';
 import { addresses } from '../addresses/tables';
 import { eraseFavourites } from '../favourites/favourites';
 import { eraseImportPapers } from '../importBadges/departure';
 import { changeListings } from '../listings/listings';
-import { listings } from '../listings/tables';
+import { listings, listingsOf } from '../listings/tables';
 import { wording } from '../locales';
 import { erasePhotosOf } from '../media/photoUse';
 import { media } from '../media/tables';
@@ -81,9 +81,7 @@ export async function eraseAccount(tx: Transaction, viewer: Viewer): Promise<voi
   const user = await lockUser(tx, viewer.id);
   await requireNoOpenOrders(tx, user.id);
   // Removing the listings waits for any sale under way, which the second check then sees.
-  await changeListings(tx, and(eq(listings.sellerId, user.id), isNull(listings.deletedAt)), {
-    deletedAt: tx.now,
-  });
+  await changeListings(tx, listingsOf(user.id), { deletedAt: tx.now });
   await requireNoOpenOrders(tx, user.id);
 
   const keepsEmail = await settleDeparture(tx, user);

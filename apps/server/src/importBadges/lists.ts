@@ -1,7 +1,7 @@
 import { id, needsFoodNotification, type PageQuery } from '@marketplace/contract';
-import { and, desc, eq, isNull, lt } from 'drizzle-orm';
+import { and, desc, eq, lt } from 'drizzle-orm';
 import { z } from 'zod';
-import { listings } from '../listings/tables';
+import { listings, listingsOf } from '../listings/tables';
 import type { Context } from '../platform/context';
 import { readCursor, toPage } from '../platform/paging';
 import { importPapers, importRejections } from './tables';
@@ -39,8 +39,7 @@ export async function importListingsOf(
     )
     .where(
       and(
-        eq(listings.sellerId, sellerId),
-        isNull(listings.deletedAt),
+        listingsOf(sellerId),
         listingId ? eq(listings.id, listingId) : undefined,
         before ? lt(serial, before) : undefined,
       ),

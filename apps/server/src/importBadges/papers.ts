@@ -1,10 +1,10 @@
 import { type ImportPapersInput, japanDay, needsFoodNotification } from '@marketplace/contract';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { UserRow } from '../accounts/tables';
 import { lockUser } from '../accounts/users';
 import { changeListings } from '../listings/listings';
 import { requireSeller } from '../listings/publishing';
-import { type ListingRow, listings } from '../listings/tables';
+import { type ListingRow, listings, listingsOf } from '../listings/tables';
 import { attachPhotos } from '../media/photoUse';
 import { newId } from '../platform/columns';
 import type { Context, Transaction } from '../platform/context';
@@ -31,9 +31,7 @@ export async function lockListingsOf(
   const rows = await tx.db
     .select()
     .from(listings)
-    .where(
-      and(inArray(listings.id, ids), eq(listings.sellerId, sellerId), isNull(listings.deletedAt)),
-    )
+    .where(and(inArray(listings.id, ids), listingsOf(sellerId)))
     .orderBy(listings.id)
     .for('no key update');
   return rows.length === new Set(ids).size ? rows : refuse('listing_removed');

@@ -5,7 +5,7 @@ import {
   type NewListing,
   type SellerType,
 } from '@marketplace/contract';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
 import type { UserRow } from '../accounts/tables';
 import { newId } from '../platform/columns';
@@ -16,7 +16,7 @@ import { indexListings } from '../search/searchIndex';
 import { isPastBestBefore, watchBestBefore } from './bestBefore';
 import { replacePhotos } from './listingPhotos';
 import { changeListing, type ListingChanges, putOnSale } from './listings';
-import { type ListingRow, listings } from './tables';
+import { type ListingRow, listings, listingsOf } from './tables';
 
 /** Refuses anyone who may not sell. */
 export function requireSeller({
@@ -41,13 +41,7 @@ async function checkFields(
   const [holder] = await tx.db
     .select({ id: listings.id })
     .from(listings)
-    .where(
-      and(
-        eq(listings.sellerId, seller.id),
-        eq(listings.productCode, fields.productCode),
-        isNull(listings.deletedAt),
-      ),
-    );
+    .where(and(listingsOf(seller.id), eq(listings.productCode, fields.productCode)));
   if (holder && holder.id !== id) refuseField('productCode', 'product_code_taken');
 }
 

@@ -9,7 +9,7 @@ import {
   sellerTypes,
   type Translations,
 } from '@marketplace/contract';
-import { sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -114,6 +114,10 @@ export const listings = pgTable(
   ],
 );
 export type ListingRow = typeof listings.$inferSelect;
+
+/** In any status but deleted. */
+export const listingsOf = (sellerId: string) =>
+  and(eq(listings.sellerId, sellerId), isNull(listings.deletedAt));
 
 /**
  * A seller's figures for a status are the sums of these rows. A trigger adds one for each change of a

@@ -1,7 +1,7 @@
-import { and, desc, eq, inArray, isNull, lt } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt } from 'drizzle-orm';
 import { lockUserEvenIfDeleted } from '../accounts/users';
 import { changeListings } from '../listings/listings';
-import { listings } from '../listings/tables';
+import { listings, listingsOf } from '../listings/tables';
 import { transact, type Transaction } from '../platform/context';
 import { defineJob, schedule, worker } from '../platform/jobs';
 
@@ -18,13 +18,7 @@ export async function restoreListings(tx: Transaction, sellerId: string, before?
   const batch = await tx.db
     .select({ id: listings.id })
     .from(listings)
-    .where(
-      and(
-        eq(listings.sellerId, sellerId),
-        isNull(listings.deletedAt),
-        before ? lt(listings.id, before) : undefined,
-      ),
-    )
+    .where(and(listingsOf(sellerId), before ? lt(listings.id, before) : undefined))
     .orderBy(desc(listings.id))
     .limit(BATCH);
   const ids = batch.map(({ id }) => id);

@@ -3,11 +3,11 @@ import {
   explanationText,
   type VerificationRejection,
 } from '@marketplace/contract';
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { asPerson, loadUser, lockUser, updateUser } from '../accounts/users';
 import { logDecision, refuseOwnCase } from '../decisions/decisions';
 import { changeListings } from '../listings/listings';
-import { listings } from '../listings/tables';
+import { listings, listingsOf } from '../listings/tables';
 import { erasePhotosOf } from '../media/photoUse';
 import type { Context, Transaction, Viewer } from '../platform/context';
 import { refuse } from '../platform/errors';
@@ -73,15 +73,9 @@ export async function approveApplication(
   const { type: sellerType, disclosure } = verification;
   await recordIdentity(tx, user.id, { ...verification, verificationId: id });
   await updateUser(tx, user.id, { verificationStatus: 'approved', sellerType, disclosure });
-  await changeListings(
-    tx,
-    and(
-      eq(listings.sellerId, user.id),
-      ne(listings.sellerType, sellerType),
-      isNull(listings.deletedAt),
-    ),
-    { sellerType },
-  );
+  await changeListings(tx, and(listingsOf(user.id), ne(listings.sellerType, sellerType)), {
+    sellerType,
+  });
   await notifyApproved(tx, { userId: user.id, cause: id, link: '/verification', params: {} });
   return verification;
 }

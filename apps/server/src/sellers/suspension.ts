@@ -1,9 +1,8 @@
 import { type Explanation, explanationText } from '@marketplace/contract';
-import { and, eq, isNull } from 'drizzle-orm';
 import { lockUserEvenIfDeleted, updateUser } from '../accounts/users';
 import { logDecision, refuseOwnCase } from '../decisions/decisions';
 import { changeListings } from '../listings/listings';
-import { listings } from '../listings/tables';
+import { listingsOf } from '../listings/tables';
 import { newId } from '../platform/columns';
 import type { Transaction, Viewer } from '../platform/context';
 import { refuse } from '../platform/errors';
@@ -12,9 +11,7 @@ import { restoreListings } from './reinstatement';
 
 /** All at once, however many: none may be sold after the operator's decision. */
 const hideListings = (tx: Transaction, sellerId: string) =>
-  changeListings(tx, and(eq(listings.sellerId, sellerId), isNull(listings.deletedAt)), {
-    sellerSuspended: true,
-  });
+  changeListings(tx, listingsOf(sellerId), { sellerSuspended: true });
 
 /** Suspends a seller or lifts it. One who has deleted the account may still be owed a payout. */
 export async function setSuspended(

@@ -1,6 +1,6 @@
 import { type Language, sheetColumns, sheetLimits } from '@marketplace/contract';
-import { and, eq, gt, isNull } from 'drizzle-orm';
-import { listings } from '../listings/tables';
+import { and, gt } from 'drizzle-orm';
+import { listings, listingsOf } from '../listings/tables';
 import type { Context } from '../platform/context';
 import { photoCell, slotsOf } from './namedPhotos';
 import type { Cell } from './reading/cells';
@@ -21,13 +21,7 @@ export async function rowsToExport(
     const read = await context.db
       .select()
       .from(listings)
-      .where(
-        and(
-          eq(listings.sellerId, sellerId),
-          isNull(listings.deletedAt),
-          lastId ? gt(listings.id, lastId) : undefined,
-        ),
-      )
+      .where(and(listingsOf(sellerId), lastId ? gt(listings.id, lastId) : undefined))
       .orderBy(listings.id)
       .limit(Math.min(ROWS_AT_ONCE, sheetLimits.rows - rows.length))
       .offset(lastId ? 0 : (part - 1) * sheetLimits.rows);

@@ -1,6 +1,6 @@
 import { sheetColumns } from '@marketplace/contract';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
-import { type ListingRow, listings } from '../listings/tables';
+import { and, eq, inArray } from 'drizzle-orm';
+import { type ListingRow, listings, listingsOf } from '../listings/tables';
 import { photoIdOf, photoUrl } from '../media/photoFiles';
 import { media } from '../media/tables';
 import type { Transaction } from '../platform/context';
@@ -23,11 +23,7 @@ async function findListings(
 ) {
   const found = new Map<string | null | undefined, ListingRow>();
   for (const keys of inChunks(rows.flatMap(({ values }) => values[column] ?? []))) {
-    const own = and(
-      eq(listings.sellerId, sellerId),
-      isNull(listings.deletedAt),
-      inArray(listings[column], keys),
-    );
+    const own = and(listingsOf(sellerId), inArray(listings[column], keys));
     for (const listing of await db.select().from(listings).where(own))
       found.set(listing[column], listing);
   }
